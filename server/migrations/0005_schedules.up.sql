@@ -1,0 +1,31 @@
+CREATE TABLE schedules (
+    id uuid PRIMARY KEY,
+    provider_id uuid NOT NULL REFERENCES providers,
+    name text NOT NULL DEFAULT '',
+    is_default boolean NOT NULL,
+    instant_confirmation boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX schedules_provider ON schedules (provider_id);
+CREATE UNIQUE INDEX schedules_one_default ON schedules (provider_id) WHERE is_default;
+
+-- Minutes count from midnight in Africa/Addis_Ababa. closes_minute <= opens_minute ends on the next day.
+CREATE TABLE opening_hours (
+    schedule_id uuid NOT NULL REFERENCES schedules ON DELETE CASCADE,
+    provider_id uuid NOT NULL REFERENCES providers,
+    weekday integer NOT NULL CHECK (weekday BETWEEN 0 AND 6), -- 0 is Sunday
+    opens_minute integer NOT NULL CHECK (opens_minute BETWEEN 0 AND 1439),
+    closes_minute integer NOT NULL CHECK (closes_minute BETWEEN 0 AND 1439),
+    slot_minutes integer NOT NULL CHECK (slot_minutes BETWEEN 10 AND 120),
+    PRIMARY KEY (schedule_id, weekday, opens_minute)
+);
+CREATE INDEX opening_hours_provider ON opening_hours (provider_id, weekday);
+
+CREATE TABLE blocked_times (
+    id uuid PRIMARY KEY,
+    schedule_id uuid NOT NULL REFERENCES schedules ON DELETE CASCADE,
+    starts_at timestamptz NOT NULL,
+    ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
+    reason text NOT NULL
+);
+CREATE INDEX blocked_times_schedule ON blocked_times (schedule_id, ends_at);
