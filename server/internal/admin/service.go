@@ -1,0 +1,22 @@
+// Package admin implements verification, moderation, fare settings and their audit log.
+package admin
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"wanza.et/server/internal/accountlifecycle"
+	"wanza.et/server/internal/dispatch"
+	"wanza.et/server/internal/notification"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/realtime"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB            *postgres.DB
+	Clock         clockwork.Clock
+	Events        *realtime.Hub
+	Notifications *notification.Service
+	Dispatch      *dispatch.Service
+	Lifecycle     *accountlifecycle.Service
+}

@@ -1,0 +1,83 @@
+// Package app wires the server together, starts it and shuts it down.
+package app
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"net/http"
+	"os"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"golang.org/x/crypto/bcrypt"
+
+	"wanza.et/server/internal/config"
+	"wanza.et/server/internal/httpapi"
+	"wanza.et/server/internal/jobs"
+	"wanza.et/server/internal/mail"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/realtime"
+)
+
+// Options holds what an entry point hands to the server.
+type Options struct {
+	Config config.Config
+	Mailer mail.Mailer
+	Clock  clockwork.Clock
+	// BcryptCost is bcrypt.DefaultCost when zero.
+	BcryptCost int
+}
+
+// App is one server instance.
+type App struct {
+	Router   http.Handler
+	Services *httpapi.Handler
+	Jobs     []jobs.Job
+
+	config    config.Config
+	scheduler *jobs.Scheduler
+}
+
+// New connects to PostgreSQL and builds the services. It does not need Redis to answer. Call Close when done.
+func New(ctx context.Context, options Options) (*App, error) {
+	options.BcryptCost = cmp.Or(options.BcryptCost, bcrypt.DefaultCost)
+	redisOptions, err := redis.ParseURL(options.Config.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisOptions.ContextTimeoutEnabled = true
+	if err := os.MkdirAll(options.Config.UploadDirectory, 0o700); err != nil {
+		return nil, fmt.Errorf("create UPLOAD_DIRECTORY: %w", err)
+	}
+	database, err := postgres.Connect(ctx, options.Config.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	redisClient := redis.NewClient(redisOptions)
+
+	// Instances share a queue and a channel exactly when they share a database.
+	namespace := "wanza:" + database.Pool.Config().ConnConfig.Database
+	scheduler := jobs.NewScheduler(redisClient, namespace)
+	services := newServices(options, database, redisClient, realtime.NewHub(redisClient, namespace), scheduler)
+	instance := &App{Services: services, Jobs: listJobs(services), config: options.Config, scheduler: scheduler}
+	if instance.Router, err = httpapi.NewRouter(services); err != nil {
+		instance.Close()
+		return nil, err
+	}
+	return instance, nil
+}
+
+// CheckRedis returns an error that names the setting to correct when Redis does not answer.
+func (a *App) CheckRedis(ctx context.Context) error {
+	if err := a.Services.Redis.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("cannot connect to Redis; start it or set REDIS_URL: %w", err)
+	}
+	return nil
+}
+
+// Close releases the connections to PostgreSQL and Redis.
+func (a *App) Close() {
+	_ = a.Services.Redis.Close()
+	a.Services.DB.Pool.Close()
+}

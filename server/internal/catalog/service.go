@@ -1,0 +1,14 @@
+// Package catalog implements providers' services, products and stock.
+package catalog
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"wanza.et/server/internal/postgres"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB    *postgres.DB
+	Clock clockwork.Clock
+}

@@ -1,0 +1,20 @@
+// Package notification implements the inbox and the emails about its unread entries.
+package notification
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"wanza.et/server/internal/jobs"
+	"wanza.et/server/internal/mail"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/realtime"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB     *postgres.DB
+	Clock  clockwork.Clock
+	Events *realtime.Hub
+	Jobs   *jobs.Scheduler
+	Mailer mail.Mailer
+}

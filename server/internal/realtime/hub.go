@@ -1,0 +1,119 @@
+// Package realtime delivers events to users' WebSockets on every server instance.
+//
+// A socket is in its user's room. A booking's room is the rooms of its client and its provider, which the
+// publisher names with each event, so no membership outlives a change of provider.
+package realtime
+
+import (
+	"encoding/json"
+	"log/slog"
+	"slices"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+
+	"wanza.et/server/api"
+)
+
+const maxSocketsPerUser = 10
+
+// Event is one WebSocket frame. Data is the contract's schema for Type.
+type Event struct {
+	Type api.EventType `json:"type"`
+	Data any           `json:"data"`
+}
+
+// command tells every instance to send Frame to the users' sockets or, without a Frame, to close them.
+type command struct {
+	InstanceID      uuid.UUID       `json:"instanceId"`
+	UserIDs         []uuid.UUID     `json:"userIds"`
+	Frame           json.RawMessage `json:"frame,omitempty"`
+	ExceptSessionID uuid.UUID       `json:"exceptSessionId,omitzero"`
+}
+
+// Hub tracks this instance's sockets. Its methods never wait for a socket or for Redis.
+type Hub struct {
+	relay         *relay
+	mutex         sync.RWMutex
+	socketsByUser map[uuid.UUID][]*socket
+}
+
+// NewHub returns a hub that shares events with the instances that use the same Redis channel.
+func NewHub(redisClient *redis.Client, channel string) *Hub {
+	hub := &Hub{socketsByUser: map[uuid.UUID][]*socket{}}
+	hub.relay = newRelay(redisClient, channel)
+	return hub
+}
+
+// Publish sends event to every socket of userIDs. Call it after the commit.
+func (h *Hub) Publish(event Event, userIDs ...uuid.UUID) {
+	if frame, ok := encodeFrame(event); ok {
+		h.dispatch(command{UserIDs: userIDs, Frame: frame})
+	}
+}
+
+// Disconnect closes userID's sockets, except those of exceptSessionID; pass uuid.Nil to close all.
+func (h *Hub) Disconnect(userID, exceptSessionID uuid.UUID) {
+	h.dispatch(command{UserIDs: []uuid.UUID{userID}, ExceptSessionID: exceptSessionID})
+}
+
+func (h *Hub) dispatch(message command) {
+	h.applyCommand(message)
+	h.relay.enqueue(message)
+}
+
+func (h *Hub) applyCommand(message command) {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	for _, userID := range message.UserIDs {
+		for _, target := range h.socketsByUser[userID] {
+			if message.Frame != nil {
+				target.send(message.Frame)
+			} else if target.sessionID != message.ExceptSessionID {
+				target.close()
+			}
+		}
+	}
+}
+
+func (h *Hub) forEachSocket(visit func(*socket)) {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	for _, sockets := range h.socketsByUser {
+		for _, target := range sockets {
+			visit(target)
+		}
+	}
+}
+
+func (h *Hub) addSocket(userID uuid.UUID, added *socket) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	sockets := h.socketsByUser[userID]
+	if len(sockets) >= maxSocketsPerUser {
+		sockets[0].close()
+		sockets = sockets[1:]
+	}
+	h.socketsByUser[userID] = append(sockets, added)
+	if h.relay.isUnavailable.Load() {
+		sendRelayState(added, false)
+	}
+}
+
+func (h *Hub) removeSocket(userID uuid.UUID, removed *socket) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.socketsByUser[userID] = slices.DeleteFunc(h.socketsByUser[userID], func(s *socket) bool { return s == removed })
+	if len(h.socketsByUser[userID]) == 0 {
+		delete(h.socketsByUser, userID)
+	}
+}
+
+func encodeFrame(event Event) ([]byte, bool) {
+	frame, err := json.Marshal(event)
+	if err != nil {
+		slog.Error("encode event", "type", event.Type, "error", err)
+	}
+	return frame, err == nil
+}

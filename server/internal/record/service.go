@@ -1,0 +1,11 @@
+// Package record implements each patient's list of visits, prescriptions and results.
+package record
+
+import (
+	"wanza.et/server/internal/postgres"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB *postgres.DB
+}

@@ -1,0 +1,14 @@
+// Package review implements reviews and providers' ratings.
+package review
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"wanza.et/server/internal/postgres"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB    *postgres.DB
+	Clock clockwork.Clock
+}

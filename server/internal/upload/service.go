@@ -1,0 +1,15 @@
+// Package upload implements stored files and who may download them.
+package upload
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"wanza.et/server/internal/postgres"
+)
+
+// Service holds the package's use cases.
+type Service struct {
+	DB        *postgres.DB
+	Clock     clockwork.Clock
+	Directory string
+}
