@@ -1,0 +1,68 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { colors, radii } from '../../styles/theme';
+import { getFontFamily, textPresets } from '../../styles/typography';
+import { AppText } from './AppText';
+import { controlStyle, Field, type FieldProps } from './Field';
+import type { ChoiceProps, Option } from './SegmentedControl';
+
+function renderChevron(): ReactElement {
+  return <ChevronDown size={20} color={colors.primary} />;
+}
+
+function renderOption({ label }: Option<unknown>): ReactElement {
+  return (
+    <AppText preset="input" style={styles.option}>
+      {label}
+    </AppText>
+  );
+}
+
+/** A compact choice from a long list of short labels. */
+export function DropdownField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: FieldProps & ChoiceProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const placeholder = t('common.choose');
+  const fontFamily = getFontFamily(placeholder, 'Regular');
+  return (
+    <Field {...field}>
+      <Dropdown
+        accessibilityLabel={field.label}
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={value}
+        placeholder={placeholder}
+        autoScroll={false}
+        onChange={(option: Option<Value>) => onChange(option.value)}
+        renderItem={renderOption}
+        renderRightIcon={renderChevron}
+        activeColor={colors.primaryTint}
+        style={[styles.box, Boolean(field.error) && styles.invalid]}
+        containerStyle={styles.list}
+        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextStyle={[styles.text, { fontFamily }]}
+        placeholderStyle={[styles.text, { fontFamily, color: colors.textSecondary }]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...controlStyle, paddingHorizontal: 12 },
+  invalid: { borderColor: colors.danger },
+  list: { overflow: 'hidden', borderRadius: radii.control },
+  option: { padding: 12 },
+  text: {
+    fontSize: textPresets.input.fontSize,
+    lineHeight: textPresets.input.lineHeight,
+    color: colors.text,
+  },
+});

@@ -1,0 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../styles/theme';
+import { AppText } from './AppText';
+import { controlStyle, Field, type FieldProps } from './Field';
+import type { Icon } from './Icon';
+import { Stack } from './layout';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps extends FieldProps {
+  valueText?: string;
+  /** A second, smaller line under the value. */
+  note?: string;
+  placeholder?: string;
+  icon?: Icon;
+  onPress(): void;
+}
+
+/** A field whose value is chosen in a sheet or a system picker. */
+export function PickerField({
+  valueText,
+  note,
+  placeholder,
+  icon: FieldIcon = ChevronDown,
+  onPress,
+  ...field
+}: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const text = valueText ?? placeholder ?? t('common.choose');
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${text}`}
+        onPress={() => onPress()}
+        style={[styles.box, Boolean(field.error) && styles.invalid]}
+      >
+        <Stack $fill $gap={0}>
+          <AppText preset="input" color={valueText ? 'text' : 'textSecondary'}>
+            {text}
+          </AppText>
+          {note ? (
+            <AppText preset="caption" color="textSecondary">
+              {note}
+            </AppText>
+          ) : null}
+        </Stack>
+        <FieldIcon size={20} color={colors.primary} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...controlStyle,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  invalid: { borderColor: colors.danger },
+});

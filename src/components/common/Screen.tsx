@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { colors, spacing } from '../../styles/theme';
+import { useIsTabScreen } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+import type { QueryState } from './QueryContent';
+
+/** The gutter and gaps of a screen's scrolling content. */
+export const contentStyle: ViewStyle = { flexGrow: 1, gap: spacing.gap, padding: spacing.gutter };
+
+interface ScreenProps {
+  /** A Header, HeaderSurface or GradientHeader. */
+  header: ReactNode;
+  children: ReactNode;
+  /** Actions pinned at the bottom. */
+  footer?: ReactNode;
+  /** The screen's main query, for pull to refresh and the offline banner. */
+  query?: QueryState;
+  /** Pass false when the child is a list or a map. */
+  isScrollable?: boolean;
+}
+
+/** The frame of a screen. App keeps it above the keyboard. */
+export function Screen({
+  header,
+  children,
+  footer,
+  query,
+  isScrollable = true,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
+  const refreshControl = useRefreshControl(query?.refetch);
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+      {header}
+      <OfflineBanner query={query} />
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={contentStyle}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gap }]}>{footer}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  footer: {
+    gap: 8,
+    paddingTop: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,43 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../styles/theme';
+import { IconButton } from './IconButton';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps extends TextBoxProps {
+  /** Also the accessible label. */
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextBox
+      role="searchbox"
+      aria-label={props.placeholder}
+      autoCapitalize="none"
+      // The keyboard must not turn one drug's name into another's.
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_SEARCH_LENGTH}
+      leading={<Search size={18} color={colors.textSecondary} />}
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label={t('common.clear')}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}

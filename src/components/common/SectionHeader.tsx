@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { sizes } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Row } from './layout';
+import { Touchable } from './Touchable';
+
+// The negative margin keeps the 44 dp touch target from widening the gaps around the header.
+const Container = styled(Row)`
+  min-height: ${sizes.touchTarget}px;
+  margin: -4px 0px -8px;
+`;
+
+const Action = styled(Touchable)`
+  min-width: ${sizes.touchTarget}px;
+  min-height: ${sizes.touchTarget}px;
+  align-items: flex-end;
+  justify-content: center;
+`;
+
+export interface LabeledAction {
+  label: string;
+  onPress(): void;
+}
+
+export function SectionHeader({
+  title,
+  action,
+}: {
+  title: string;
+  action?: LabeledAction;
+}): ReactElement {
+  return (
+    <Container $spread>
+      <AppText role="heading" preset="heading">
+        {title}
+      </AppText>
+      {action && (
+        <Action onPress={() => action.onPress()}>
+          <AppText preset="label" color="primary">
+            {action.label}
+          </AppText>
+        </Action>
+      )}
+    </Container>
+  );
+}

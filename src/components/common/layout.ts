@@ -1,0 +1,33 @@
+import styled from 'styled-components/native';
+import { colors, radii, spacing } from '../../styles/theme';
+
+/** A column. `$fill` takes the free space of its parent. */
+export const Stack = styled.View<{
+  $gap?: number;
+  $fill?: boolean;
+  $align?: 'flex-start' | 'center' | 'flex-end';
+}>`
+  gap: ${({ $gap = spacing.gap }) => $gap}px;
+  align-items: ${({ $align }) => $align ?? 'stretch'};
+  ${({ $fill }) => ($fill ? 'flex: 1;' : '')}
+`;
+
+/** A row with centred items. `$spread` pushes them to both ends. */
+export const Row = styled(Stack)<{ $spread?: boolean; $wrap?: boolean }>`
+  flex-direction: row;
+  align-items: ${({ $align }) => $align ?? 'center'};
+  justify-content: ${({ $spread }) => ($spread ? 'space-between' : 'flex-start')};
+  flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};
+`;
+
+/** The mint strip that holds a card's key facts. */
+export const Band = styled(Row)`
+  padding: 10px 12px;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.primaryTint};
+`;
+
+export const Divider = styled.View`
+  height: 1px;
+  background-color: ${colors.border};
+`;

@@ -1,0 +1,4 @@
+// PLACEHOLDER(dispatch)
+export function DriverListener(): null {
+  return null;
+}

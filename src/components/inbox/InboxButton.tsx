@@ -1,0 +1,4 @@
+// PLACEHOLDER(messaging)
+export function InboxButton(_props: { isOnGradient?: boolean }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(messaging)
+export function NotificationListener(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(messaging)
+export function OnDutySwitch(): null {
+  return null;
+}

@@ -1,0 +1,102 @@
+import Building from 'lucide-react-native/icons/building';
+import House from 'lucide-react-native/icons/house';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/RuntimeContext';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useListAddresses } from '../../services/api';
+import { MenuRow, Notice, PermissionNotice, Sheet } from '../common';
+import { AreaList } from './AreaList';
+import {
+  createLocationChoice,
+  createSavedLocationChoice,
+  type LocationChoice,
+} from './locationChoice';
+import { MapPinModal } from './MapPinModal';
+
+interface LocationSheetProps {
+  title: string;
+  value?: LocationChoice;
+  /** Pass false when signed out, or when the form edits a saved address. */
+  offersSavedAddresses?: boolean;
+  onChange(choice: LocationChoice): void;
+  onClose(): void;
+}
+
+/** Offers the current location, saved addresses, a map pin and the bundled areas. */
+export function LocationSheet({
+  title,
+  value,
+  offersSavedAddresses = true,
+  onChange,
+  onClose,
+}: LocationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const { status, requestPosition } = useCurrentPosition();
+  const addresses = useListAddresses({ query: { enabled: offersSavedAddresses } });
+  const [view, setView] = useState<'sources' | 'map' | 'areas'>('sources');
+  // Text that the user typed survives a change of position; a saved address's text does not.
+  const typedText = value?.savedAddress ? '' : value?.place.text;
+
+  function finishWith(choice: LocationChoice): void {
+    onChange(choice);
+    onClose();
+  }
+
+  async function chooseCurrentLocation(): Promise<void> {
+    const position = await requestPosition();
+    if (position) {
+      finishWith(createLocationChoice('device', position, typedText));
+    }
+  }
+
+  if (view === 'areas') {
+    return (
+      <Sheet title={t('location.area')} onClose={onClose}>
+        <AreaList onSelect={area => finishWith(createLocationChoice('area', area, typedText))} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {status === 'denied' && <PermissionNotice permission="location" />}
+      {status === 'unavailable' && <Notice tone="failed" message={t('location.unavailable')} />}
+      <MenuRow
+        icon={LocateFixed}
+        title={t('location.current')}
+        subtitle={status === 'locating' ? t('location.locating') : undefined}
+        onPress={chooseCurrentLocation}
+      />
+      {offersSavedAddresses &&
+        addresses.data?.items.map(address => (
+          <MenuRow
+            key={address.id}
+            icon={House}
+            title={address.label}
+            subtitle={address.text}
+            onPress={() => finishWith(createSavedLocationChoice(address))}
+          />
+        ))}
+      {MapView && (
+        <MenuRow icon={MapPin} title={t('location.map')} onPress={() => setView('map')} />
+      )}
+      <MenuRow
+        icon={Building}
+        title={t('location.area')}
+        subtitle={t('location.areaHint')}
+        onPress={() => setView('areas')}
+      />
+      {MapView && view === 'map' && (
+        <MapPinModal
+          MapView={MapView}
+          initialPosition={value?.place}
+          onConfirm={position => finishWith(createLocationChoice('pin', position, typedText))}
+          onClose={() => setView('sources')}
+        />
+      )}
+    </Sheet>
+  );
+}

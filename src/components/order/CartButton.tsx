@@ -1,0 +1,4 @@
+// PLACEHOLDER(orders)
+export function CartButton(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(rides)
+export function RunningRideCard(): null {
+  return null;
+}

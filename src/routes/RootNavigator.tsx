@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { DriverListener } from '../components/driver/DriverListener';
+import { NotificationListener } from '../components/inbox/NotificationListener';
+import { AccountListener } from '../components/shell/AccountListener';
+import { RealtimeListener } from '../components/shell/RealtimeListener';
+import { useOptionalUser } from '../contexts/UserContext';
+import { colors } from '../styles/theme';
+import { screensByGate, selectGate } from './gates';
+import { navigationRef } from './navigationRef';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.danger,
+  },
+};
+
+/** Mounts the screens and listeners that the user's role and status allow. */
+export function RootNavigator(): ReactElement {
+  const user = useOptionalUser();
+  const gate = selectGate(user);
+  return (
+    <>
+      {user && <AccountListener />}
+      {user && <RealtimeListener />}
+      {/* The key discards the previous gate's history and open sheets. */}
+      <NavigationContainer key={gate} ref={navigationRef} theme={navigationTheme}>
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(screensByGate[gate]).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof StackParams}
+                component={component as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+          {user?.status === 'active' && <NotificationListener />}
+          {gate === 'driver' && <DriverListener />}
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </>
+  );
+}

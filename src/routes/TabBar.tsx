@@ -1,0 +1,91 @@
+import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, type Icon, PopIn, Touchable } from '../components/common';
+import { colors } from '../styles/theme';
+
+export function createTabOptions(
+  title: string,
+  TabIcon: Icon,
+  badgeCount = 0,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    headerShown: false,
+    tabBarBadge: badgeCount || undefined,
+    tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+  };
+}
+
+/** Unlike the library's bar, this one grows with its labels, which Ethiopic text and large fonts need. */
+export function renderTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textSecondary';
+        const handlePress = (): void => {
+          if (
+            !navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
+              .defaultPrevented
+          ) {
+            navigation.navigate(route.name);
+          }
+        };
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={handlePress}
+            style={styles.tab}
+          >
+            {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
+            <AppText
+              preset="caption"
+              weight="SemiBold"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {title}
+            </AppText>
+            {tabBarBadge !== undefined && (
+              <PopIn key={tabBarBadge} style={styles.badge}>
+                <AppText preset="tag" color="onPrimary" maxFontSizeMultiplier={1}>
+                  {tabBarBadge}
+                </AppText>
+              </PopIn>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 7 },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    left: '54%',
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: 9,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,3 @@
+export * from './ApiError';
+export * from './generated/client';
+export * from './generated/client.schemas';

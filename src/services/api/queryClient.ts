@@ -1,0 +1,51 @@
+import { type Query, QueryClient } from '@tanstack/react-query';
+
+/** How long a response stays readable offline. A timer overflows above 24 days. */
+export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+
+const SEARCH_CACHE_MAX_AGE_MS = 5 * 60 * 1000;
+
+/** Bookings, the profile and visited providers. Searches, slots, offers and admin data are not stored. */
+const PERSISTED_PATHS = [
+  /^\/bookings/,
+  /^\/me(?!\/driver\/(offers|presence)|\/provider\/(catalog|drivers))/,
+  /^\/providers\/(?!search)[^/]+$/,
+];
+
+/** A generated query key holds its request path; usePagedQuery appends to it. */
+function getPath(query: Query): string {
+  return String(query.queryKey[0]);
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    // `always` attempts each request, so a write fails at once offline and is never queued.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        gcTime: CACHE_MAX_AGE_MS,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  for (const path of ['/providers/search', '/drugs/search']) {
+    queryClient.setQueryDefaults([path], { gcTime: SEARCH_CACHE_MAX_AGE_MS });
+  }
+  return queryClient;
+}
+
+/** Unlike the default predicate, this keeps a query whose last refetch failed offline. */
+export function shouldPersistQuery(query: Query): boolean {
+  return (
+    query.state.data !== undefined && PERSISTED_PATHS.some(pattern => pattern.test(getPath(query)))
+  );
+}
+
+/** Refetches the mounted queries whose path starts with one of pathPrefixes, and marks the others stale. */
+export function invalidatePaths(queryClient: QueryClient, pathPrefixes: string[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: query => pathPrefixes.some(prefix => getPath(query).startsWith(prefix)),
+  });
+}

@@ -1,0 +1,36 @@
+import areaList from '../assets/areas.json';
+import type { Language } from '../services/api';
+import type { Coordinates } from '../services/platform/types';
+
+/** A city, or a sub-city of Addis Ababa, with its name in each language. The API stores `en`. */
+export type Area = Coordinates & Record<Language, string>;
+
+export const areas: Area[] = areaList;
+
+/** About 15 km. Near the equator, degrees of latitude and longitude are almost equally long. */
+const MAX_AREA_DISTANCE_DEGREES = 0.135;
+
+/** Names a position without geocoding. Returns undefined far from every bundled area. */
+export function findNearestArea(position: Coordinates): Area | undefined {
+  const getDistance = (area: Area): number =>
+    Math.hypot(area.lat - position.lat, area.lng - position.lng);
+  const nearest = areas.reduce((best, area) =>
+    getDistance(area) < getDistance(best) ? area : best,
+  );
+  return getDistance(nearest) <= MAX_AREA_DISTANCE_DEGREES ? nearest : undefined;
+}
+
+/** Returns the English name of the area's city. */
+export function getCityName(area: Area): string {
+  return area.en.replace(/^.*, /, '');
+}
+
+/** Translates an area name from the API. An unknown name stays as it is. */
+export function translateAreaName(englishName: string, language: Language): string {
+  return areas.find(area => area.en === englishName)?.[language] ?? englishName;
+}
+
+export function searchAreas(text: string): Area[] {
+  const query = text.trim().toLowerCase();
+  return areas.filter(area => `${area.en} ${area.am} ${area.om}`.toLowerCase().includes(query));
+}

@@ -1,0 +1,141 @@
+import type { TFunction } from 'i18next';
+import {
+  addDays,
+  type CalendarName,
+  type DateValue,
+  getToday,
+  toDateParts,
+  toLocalDate,
+  toLocalMoment,
+} from './calendar';
+
+export type ClockName = 'international' | 'ethiopian';
+
+/** All results are in Addis Ababa time. A `calendar` parameter defaults to the user's. */
+export interface DateFormatter {
+  calendar: CalendarName;
+  otherCalendar: CalendarName;
+  clock: ClockName;
+  listMonthNames(calendar?: CalendarName): string[];
+  /** "Tue" */
+  formatWeekday(value: DateValue): string;
+  /** "12 Jan" or "Tir 4" */
+  formatDayAndMonth(value: DateValue, calendar?: CalendarName): string;
+  /** "January 2027" */
+  formatMonthAndYear(value: DateValue, calendar?: CalendarName): string;
+  /** "Tue, 12 Jan", or formatFullDate for a date more than 10 months away. */
+  formatDate(value: DateValue): string;
+  /** "12 Jan 2027" */
+  formatFullDate(value: DateValue, calendar?: CalendarName): string;
+  /** "Yesterday", "Today", "Tomorrow" or formatDate. */
+  formatRelativeDate(value: DateValue): string;
+  /** "10:00" */
+  format24HourTime(value: DateValue): string;
+  /** "4:00 in the morning" */
+  formatEthiopianTime(value: DateValue): string;
+  /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)". */
+  formatTime(value: DateValue): string;
+  /** "Today · 10:00" */
+  formatDateTime(value: DateValue): string;
+  /** The second line of a confirmation, in the calendar and clock that the user did not choose. */
+  formatAlternateDateTime(value: DateValue): string;
+  /** "just now", "20 min ago", "2 days ago" */
+  formatElapsed(value: DateValue, now?: number): string;
+  /** "45 min", "3 h", "2 days", rounded down. */
+  formatDuration(minutes: number): string;
+  /** "6 years" or "4 months" */
+  formatAge(birthDate: string): string;
+}
+
+const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
+const MINUTES_PER_DAY = 24 * 60;
+const MAX_MONTHS_WITHOUT_YEAR = 10;
+
+export function createDateFormatter(
+  t: TFunction,
+  userCalendar: CalendarName,
+  clock: ClockName,
+): DateFormatter {
+  const formatter: DateFormatter = {
+    calendar: userCalendar,
+    otherCalendar: userCalendar === 'gregorian' ? 'ethiopian' : 'gregorian',
+    clock,
+    listMonthNames: (calendar = userCalendar) =>
+      t(`date.${calendar}.months`, { returnObjects: true }),
+    formatWeekday: value =>
+      t('date.shortWeekdays', { returnObjects: true })[toLocalMoment(value).day()],
+    formatDayAndMonth(value, calendar = userCalendar) {
+      const { month, day } = toDateParts(value, calendar);
+      const monthName = t(`date.${calendar}.shortMonths`, { returnObjects: true })[month - 1];
+      return t(`date.${calendar}.dayAndMonth`, { day, month: monthName });
+    },
+    formatMonthAndYear(value, calendar = userCalendar) {
+      const { year, month } = toDateParts(value, calendar);
+      return `${formatter.listMonthNames(calendar)[month - 1]} ${year}`;
+    },
+    formatDate(value) {
+      if (Math.abs(toLocalMoment(value).diff(Date.now(), 'months')) > MAX_MONTHS_WITHOUT_YEAR) {
+        return formatter.formatFullDate(value);
+      }
+      return t('date.weekdayAndDate', {
+        weekday: formatter.formatWeekday(value),
+        date: formatter.formatDayAndMonth(value),
+      });
+    },
+    formatFullDate: (value, calendar = userCalendar) =>
+      t(`date.${calendar}.fullDate`, {
+        date: formatter.formatDayAndMonth(value, calendar),
+        year: toDateParts(value, calendar).year,
+      }),
+    formatRelativeDate(value) {
+      const today = getToday();
+      const names = {
+        [addDays(today, -1)]: t('date.yesterday'),
+        [today]: t('date.today'),
+        [addDays(today, 1)]: t('date.tomorrow'),
+      };
+      return names[toLocalDate(value)] ?? formatter.formatDate(value);
+    },
+    format24HourTime: value => toLocalMoment(value).format('HH:mm'),
+    formatEthiopianTime(value) {
+      const local = toLocalMoment(value);
+      // Ethiopian hours count from 06:00 and from 18:00.
+      const hour = (local.hour() + 6) % 12 || 12;
+      const period = DAY_PERIODS[Math.floor(local.hour() / 6)];
+      return t(`date.ethiopianTime.${period}`, { time: `${hour}:${local.format('mm')}` });
+    },
+    formatTime: value =>
+      clock === 'ethiopian'
+        ? `${formatter.formatEthiopianTime(value)} (${formatter.format24HourTime(value)})`
+        : formatter.format24HourTime(value),
+    formatDateTime: value =>
+      `${formatter.formatRelativeDate(value)} · ${formatter.formatTime(value)}`,
+    formatAlternateDateTime(value) {
+      const date = formatter.formatDayAndMonth(value, formatter.otherCalendar);
+      return clock === 'ethiopian'
+        ? t('date.inInternationalTime', { date, time: formatter.format24HourTime(value) })
+        : t('date.inEthiopianTime', { date, time: formatter.formatEthiopianTime(value) });
+    },
+    formatElapsed(value, now = Date.now()) {
+      const minutes = toLocalMoment(now).diff(toLocalMoment(value), 'minutes');
+      return minutes < 1
+        ? t('date.justNow')
+        : t('date.elapsed', { duration: formatter.formatDuration(minutes) });
+    },
+    formatDuration(minutes) {
+      if (minutes < 60) {
+        return t('date.minutes', { count: Math.floor(minutes) });
+      }
+      return minutes < MINUTES_PER_DAY
+        ? t('date.hours', { count: Math.floor(minutes / 60) })
+        : t('date.days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+    },
+    formatAge(birthDate) {
+      const monthCount = toLocalMoment(getToday()).diff(toLocalMoment(birthDate), 'months');
+      return monthCount < 12
+        ? t('date.months', { count: monthCount })
+        : t('date.years', { count: Math.floor(monthCount / 12) });
+    },
+  };
+  return formatter;
+}
