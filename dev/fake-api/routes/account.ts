@@ -1,0 +1,10 @@
+// PLACEHOLDER(accounts)
+import type { FakeRoutes } from '../types';
+
+export interface AccountState {}
+
+export function createAccountState(): AccountState {
+  return {};
+}
+
+export const accountRoutes: FakeRoutes = {};

@@ -1,0 +1,10 @@
+// PLACEHOLDER(bookings)
+import type { FakeRoutes } from '../types';
+
+export interface BookingState {}
+
+export function createBookingState(): BookingState {
+  return {};
+}
+
+export const bookingRoutes: FakeRoutes = {};

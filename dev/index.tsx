@@ -1,0 +1,4 @@
+import { mountApp } from './mountApp';
+import { browserServices } from './stand-ins/browserServices';
+
+mountApp(browserServices);

@@ -1,0 +1,4 @@
+// PLACEHOLDER(accounts)
+import type { Scenario } from './types';
+
+export const accountScenarios: Scenario[] = [];

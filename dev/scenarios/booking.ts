@@ -1,0 +1,4 @@
+// PLACEHOLDER(bookings)
+import type { Scenario } from './types';
+
+export const bookingScenarios: Scenario[] = [];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(orders)
+import type { Scenario } from './types';
+
+export const catalogScenarios: Scenario[] = [];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(dispatch)
+import type { Scenario } from './types';
+
+export const driverScenarios: Scenario[] = [];

@@ -1,0 +1,26 @@
+import { accountScenarios } from './account';
+import { adminScenarios } from './admin';
+import { bookingScenarios } from './booking';
+import { catalogScenarios } from './catalog';
+import { driverScenarios } from './driver';
+import { messagingScenarios } from './messaging';
+import { profileScenarios } from './profile';
+import { reviewScenarios } from './review';
+import { rideScenarios } from './ride';
+import { scheduleScenarios } from './schedule';
+import { searchScenarios } from './search';
+import type { Scenario } from './types';
+
+export const scenarios: Scenario[] = [
+  ...accountScenarios,
+  ...adminScenarios,
+  ...bookingScenarios,
+  ...catalogScenarios,
+  ...driverScenarios,
+  ...messagingScenarios,
+  ...profileScenarios,
+  ...reviewScenarios,
+  ...rideScenarios,
+  ...scheduleScenarios,
+  ...searchScenarios,
+];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(messaging)
+import type { Scenario } from './types';
+
+export const messagingScenarios: Scenario[] = [];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(admin)
+import type { Scenario } from './types';
+
+export const profileScenarios: Scenario[] = [];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(rides)
+import type { Scenario } from './types';
+
+export const rideScenarios: Scenario[] = [];

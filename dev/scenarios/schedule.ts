@@ -1,0 +1,4 @@
+// PLACEHOLDER(appointments)
+import type { Scenario } from './types';
+
+export const scheduleScenarios: Scenario[] = [];

@@ -1,0 +1,4 @@
+// PLACEHOLDER(search)
+import type { Scenario } from './types';
+
+export const searchScenarios: Scenario[] = [];

@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import type { StackParams } from '../../src/routes/types';
+import type { FakeApi } from '../fake-api/FakeApi';
+import type { DeviceSetup } from '../fake-api/fakeDevice';
+
+/** A route name and its params. */
+export type RouteTarget = {
+  [Name in keyof StackParams]: [Name, StackParams[Name]?];
+}[keyof StackParams];
+
+export interface AppSetup extends DeviceSetup {
+  /** Opens on top of the user's first screen. */
+  route?: RouteTarget;
+  /** False acts as an Android build without a Maps key. */
+  hasMap?: boolean;
+  /** Changes the fake API's records or routes before the app starts. */
+  prepare?(api: FakeApi): void;
+}
+
+/** One screen in one state. Screenshots, the axe run and the render test all use the same list. */
+export interface Scenario extends AppSetup {
+  /** `<area>/<screen>[-<state>]` */
+  name: string;
+  /** Returns the labels or texts to press in order, to reach a sheet or a later step. */
+  listPresses?(t: TFunction): string[];
+  /** Also captures the screen while loading, after an error and offline. */
+  hasNetworkStates?: boolean;
+}

@@ -1,0 +1,38 @@
+import { expect, type Page } from '@playwright/test';
+import type { Scenario } from '../../dev/scenarios/types';
+import { i18n } from '../../src/translations';
+
+/** Time for a sheet to measure its content and settle. */
+const LAYOUT_DELAY_MS = 300;
+
+async function pressByLabelOrText(page: Page, label: string) {
+  const labelMatches = page.getByLabel(label, { exact: true }).filter({ visible: true });
+  const textMatches = page.getByText(label, { exact: true }).filter({ visible: true });
+  await labelMatches.or(textMatches).first().waitFor();
+  await ((await labelMatches.count()) > 0 ? labelMatches : textMatches).last().click();
+}
+
+export async function openScenario(
+  page: Page,
+  scenario: Scenario,
+  language = 'en',
+  network = 'online',
+) {
+  await page.goto(
+    `${process.env.PREVIEW_URL}fake.html?${new URLSearchParams({ scenario: scenario.name, language, network })}`,
+  );
+  await page.locator('body[data-ready]').waitFor();
+  if (network === 'online') {
+    const t = i18n.getFixedT(language);
+    for (const label of scenario.listPresses?.(t) ?? []) {
+      await pressByLabelOrText(page, label);
+    }
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  }
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate('document.fonts.ready');
+}
+
+export function saveScreenshot(page: Page, scenario: Scenario, variant: string) {
+  return page.screenshot({ path: `screenshots/${scenario.name}.${variant}.png` });
+}
