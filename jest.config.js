@@ -1,3 +1,6 @@
+// A zone west of UTC exposes any date that depends on the device's time zone.
+process.env.TZ = 'America/Los_Angeles';
+
 const untranspiledPackages = [
   'react-native',
   '@react-native',

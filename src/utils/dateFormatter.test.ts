@@ -1,0 +1,57 @@
+import { i18n } from '../translations';
+import { createDateFormatter } from './dateFormatter';
+
+const english = createDateFormatter(i18n.getFixedT('en'), 'gregorian', 'international');
+const amharic = createDateFormatter(i18n.getFixedT('am'), 'ethiopian', 'ethiopian');
+const oromo = createDateFormatter(i18n.getFixedT('om'), 'ethiopian', 'ethiopian');
+
+it.each([
+  ['2027-09-11', 'Pagume 6, 2019'],
+  ['2027-09-12', 'Meskerem 1, 2020'],
+])('shows %s as %s in the Ethiopian calendar', (date, expectedText) => {
+  expect(english.formatFullDate(date, 'ethiopian')).toBe(expectedText);
+});
+
+it.each([
+  ['06:00', '12:00 in the morning'],
+  ['10:00', '4:00 in the morning'],
+  ['12:30', '6:30 in the afternoon'],
+  ['19:00', '1:00 in the evening'],
+  ['00:15', '6:15 at night'],
+])('shows %s as %s on the Ethiopian clock', (time, expectedText) => {
+  expect(english.formatEthiopianTime(`2027-01-12T${time}:00+03:00`)).toBe(expectedText);
+});
+
+it('shows the 24-hour time beside the Ethiopian time', () => {
+  expect(amharic.formatTime('2027-01-12T07:00:00Z')).toBe('ከጠዋቱ 4:00 (10:00)');
+});
+
+it('confirms an English time in the Ethiopian calendar and clock', () => {
+  expect(english.formatAlternateDateTime('2027-01-12T07:00:00Z')).toBe(
+    'Tir 4, 4:00 in the morning, Ethiopian time',
+  );
+});
+
+it('names the Ethiopian month in Afaan Oromo', () => {
+  expect(oromo.formatFullDate('2027-01-12')).toBe('Amajjii 4, 2019');
+});
+
+it('keeps the day of a birth date', () => {
+  expect(english.formatFullDate('2022-02-01')).toBe('1 Feb 2022');
+});
+
+it('shows midnight in Dubai as 23:00 on the previous Addis Ababa date', () => {
+  expect(english.formatDateTime('2027-01-15T00:00:00+04:00')).toBe('Thu, 14 Jan · 23:00');
+});
+
+it('starts tomorrow at midnight in Addis Ababa', () => {
+  expect(english.formatRelativeDate('2027-01-11T21:00:00Z')).toBe('Tomorrow');
+});
+
+it.each([
+  ['2026-09-01', '4 months'],
+  ['2021-01-12', '5 years'],
+  ['2021-01-11', '6 years'],
+])('gives someone born on %s the age %s', (birthDate, expectedAge) => {
+  expect(english.formatAge(birthDate)).toBe(expectedAge);
+});
