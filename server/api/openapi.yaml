@@ -2173,6 +2173,10 @@ components:
           type: string
           maxLength: 500
           description: Required for rejected and suspended.
+        submittedAt:
+          type: string
+          format: date-time
+          description: The submission that the admin saw. A later one is a 409 application_changed.
     AccountDeletion:
       type: object
       required: [ password ]
