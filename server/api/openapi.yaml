@@ -3056,12 +3056,17 @@ components:
       enum:
         - name_missing
         - name_too_long
+        - text_too_long
         - price_missing
         - price_invalid
         - price_ambiguous
+        - price_zero
         - stock_missing
         - stock_invalid
+        - stock_ambiguous
         - prescription_invalid
+        - pack_size_missing
+        - extra_cells
         - duplicate
     ImportRow:
       type: object
@@ -3094,7 +3099,7 @@ components:
         - rows
       properties:
         isApplied: { type: boolean }
-        headerRowNumber: { type: integer }
+        headerRowNumber: { type: integer, description: 0 when the file has no header row. }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         columnMapping: { $ref: '#/components/schemas/ColumnMapping' }
         newCount: { type: integer }
