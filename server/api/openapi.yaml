@@ -3379,6 +3379,9 @@ components:
         isOnline: { type: boolean }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
+        isPositionOnly:
+          type: boolean
+          description: True leaves the switch as it is, so that a delayed position cannot turn it on again.
     Presence:
       type: object
       required: [ isOnline, serverTime ]
