@@ -1,0 +1,24 @@
+// Package textinput cleans the text fields of a request.
+package textinput
+
+import (
+	"strings"
+
+	"wanza.et/server/internal/apperror"
+)
+
+// Trim removes the whitespace around *value. A nil value is an omitted field and stays nil.
+func Trim(value *string) {
+	if value != nil {
+		*value = strings.TrimSpace(*value)
+	}
+}
+
+// TrimRequired is Trim that reports a blank value of the request field named field.
+func TrimRequired(field string, value *string) error {
+	Trim(value)
+	if value != nil && *value == "" {
+		return apperror.Required(field)
+	}
+	return nil
+}
