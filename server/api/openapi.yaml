@@ -140,9 +140,11 @@ paths:
     post:
       operationId: refreshSession
       tags: [ auth ]
-      summary: Rotate the refresh token; the previous one works for 60 s more
+      summary: Rotate the refresh token; the previous one works for 60 s more, and after that only with the same Idempotency-Key
       x-access: public
       security: []
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
       requestBody:
         required: true
         content:
