@@ -2355,6 +2355,9 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Slot' }
           description: Up to three free slots, all on the first day that has one.
+        isSimilarMatch:
+          type: boolean
+          description: True when q matches only with typo tolerance. These results follow all exact ones.
     ProviderSummaryPage:
       type: object
       required: [ items, nextCursor ]
