@@ -12,3 +12,4 @@ CREATE TABLE messages (
 );
 CREATE INDEX messages_booking ON messages (booking_id, sequence_number);
 CREATE INDEX messages_attachments ON messages USING gin (attachment_ids) WHERE attachment_ids <> '{}';
+CREATE INDEX messages_unread ON messages (booking_id, sender) WHERE read_at IS NULL;

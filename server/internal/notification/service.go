@@ -2,6 +2,8 @@
 package notification
 
 import (
+	"sync"
+
 	"github.com/jonboulle/clockwork"
 
 	"wanza.et/server/internal/jobs"
@@ -17,4 +19,6 @@ type Service struct {
 	Events *realtime.Hub
 	Jobs   *jobs.Scheduler
 	Mailer mail.Mailer
+
+	emailMutex sync.Mutex
 }

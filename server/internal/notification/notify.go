@@ -1,0 +1,71 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/jobs"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/realtime"
+)
+
+// Entry is a new inbox entry. Only UserID and Type are required.
+type Entry struct {
+	UserID    uuid.UUID
+	Type      api.NotificationType
+	BookingID *uuid.UUID
+	// SubjectName names the other party of the booking or fleet link, or the applicant.
+	SubjectName string
+	SlotStart   *time.Time
+}
+
+// Notify adds entry to its user's inbox, and publishes notification:new once tx has committed.
+func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) error {
+	row := db.InsertNotificationParams{
+		ID: uuid.New(), UserID: entry.UserID, Type: entry.Type, BookingID: entry.BookingID,
+		SubjectName: lo.EmptyableToPtr(entry.SubjectName), SlotStart: entry.SlotStart, CreatedAt: s.Clock.Now(),
+	}
+	if isRequestOrAnswer(entry.Type) {
+		row.EmailDueAt = new(row.CreatedAt.Add(emailDelay))
+	}
+	if err := tx.InsertNotification(ctx, row); err != nil {
+		return fmt.Errorf("insert notification: %w", err)
+	}
+	tx.AfterCommit(func() {
+		data := api.NotificationNewEvent{NotificationID: row.ID, Type: row.Type, BookingID: row.BookingID}
+		s.Events.Publish(realtime.Event{Type: api.EventTypeNotificationNew, Data: data}, row.UserID)
+		if row.EmailDueAt != nil {
+			s.Jobs.Schedule(jobs.UnreadEmail, *row.EmailDueAt)
+		}
+	})
+	return nil
+}
+
+// NotifyAdmins adds an entry to the inbox of every active admin.
+func (s *Service) NotifyAdmins(ctx context.Context, tx *postgres.Tx, notificationType api.NotificationType, subjectName string) error {
+	adminIDs, err := tx.ListNotifiedAdminIDs(ctx)
+	if err != nil {
+		return fmt.Errorf("list admins: %w", err)
+	}
+	for _, adminID := range adminIDs {
+		if err := s.Notify(ctx, tx, Entry{UserID: adminID, Type: notificationType, SubjectName: subjectName}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// EraseUser deletes userID's inbox and removes its name from other inboxes. Call it while the user's row
+// still has that name.
+func EraseUser(ctx context.Context, q *db.Queries, userID uuid.UUID) error {
+	if err := q.DeleteNotificationsOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("delete notifications: %w", err)
+	}
+	return q.EraseNotificationSubject(ctx, userID)
+}

@@ -1,0 +1,74 @@
+package upload
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"log/slog"
+	"os"
+	"time"
+
+	"github.com/google/uuid"
+
+	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/postgres"
+)
+
+const (
+	unattachedLifetime = 24 * time.Hour
+	// An attached upload is checked again, because an edit or a deletion can detach it.
+	purgeRecheckInterval = 7 * 24 * time.Hour
+	purgeBatchSize       = 500
+)
+
+// DeleteUserUploads erases userID's uploads, except the attachments that it sent to clients as a provider.
+func (s *Service) DeleteUserUploads(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	deletedIDs, err := tx.DeleteUploadsOfUser(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("delete uploads: %w", err)
+	}
+	s.removeFilesAfterCommit(tx, deletedIDs)
+	return nil
+}
+
+func (s *Service) purgeUnattachedUploads(ctx context.Context) error {
+	for {
+		checkedCount, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (int, error) { return s.purgeBatch(ctx, tx) })
+		if err != nil || checkedCount < purgeBatchSize {
+			return err
+		}
+	}
+}
+
+// purgeBatch looks for references in a second statement, whose snapshot includes every transaction that
+// held a lock from ResolveURLs before the first one.
+func (s *Service) purgeBatch(ctx context.Context, tx *postgres.Tx) (int, error) {
+	now := s.Clock.Now()
+	dueIDs, err := tx.PostponeUploadPurge(ctx, db.PostponeUploadPurgeParams{
+		Now: now, NextPurgeAt: now.Add(purgeRecheckInterval), RowLimit: purgeBatchSize,
+	})
+	if err != nil || len(dueIDs) == 0 {
+		return 0, err
+	}
+	deletedIDs, err := tx.DeleteUnattachedUploads(ctx, dueIDs)
+	if err != nil {
+		return 0, fmt.Errorf("delete unattached uploads: %w", err)
+	}
+	s.removeFilesAfterCommit(tx, deletedIDs)
+	return len(dueIDs), nil
+}
+
+func (s *Service) removeFilesAfterCommit(tx *postgres.Tx, ids []uuid.UUID) {
+	tx.AfterCommit(func() {
+		for _, id := range ids {
+			removeFile(s.getFilePath(id))
+		}
+	})
+}
+
+func removeFile(path string) {
+	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		slog.Error("remove upload file", "error", err)
+	}
+}
