@@ -53,6 +53,11 @@ CREATE TABLE bookings (
 );
 CREATE INDEX bookings_client ON bookings (client_id, state);
 CREATE INDEX bookings_provider ON bookings (provider_id, state);
+CREATE INDEX bookings_client_history ON bookings (client_id, updated_at, id);
+CREATE INDEX bookings_provider_history ON bookings (provider_id, updated_at, id);
+CREATE INDEX bookings_provider_upcoming ON bookings (provider_id, coalesce(slot_start, created_at), id)
+    WHERE state IN ('requested', 'accepted');
+CREATE INDEX bookings_provider_slots ON bookings (provider_id, slot_start) WHERE slot_start IS NOT NULL;
 CREATE INDEX bookings_expiry ON bookings (expires_at) WHERE state = 'requested';
 CREATE INDEX bookings_busy_slots ON bookings (schedule_id, slot_end) INCLUDE (slot_start)
     WHERE slot_start IS NOT NULL AND state NOT IN ('rejected', 'cancelled');
