@@ -1,17 +1,49 @@
-// PLACEHOLDER(orders)
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { OrderLine, Seller } from '../services/api';
+import { signedOut } from './authSlice';
+
+export type CartSeller = Pick<Seller, 'id' | 'name' | 'category'>;
+
+/** Name and price are the last that the client saw. The server prices the order at checkout. */
+export type CartLine = Omit<OrderLine, 'availableStock'>;
 
 export interface CartState {
-  lines: never[];
+  /** Null while the cart is empty. */
+  seller: CartSeller | null;
+  lines: CartLine[];
 }
 
-const initialState: CartState = { lines: [] };
+const initialState: CartState = { seller: null, lines: [] };
 
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
-  reducers: {},
-  selectors: { selectCartLineCount: state => state.lines.length },
+  reducers: {
+    /** Adds or replaces each line by its itemId. The lines of another seller are dropped. */
+    cartLinesSet(state, action: PayloadAction<{ seller: CartSeller; lines: CartLine[] }>) {
+      const { id, name, category } = action.payload.seller;
+      if (state.seller?.id !== id) {
+        state.lines = [];
+      }
+      state.seller = { id, name, category };
+      for (const line of action.payload.lines) {
+        const index = state.lines.findIndex(({ itemId }) => itemId === line.itemId);
+        state.lines[index === -1 ? state.lines.length : index] = line;
+      }
+    },
+    cartLineRemoved(state, { payload: itemId }: PayloadAction<string>) {
+      const lines = state.lines.filter(line => line.itemId !== itemId);
+      return lines.length > 0 ? { ...state, lines } : initialState;
+    },
+    cartCleared: () => initialState,
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  selectors: {
+    selectCartLineCount: state => state.lines.length,
+    selectCartQuantity: (state, itemId: string) =>
+      state.lines.find(line => line.itemId === itemId)?.qty ?? 0,
+  },
 });
 
-export const { selectCartLineCount } = cartSlice.selectors;
+export const { cartLinesSet, cartLineRemoved, cartCleared } = cartSlice.actions;
+export const { selectCartLineCount, selectCartQuantity } = cartSlice.selectors;

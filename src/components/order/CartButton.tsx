@@ -1,4 +1,43 @@
-// PLACEHOLDER(orders)
-export function CartButton(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppSelector } from '../../store';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { sumLines } from '../../utils/orderLines';
+import { AppText, PopIn, Touchable } from '../common';
+
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  gap: ${spacing.gap}px;
+  min-height: ${sizes.control}px;
+  padding: 4px ${spacing.gutter}px;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.primary};
+`;
+
+/** Opens Checkout. Renders nothing while the cart is empty. */
+export function CartButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatter();
+  const lines = useAppSelector(state => state.cart.lines);
+  if (lines.length === 0) {
+    return null;
+  }
+  return (
+    <PopIn>
+      <Container onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}>
+        <AppText preset="button" color="onPrimary">
+          {t('order.viewCart', { count: lines.reduce((sum, line) => sum + line.qty, 0) })}
+        </AppText>
+        <AppText preset="button" color="onPrimary" align="right">
+          {formatMoney(sumLines(lines))}
+        </AppText>
+      </Container>
+    </PopIn>
+  );
 }

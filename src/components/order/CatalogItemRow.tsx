@@ -1,9 +1,89 @@
-// PLACEHOLDER(orders)
-import type { CatalogItem, Seller } from '../../services/api';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../contexts/UserContext';
+import { useCartUpdate } from '../../hooks/useCartUpdate';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { CatalogItem } from '../../services/api';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { cartLineRemoved, type CartSeller, selectCartQuantity } from '../../store/cartSlice';
+import { colors } from '../../styles/theme';
+import { formatItemName, toOrderLine } from '../../utils/orderLines';
+import { AppText, Button, Notice, PopIn, Row, Stack } from '../common';
+import { ItemPrice } from './ItemPrice';
+import { QuantityStepper } from './QuantityStepper';
 
-export function CatalogItemRow(_props: {
-  seller: Pick<Seller, 'id' | 'name' | 'category'>;
+interface CatalogItemRowProps {
+  seller: CartSeller;
   item: CatalogItem;
-}): null {
-  return null;
+}
+
+/** An item that the user can put in the cart. The caller draws the card around it. */
+export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const updateCart = useCartUpdate();
+  const quantity = useAppSelector(state => selectCartQuantity(state, item.id));
+  const [isOverStock, setIsOverStock] = useState(false);
+  const canAdd = useUser().provider?.id !== seller.id && item.stock !== 0;
+  const name = formatItemName(item);
+
+  function changeQuantity(requestedQuantity: number): void {
+    const allowedQuantity = Math.min(requestedQuantity, item.stock ?? Infinity);
+    setIsOverStock(allowedQuantity < requestedQuantity);
+    if (allowedQuantity === 0) {
+      dispatch(cartLineRemoved(item.id));
+    } else {
+      void updateCart(seller, [toOrderLine(item, allowedQuantity)]);
+    }
+  }
+
+  return (
+    <Stack $gap={2}>
+      <AppText preset="label">{name}</AppText>
+      <Row $gap={8}>
+        <ItemFacts item={item} />
+        {quantity > 0 && (
+          <PopIn>
+            <QuantityStepper itemName={name} quantity={quantity} onChange={changeQuantity} />
+          </PopIn>
+        )}
+        {quantity === 0 && canAdd && (
+          <Button
+            isCompact
+            variant="outline"
+            icon={Plus}
+            label={t('common.add')}
+            onPress={() => changeQuantity(1)}
+          />
+        )}
+      </Row>
+      {isOverStock && <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />}
+    </Stack>
+  );
+}
+
+function ItemFacts({ item }: { item: CatalogItem }): ReactElement {
+  const { t } = useTranslation();
+  const { formatElapsed } = useFormatter();
+  const stock = item.stock ? t('order.inStock', { stock: item.stock }) : t('order.outOfStock');
+  return (
+    <Stack $fill $gap={0}>
+      <ItemPrice item={item} />
+      {item.stock !== null && (
+        <AppText preset="caption" color={item.stock === 0 ? 'danger' : 'textSecondary'}>
+          {t('order.stockAge', { stock, elapsed: formatElapsed(item.stockUpdatedAt) })}
+        </AppText>
+      )}
+      {item.prescriptionOnly && (
+        <Row $gap={4}>
+          <FileText size={13} color={colors.warning} />
+          <AppText preset="caption" weight="SemiBold" color="warning">
+            {t('order.prescriptionOnly')}
+          </AppText>
+        </Row>
+      )}
+    </Stack>
+  );
 }
