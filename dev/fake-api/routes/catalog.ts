@@ -64,7 +64,9 @@ export const catalogRoutes: FakeRoutes = {
   'PATCH /me/provider/catalog/{id}': ({ id, body }: FakeRequest<CatalogItemUpdate>, state) =>
     updateRecord(getItems(state), id, body),
   'DELETE /me/provider/catalog/{id}': ({ id }, state) => deleteRecord(getItems(state), id),
-  'POST /me/provider/catalog/import': ({ body }: FakeRequest<{ dryRun: string; columnMapping?: string }>) =>
+  'POST /me/provider/catalog/import': ({
+    body,
+  }: FakeRequest<{ dryRun: string; columnMapping?: string }>) =>
     buildImportResult({
       isApplied: body.dryRun !== 'true',
       ...(body.columnMapping && { columnMapping: JSON.parse(body.columnMapping) }),

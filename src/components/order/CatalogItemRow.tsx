@@ -59,7 +59,9 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
           />
         )}
       </Row>
-      {isOverStock && <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />}
+      {isOverStock && (
+        <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />
+      )}
     </Stack>
   );
 }

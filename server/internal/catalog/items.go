@@ -1,0 +1,149 @@
+package catalog
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/auth"
+	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/idempotency"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/searchindex"
+)
+
+// CreateItem adds an item to the caller's catalog. A retry with the same idempotencyKey returns the first item.
+func (s *Service) CreateItem(ctx context.Context, caller auth.Principal, input api.CatalogItemInput, idempotencyKey *string) (api.CatalogItem, error) {
+	item := api.CatalogItem{
+		ID:               idempotency.DeriveID(caller.UserID, idempotencyKey),
+		ProviderID:       caller.ProviderID,
+		Name:             strings.TrimSpace(input.Name),
+		GenericName:      strings.TrimSpace(lo.FromPtr(input.GenericName)),
+		PackSize:         strings.TrimSpace(lo.FromPtr(input.PackSize)),
+		Kind:             input.Kind,
+		Price:            input.Price,
+		Unit:             strings.TrimSpace(lo.FromPtr(input.Unit)),
+		Stock:            input.Stock,
+		StockUpdatedAt:   s.Clock.Now(),
+		PrescriptionOnly: lo.FromPtr(input.PrescriptionOnly),
+		Active:           lo.FromPtrOr(input.Active, true),
+	}
+	if item.Name == "" {
+		return item, apperror.Required("name")
+	}
+	err := s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
+		firstRow, err := q.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: item.ID, ProviderID: caller.ProviderID})
+		if postgres.IsNoRows(err) {
+			return saveItems(ctx, q, caller.ProviderID, item)
+		}
+		item = ToAPIItem(firstRow)
+		return err
+	})
+	return item, err
+}
+
+// UpdateItem changes only the fields that update names, so an edit never restores stock that was sold meanwhile.
+func (s *Service) UpdateItem(ctx context.Context, caller auth.Principal, itemID uuid.UUID, update api.CatalogItemUpdate) (api.CatalogItem, error) {
+	var item api.CatalogItem
+	err := s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
+		row, err := q.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
+		if err != nil {
+			return postgres.MapNotFound(err, "item")
+		}
+		item = applyUpdate(ToAPIItem(row), update, s.Clock.Now())
+		if item.Name == "" {
+			return apperror.Required("name")
+		}
+		if err := saveItems(ctx, q, caller.ProviderID, item); err != nil {
+			return err
+		}
+		if row.Kind == api.ItemKindService && !isService(item) {
+			return searchindex.RefreshProvider(ctx, q, caller.ProviderID)
+		}
+		return nil
+	})
+	return item, err
+}
+
+func applyUpdate(item api.CatalogItem, update api.CatalogItemUpdate, now time.Time) api.CatalogItem {
+	item.Name = strings.TrimSpace(lo.FromPtrOr(update.Name, item.Name))
+	item.GenericName = strings.TrimSpace(lo.FromPtrOr(update.GenericName, item.GenericName))
+	item.PackSize = strings.TrimSpace(lo.FromPtrOr(update.PackSize, item.PackSize))
+	item.Unit = strings.TrimSpace(lo.FromPtrOr(update.Unit, item.Unit))
+	item.Kind = lo.FromPtrOr(update.Kind, item.Kind)
+	item.Price = lo.FromPtrOr(update.Price, item.Price)
+	item.PrescriptionOnly = lo.FromPtrOr(update.PrescriptionOnly, item.PrescriptionOnly)
+	item.Active = lo.FromPtrOr(update.Active, item.Active)
+	if update.Stock.IsSpecified() {
+		item.Stock, item.StockUpdatedAt = nil, now
+		if !update.Stock.IsNull() {
+			item.Stock = new(update.Stock.MustGet())
+		}
+	}
+	return item
+}
+
+// UpdateItems sets prescriptionOnly on the listed items. It ignores the ids that are not in the caller's catalog.
+func (s *Service) UpdateItems(ctx context.Context, caller auth.Principal, update api.CatalogBulkUpdate) error {
+	return s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
+		return q.SetCatalogPrescriptionOnly(ctx, db.SetCatalogPrescriptionOnlyParams{
+			ProviderID: caller.ProviderID, ItemIds: update.ItemIds, PrescriptionOnly: update.PrescriptionOnly,
+		})
+	})
+}
+
+// DeleteItem removes an item of the caller. Bookings keep their snapshot of it.
+func (s *Service) DeleteItem(ctx context.Context, caller auth.Principal, itemID uuid.UUID) error {
+	return s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
+		kind, err := q.DeleteCatalogItem(ctx, db.DeleteCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
+		if err != nil || kind != api.ItemKindService {
+			return postgres.MapNotFound(err, "item")
+		}
+		return searchindex.RefreshProvider(ctx, q, caller.ProviderID)
+	})
+}
+
+// runWithCatalogLock runs write in a transaction that excludes other edits, imports and stock deductions.
+func (s *Service) runWithCatalogLock(ctx context.Context, caller auth.Principal, write func(*db.Queries, api.Category) error) error {
+	return s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
+		category, err := tx.LockCatalog(ctx, caller.ProviderID)
+		if err != nil {
+			return postgres.MapNotFound(err, "provider")
+		}
+		return write(tx.Queries, category)
+	})
+}
+
+// saveItems inserts or replaces items in one statement and keeps the search index current.
+func saveItems(ctx context.Context, q *db.Queries, providerID uuid.UUID, items ...api.CatalogItem) error {
+	if len(items) == 0 {
+		return nil
+	}
+	nameIDs, err := searchindex.ResolveItemNames(ctx, q, lo.Map(items, func(item api.CatalogItem, _ int) searchindex.ItemName {
+		return searchindex.ItemName{Name: item.Name, GenericName: item.GenericName}
+	}))
+	if err != nil {
+		return err
+	}
+	encodedItems, err := json.Marshal(items)
+	if err != nil {
+		return fmt.Errorf("encode %d items: %w", len(items), err)
+	}
+	err = q.UpsertCatalogItems(ctx, db.UpsertCatalogItemsParams{ProviderID: providerID, Items: encodedItems, NameIds: nameIDs})
+	if err != nil || !slices.ContainsFunc(items, isService) {
+		return err
+	}
+	return searchindex.RefreshProvider(ctx, q, providerID)
+}
+
+func isService(item api.CatalogItem) bool {
+	return item.Kind == api.ItemKindService
+}
