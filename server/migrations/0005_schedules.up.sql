@@ -17,9 +17,18 @@ CREATE TABLE opening_hours (
     opens_minute integer NOT NULL CHECK (opens_minute BETWEEN 0 AND 1439),
     closes_minute integer NOT NULL CHECK (closes_minute BETWEEN 0 AND 1439),
     slot_minutes integer NOT NULL CHECK (slot_minutes BETWEEN 10 AND 120),
-    PRIMARY KEY (schedule_id, weekday, opens_minute)
+    PRIMARY KEY (schedule_id, weekday, opens_minute) INCLUDE (closes_minute, slot_minutes)
 );
-CREATE INDEX opening_hours_provider ON opening_hours (provider_id, weekday);
+CREATE INDEX opening_hours_provider ON opening_hours (provider_id, weekday) INCLUDE (opens_minute, closes_minute);
+
+-- hours has four integers per interval, so that a search page reads one row per schedule.
+CREATE VIEW weekly_schedules AS
+SELECT id, provider_id, name, is_default, instant_confirmation, created_at,
+       ARRAY(
+           SELECT ARRAY[weekday, opens_minute, closes_minute, slot_minutes]
+           FROM opening_hours WHERE schedule_id = schedules.id
+       )::int4[] AS hours
+FROM schedules;
 
 CREATE TABLE blocked_times (
     id uuid PRIMARY KEY,

@@ -1,8 +1,58 @@
-// PLACEHOLDER(appointments)
-export function SlotChip(_props: {
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { colors, radii, sizes } from '../../styles/theme';
+import { AppText, Touchable } from '../common';
+
+interface SlotChipProps {
   slotStart: string;
+  /** Makes the chip a radio option. Omit it for a chip that opens the booking form. */
   isSelected?: boolean;
   onPress(): void;
-}): null {
-  return null;
 }
+
+/** A slot's start time. The chips of a Row share its width equally. */
+export function SlotChip({ slotStart, isSelected, onPress }: SlotChipProps): ReactElement {
+  const formatter = useFormatter();
+  const color = isSelected ? 'onPrimary' : 'primary';
+  const time = formatter.format24HourTime(slotStart);
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={formatter.formatTime(slotStart)}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {formatter.clock === 'ethiopian' ? (
+        <>
+          <AppText preset="tag" color={color} align="center">
+            {formatter.formatEthiopianTime(slotStart)}
+          </AppText>
+          <AppText preset="caption" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+            ({time})
+          </AppText>
+        </>
+      ) : (
+        <AppText preset="label" weight="Bold" color={color}>
+          {time}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    padding: 3,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radii.chip,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+});
