@@ -21,10 +21,45 @@ CREATE TABLE users (
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users,
-    refresh_token_hash bytea NOT NULL,
+    refresh_token_hash bytea NOT NULL UNIQUE,
+    rotated_at timestamptz,
+    rotation_key text, -- Idempotency-Key of the request that last rotated the refresh token
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_expiry ON sessions (expires_at);
+
+-- phone is not unique: an unverified registration does not reserve it.
+CREATE TABLE registrations (
+    id uuid PRIMARY KEY,
+    phone text NOT NULL,
+    email text NOT NULL,
+    full_name text NOT NULL,
+    password_hash text NOT NULL,
+    role user_role NOT NULL CHECK (role <> 'admin'),
+    language user_language NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX registrations_expiry ON registrations (expires_at);
+
+CREATE TABLE verification_codes (
+    key_hash bytea PRIMARY KEY, -- HMAC of the code's purpose and subject
+    code_hash bytea NOT NULL,
+    user_id uuid REFERENCES users, -- null for a registration, and for the reset of an unknown phone
+    email text NOT NULL, -- the address that the code proves
+    wrong_attempt_count integer NOT NULL DEFAULT 0,
+    sent_at timestamptz NOT NULL
+);
+CREATE INDEX verification_codes_user ON verification_codes (user_id);
+CREATE INDEX verification_codes_sent ON verification_codes (sent_at);
+
+-- Counters are in PostgreSQL so that they hold across instances, restarts and Redis outages.
+CREATE TABLE attempt_counters (
+    key_hash bytea PRIMARY KEY, -- HMAC of the limit's name and subject
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX attempt_counters_expiry ON attempt_counters (expires_at);
 
 CREATE TABLE family_members (
     id uuid PRIMARY KEY,

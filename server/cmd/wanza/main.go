@@ -20,7 +20,7 @@ import (
 	"wanza.et/server/internal/postgres"
 )
 
-var errUsage = errors.New("usage: wanza serve | migrate")
+var errUsage = errors.New("usage: wanza serve | migrate | create-admin --phone PHONE --email EMAIL --name NAME")
 
 func main() {
 	if err := run(os.Args[1:]); err != nil {
@@ -40,6 +40,8 @@ func run(args []string) error {
 		return serve(ctx)
 	case "migrate":
 		return migrate(ctx)
+	case "create-admin":
+		return createAdmin(ctx, args[1:], os.Stdin)
 	default:
 		return errUsage
 	}

@@ -2,6 +2,11 @@
 package account
 
 import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"strings"
+	"sync"
+
 	"github.com/jonboulle/clockwork"
 
 	"wanza.et/server/internal/auth"
@@ -18,4 +23,19 @@ type Service struct {
 	Mailer        mail.Mailer
 	Authenticator *auth.Authenticator
 	BcryptCost    int
+
+	pendingEmails sync.WaitGroup
+}
+
+// WaitForEmails returns once the emails that are being sent in the background have been sent or have failed.
+func (s *Service) WaitForEmails() {
+	s.pendingEmails.Wait()
+}
+
+// calculateHMAC hashes parts with the server's secret. Codes and phones have so few possible values
+// that a plain hash in a database dump would reveal them.
+func (s *Service) calculateHMAC(parts ...string) []byte {
+	mac := hmac.New(sha256.New, s.Authenticator.Secret)
+	mac.Write([]byte(strings.Join(parts, "\x00")))
+	return mac.Sum(nil)
 }

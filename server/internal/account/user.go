@@ -1,0 +1,63 @@
+package account
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
+)
+
+// GetUser returns userID's profile, with the state of its provider or driver application.
+func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
+	return loadUser(ctx, s.DB.Queries, userID)
+}
+
+// UpdateUser changes the fields that input has.
+func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input api.UserUpdate) (api.User, error) {
+	if err := textinput.TrimRequired("fullName", input.FullName); err != nil {
+		return api.User{}, err
+	}
+	if err := s.DB.UpdateAccount(ctx, db.UpdateAccountParams{ID: userID, FullName: input.FullName, Language: input.Language}); err != nil {
+		return api.User{}, fmt.Errorf("update user: %w", err)
+	}
+	return s.GetUser(ctx, userID)
+}
+
+// EraseUser marks userID as deleted, clears its profile, frees its phone, and deletes its codes, sessions,
+// family members and addresses.
+func (s *Service) EraseUser(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if err := tx.EraseAccount(ctx, userID); err != nil {
+		return fmt.Errorf("erase user: %w", err)
+	}
+	return s.RevokeSessions(ctx, tx, userID, uuid.Nil)
+}
+
+func loadUser(ctx context.Context, q *db.Queries, userID uuid.UUID) (api.User, error) {
+	row, err := q.GetAccountProfile(ctx, userID)
+	if err != nil {
+		return api.User{}, fmt.Errorf("get user: %w", err)
+	}
+	user := api.User{
+		ID: userID, AuthID: userID.String(), Phone: lo.FromPtr(row.User.Phone), Email: row.User.Email,
+		FullName: row.User.FullName, Role: row.User.Role, Language: row.User.Language,
+		Status: row.User.Status, StatusReason: row.User.StatusReason, CreatedAt: row.User.CreatedAt,
+	}
+	if row.ProviderID != nil {
+		user.Provider = &api.UserProvider{
+			ID: *row.ProviderID, Name: *row.ProviderName, Category: *row.ProviderCategory,
+			Status: *row.ProviderStatus, StatusReason: row.ProviderStatusReason,
+		}
+	}
+	if row.DriverID != nil {
+		user.Driver = &api.UserDriver{
+			ID: *row.DriverID, Type: *row.DriverType, Status: *row.DriverStatus, StatusReason: row.DriverStatusReason,
+		}
+	}
+	return user, nil
+}
