@@ -36,7 +36,7 @@ func listAllowedActions(booking view, now time.Time) []api.BookingAction {
 		allowIf(isFinished(booking.State), api.BookingActionRemove)
 		allowIf(booking.State == api.BookingStateCompleted && booking.Review == nil, api.BookingActionReview)
 	}
-	allowIf(booking.ProviderID != nil && !booking.HasInactiveParty, api.BookingActionMessage)
+	allowIf(booking.AcceptsMessages, api.BookingActionMessage)
 	return append(actions, listKindActions(booking, now)...)
 }
 

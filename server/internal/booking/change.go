@@ -83,7 +83,8 @@ func (s *Service) saveBooking(ctx context.Context, tx *postgres.Tx, b *record) e
 		ID: b.ID, ProviderID: b.ProviderID, State: b.State, Fulfilment: b.Fulfilment, AddressID: b.AddressID,
 		Address: b.Address, Notes: b.Notes, AttachmentIds: b.AttachmentIds, RejectReason: b.RejectReason, Total: b.Total,
 		ExpiresAt: b.ExpiresAt, UpdatedAt: b.UpdatedAt, SlotStart: b.SlotStart, SlotEnd: b.SlotEnd,
-		HasEarlierSlotAlert: b.HasEarlierSlotAlert, DeliveryFare: b.DeliveryFare, DistanceKm: b.DistanceKm, Tourism: b.Tourism,
+		HasEarlierSlotAlert: b.HasEarlierSlotAlert, DeliveryFare: b.DeliveryFare, DistanceKm: b.DistanceKm,
+		Ambulance: b.Ambulance, Tourism: b.Tourism,
 	})
 	if err != nil {
 		return err

@@ -18,11 +18,15 @@ import (
 type record struct {
 	db.Booking
 	Client api.Contact
-	// Provider is nil, and ProviderUserID is uuid.Nil, while an ambulance request has no operator.
-	Provider       *api.BookingProvider
+	// Provider is nil while an ambulance request has no operator.
+	Provider *api.BookingProvider
+	// ProviderUserID is uuid.Nil without a Provider, for a deleted one, and for an independent
+	// ambulance: its owner is a driver, and drivers never see a booking.
 	ProviderUserID uuid.UUID
 	// HasInactiveParty is true when the client or the provider is suspended or deleted.
 	HasInactiveParty bool
+	// AcceptsMessages is true when both parties have an account that could read one.
+	AcceptsMessages bool
 
 	hasRide    bool
 	hasMessage bool
@@ -76,9 +80,8 @@ func loadRecords(ctx context.Context, q *db.Queries, rows []db.Booking) ([]*reco
 
 func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	booking := &record{
-		Booking:        row,
-		Client:         api.Contact{Name: parties.ClientName, Phone: lo.FromPtr(parties.ClientPhone)},
-		ProviderUserID: lo.FromPtr(parties.OwnerUserID),
+		Booking: row,
+		Client:  api.Contact{Name: parties.ClientName, Phone: lo.FromPtr(parties.ClientPhone)},
 		HasInactiveParty: parties.ClientStatus != api.UserStatusActive ||
 			lo.FromPtr(parties.Status) == api.VerificationStatusSuspended,
 		hasRide:    parties.HasRide,
@@ -91,6 +94,10 @@ func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	booking.Provider = &api.BookingProvider{
 		ID: *row.ProviderID, Name: *parties.Name, Category: *parties.Category, Phone: *parties.Phone,
 		City: *parties.City, AddressText: *parties.AddressText, Lat: *parties.Lat, Lng: *parties.Lng,
+	}
+	if parties.HasProviderAccount {
+		booking.ProviderUserID = *parties.OwnerUserID
+		booking.AcceptsMessages = parties.ClientStatus != api.UserStatusDeleted
 	}
 	if parties.PhotoUploadID != nil {
 		booking.Provider.PhotoURL = new(upload.FormatURL(*parties.PhotoUploadID))

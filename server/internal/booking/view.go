@@ -17,6 +17,11 @@ import (
 type view struct {
 	api.Booking
 	HasInactiveParty bool
+	AcceptsMessages  bool
+}
+
+func newView(booking api.Booking, source *record) view {
+	return view{Booking: booking, HasInactiveParty: source.HasInactiveParty, AcceptsMessages: source.AcceptsMessages}
 }
 
 // Get returns a booking to its client or its provider, and a not-found error to anyone else.
@@ -43,7 +48,7 @@ func (s *Service) loadView(ctx context.Context, q *db.Queries, booking *record, 
 	if err != nil {
 		return view{}, err
 	}
-	return view{Booking: bookings[0], HasInactiveParty: booking.HasInactiveParty}, nil
+	return newView(bookings[0], booking), nil
 }
 
 // loadBookings turns a page of rows into whole bookings.
@@ -77,7 +82,7 @@ func (s *Service) buildBookings(ctx context.Context, q *db.Queries, records []*r
 	}
 	now := s.Clock.Now()
 	for index, booking := range records {
-		bookings[index].AllowedActions = listAllowedActions(view{bookings[index], booking.HasInactiveParty}, now)
+		bookings[index].AllowedActions = listAllowedActions(newView(bookings[index], booking), now)
 	}
 	return bookings, nil
 }

@@ -45,3 +45,8 @@ func (h *Handler) ConfirmQuote(ctx context.Context, request api.ConfirmQuoteRequ
 	result, err := h.Bookings.ConfirmQuote(ctx, auth.FromContext(ctx), request.ID, *request.Body)
 	return api.ConfirmQuote200JSONResponse(result), err
 }
+
+func (h *Handler) GetProviderDashboard(ctx context.Context, _ api.GetProviderDashboardRequestObject) (api.GetProviderDashboardResponseObject, error) {
+	result, err := h.Bookings.GetDashboard(ctx, auth.FromContext(ctx).ProviderID)
+	return api.GetProviderDashboard200JSONResponse(result), err
+}

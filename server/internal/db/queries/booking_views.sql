@@ -4,6 +4,10 @@ SELECT bookings.id AS booking_id,
        users.full_name AS client_name, users.phone AS client_phone, users.status AS client_status,
        providers.owner_user_id, providers.name, providers.category, providers.phone, providers.city,
        providers.address_text, providers.lat, providers.lng, providers.photo_upload_id, providers.status,
+       EXISTS (
+           SELECT FROM users AS owners
+           WHERE owners.id = providers.owner_user_id AND owners.role = 'provider' AND owners.status <> 'deleted'
+       ) AS has_provider_account,
        EXISTS (SELECT FROM rides WHERE rides.booking_id = bookings.id) AS has_ride,
        EXISTS (SELECT FROM messages WHERE messages.booking_id = bookings.id) AS has_message
 FROM bookings

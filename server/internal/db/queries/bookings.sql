@@ -47,7 +47,7 @@ SET provider_id = @provider_id, state = @state, fulfilment = @fulfilment, addres
     notes = @notes, attachment_ids = @attachment_ids, reject_reason = @reject_reason, total = @total,
     expires_at = @expires_at, updated_at = @updated_at, slot_start = @slot_start, slot_end = @slot_end,
     has_earlier_slot_alert = @has_earlier_slot_alert, delivery_fare = @delivery_fare, distance_km = @distance_km,
-    tourism = @tourism
+    ambulance = @ambulance, tourism = @tourism
 WHERE id = @id;
 
 -- name: RemoveBookingForClient :exec

@@ -1,0 +1,34 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useLayoutEffect, useMemo } from 'react';
+import { type ApiError, type Booking, getGetBookingQueryKey, useGetBooking } from '../services/api';
+import { findListedBooking } from '../services/api/bookingCache';
+import { BOOKING_PATHS } from '../services/realtime/invalidation';
+import { useInvalidatePaths } from './useInvalidatePaths';
+
+/** Reads a booking. The newest copy in any cached list shows at once, and offline. */
+export function useBooking(bookingId: string): UseQueryResult<Booking, ApiError> {
+  const queryClient = useQueryClient();
+  const listed = useMemo(() => findListedBooking(queryClient, bookingId), [queryClient, bookingId]);
+
+  // initialData does not replace a copy from an earlier visit, however old that is.
+  useLayoutEffect(() => {
+    const queryKey = getGetBookingQueryKey(bookingId);
+    if (listed && listed.updatedAt > (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0)) {
+      queryClient.setQueryData(queryKey, listed.booking, { updatedAt: listed.updatedAt });
+    }
+  }, [queryClient, bookingId, listed]);
+
+  return useGetBooking<Booking, ApiError>(bookingId, {
+    query: { initialData: listed?.booking, initialDataUpdatedAt: listed?.updatedAt },
+  });
+}
+
+/** Returns a function that caches the booking that a write returned, and refetches the lists. */
+export function useStoreBooking(): (booking: Booking) => void {
+  const queryClient = useQueryClient();
+  const invalidatePaths = useInvalidatePaths();
+  return booking => {
+    queryClient.setQueryData(getGetBookingQueryKey(booking.id), booking);
+    void invalidatePaths(BOOKING_PATHS);
+  };
+}
