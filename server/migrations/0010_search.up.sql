@@ -30,6 +30,7 @@ ALTER TABLE item_names ADD COLUMN search_text text NOT NULL
     GENERATED ALWAYS AS (' ' || normalized_name || ' ' || normalized_generic_name || ' ') STORED;
 CREATE INDEX item_names_trigrams ON item_names USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 64);
 CREATE INDEX item_names_generic_name ON item_names (normalized_generic_name);
+CREATE INDEX catalog_items_cheapest ON catalog_items (name_id, price) WHERE active AND kind <> 'service';
 
 CREATE TABLE favorites (
     user_id uuid NOT NULL REFERENCES users,

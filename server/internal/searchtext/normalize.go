@@ -28,6 +28,8 @@ func Normalize(text string) string {
 				result.WriteByte(' ')
 			}
 			result.WriteRune(character)
+		case character == '.' && (index == 0 || previous == ' ') && isDigitAt(characters, index+1):
+			result.WriteString("0.")
 		case !isNumberSeparator(characters, index):
 			result.WriteByte(' ')
 		case !isThousandsSeparator(characters, index):

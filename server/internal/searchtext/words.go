@@ -13,9 +13,9 @@ const maxWordLength = 40
 
 var strengthUnits = []string{"mg", "mcg", "g", "gm", "kg", "ml", "l", "iu", "pct"}
 
-// IsNumber reports whether word, a word of normalized text, is a number.
-func IsNumber(word string) bool {
-	return strings.ContainsFunc(word, unicode.IsDigit)
+// HasDigit reports whether text has a digit. A normalized word that has one is a number.
+func HasDigit(text string) bool {
+	return strings.ContainsFunc(text, unicode.IsDigit)
 }
 
 // SplitNameWords returns the normalized words of text without the variation that Latin spellings of Ethiopian
@@ -23,7 +23,7 @@ func IsNumber(word string) bool {
 func SplitNameWords(text string) []string {
 	return lo.Map(strings.Fields(Normalize(text)), func(word string, _ int) string {
 		characters := []rune(strings.ReplaceAll(word, "q", "k"))
-		if !IsNumber(word) {
+		if !HasDigit(word) {
 			characters = slices.Compact(characters)
 		}
 		return string(characters[:min(len(characters), maxWordLength)])
@@ -38,7 +38,7 @@ func BuildItemPatterns(query string) []string {
 	patterns := make([]string, 0, len(words))
 	for index := 0; index < len(words); index++ {
 		prefix := words[index]
-		if IsNumber(prefix) {
+		if HasDigit(prefix) {
 			prefix += " "
 			if index+1 < len(words) && slices.Contains(strengthUnits, words[index+1]) {
 				index++

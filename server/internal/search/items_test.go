@@ -1,0 +1,127 @@
+package search_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apitest"
+)
+
+func createPharmacyWithDrugs(server *apitest.Server, names ...string) *apitest.Provider {
+	pharmacy := server.CreateProvider(api.CategoryPharmacy)
+	for _, name := range names {
+		pharmacy.CreateItem(buildDrug(name, "", 100))
+	}
+	return pharmacy
+}
+
+func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createPharmacyWithDrugs(server, "Amoxicillin 500mg capsule", "Amoxicillin 125 mg/5 ml syrup", "Heparin 5,000 IU",
+		"Dexamethasone 0.5mg", "Dextrose 5%", "Dextrose 40% 5 ml")
+
+	for text, expected := range map[string][]string{
+		"amox":            {"Amoxicillin 500mg capsule", "Amoxicillin 125 mg/5 ml syrup"},
+		"amoxicillin 500": {"Amoxicillin 500mg capsule"},
+		"500 MG amox":     {"Amoxicillin 500mg capsule"},
+		"amox 125mg":      {"Amoxicillin 125 mg/5 ml syrup"},
+		"heparin 5000":    {"Heparin 5,000 IU"},
+		"dextrose 5%":     {"Dextrose 5%"},
+		"heparin 500":     {},
+		"amox 5mg":        {},
+		"dexamethasone 5": {},
+		"cillin":          {},
+	} {
+		assert.ElementsMatch(t, expected, listItemNames(server, formatTextQuery(text)), text)
+	}
+}
+
+func TestSearchDrugs_TreatsWildcardsAsText(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createPharmacyWithDrugs(server, "Aspirin 100 mg")
+
+	for _, text := range []string{"100%", "%", "_", "'", `\`, "a_pirin"} {
+		assert.Empty(t, listItemNames(server, formatTextQuery(text)), text)
+	}
+}
+
+func TestSearchDrugs_OmitsItemsThatCannotBeOrdered(t *testing.T) {
+	t.Parallel()
+	for name, statement := range map[string]string{
+		"sold out":         "UPDATE catalog_items SET stock = 0",
+		"inactive":         "UPDATE catalog_items SET active = false",
+		"service":          "UPDATE catalog_items SET kind = 'service'",
+		"suspended seller": "UPDATE providers SET status = 'suspended'",
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			createPharmacyWithDrugs(server, "Insulin")
+
+			server.ExecSQL(statement)
+
+			assert.Empty(t, listItemNames(server, "q=insulin"))
+		})
+	}
+}
+
+func TestSearchDrugs_OrdersAndFiltersAcrossPages(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createSeller := func(category api.Category, name string, price int64, options ...apitest.ProviderOption) *apitest.Provider {
+		seller := createProvider(server, category, name, options...)
+		seller.CreateItem(buildDrug("Insulin", "", price))
+		return seller
+	}
+	createSeller(api.CategoryPharmacy, "Tana", 300, withDistanceKm(1)).CreateItem(buildDrug("Insulin pen", "", 900))
+	setMondayHours(createSeller(api.CategoryPharmacy, "Abay", 500, withDistanceKm(2)), "00:00", "00:00")
+	createSeller(api.CategoryPharmacy, "Entoto", 200, withDistanceKm(3), apitest.WithHomeService())
+	createSeller(api.CategoryPharmacy, "Rift", 300, withDistanceKm(20), apitest.WithCity("Sebeta"))
+	createSeller(api.CategoryPharmaWholesaler, "Wholesale", 50)
+
+	for query, expected := range map[string][]string{
+		origin:                                 {"Tana", "Tana", "Abay", "Entoto"},
+		origin + "&sort=cheapest":              {"Entoto", "Tana", "Abay", "Tana"},
+		origin + "&sort=cheapest&radiusKm=25":  {"Entoto", "Tana", "Rift", "Abay", "Tana"},
+		origin + "&openNow=true":               {"Abay"},
+		origin + "&homeService=true":           {"Entoto"},
+		origin + "&category=pharma_wholesaler": {"Wholesale"},
+		"city=Finfinnee":                       {"Abay", "Entoto", "Tana", "Tana"},
+		"city=Finfinnee&sort=cheapest":         {"Entoto", "Tana", "Abay", "Tana"},
+	} {
+		assert.Equal(t, expected, listSellerNames(server, query+"&q=insulin&limit=1"), query)
+	}
+}
+
+func TestSearchDrugs_LabelsGenericAlternativesOfABrand(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	pharmacy := server.CreateProvider(api.CategoryPharmacy)
+	pharmacy.CreateItem(buildDrug("Panadol 500mg", "Paracetamol", 60))
+	pharmacy.CreateItem(buildDrug("Paracetamol 500mg", "Paracetamol", 20))
+	pharmacy.CreateItem(buildDrug("Calpol 120mg", "Paracetamol", 90))
+	pharmacy.CreateItem(buildDrug("Solpadeine 500mg", "Codeine + Paracetamol", 90))
+
+	for text, expected := range map[string]map[string]bool{
+		"panadol":         {"Panadol 500mg": false, "Paracetamol 500mg": true, "Calpol 120mg": true},
+		"panadol 500":     {"Panadol 500mg": false, "Paracetamol 500mg": true},
+		"paracetamol 120": {"Calpol 120mg": false},
+	} {
+		actual := lo.SliceToMap(listDrugResults(server, formatTextQuery(text)), func(result api.DrugResult) (string, bool) {
+			return result.Item.Name, result.IsGenericAlternative
+		})
+		assert.Equal(t, expected, actual, text)
+	}
+}
+
+func TestSearchDrugs_RejectsACategoryThatSellsNothing(t *testing.T) {
+	t.Parallel()
+	apitest.NewServer(t).NewAnonymousClient().Get("/drugs/search?q=insulin&category=doctor").
+		RequireError(http.StatusBadRequest, "invalid_category")
+}
