@@ -1,0 +1,134 @@
+package dispatch_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apitest"
+)
+
+func TestFleet_RequestNotifiesTheProviderAndHidesPresence(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator := server.CreateProvider(api.CategoryTaxi)
+
+	requestLink(server.CreateOnlineDriver(taxi, 1), operator).RequireStatus(http.StatusOK)
+
+	listed := listFleet(operator)[0]
+	assert.Equal(t, api.FleetLinkStatusRequested, listed.LinkStatus)
+	assert.False(t, listed.IsOnline)
+	assert.Nil(t, listed.Lat)
+	assert.Equal(t, []api.NotificationType{api.NotificationTypeFleetRequested}, listNotificationTypes(operator.User))
+}
+
+func TestFleet_RequestToAnUnverifiedProviderIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	pending := server.CreateProvider(api.CategoryTaxi, apitest.WithStatus(api.VerificationStatusPending))
+
+	requestLink(server.CreateDriver(taxi), pending).RequireStatus(http.StatusNotFound)
+}
+
+func TestFleet_RepeatedRequestKeepsAConfirmedLink(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+
+	profile := apitest.Decode[api.Driver](requestLink(driver, operator))
+
+	assert.Equal(t, api.FleetLinkStatusConfirmed, profile.FleetLink.Status)
+}
+
+func TestFleet_SeesAConfirmedDriverComeOnline(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+	socket := operator.OpenSocket()
+
+	driver.GoOnline(1)
+
+	assert.Equal(t, driver.DriverID, apitest.WaitForEvent[api.FleetUpdatedEvent](socket, api.EventTypeFleetUpdated).DriverID)
+	assert.True(t, listFleet(operator)[0].IsOnline)
+}
+
+func TestFleet_DoesNotSeeAnOfflineDriversPosition(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+	driver.GoOnline(1)
+
+	driver.GoOffline()
+
+	assert.Nil(t, listFleet(operator)[0].Lat)
+}
+
+func TestFleet_SeesAJobButNotAnotherProvidersBooking(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+	driver.GoOnline(1)
+	order := acceptBooking(submitDelivery(server))
+
+	driver.DriveUntil(order.rideID, api.RideStateAssigned)
+
+	job := listFleet(operator)[0].Job
+	assert.Equal(t, order.rideID, job.RideID)
+	assert.Nil(t, job.BookingID)
+}
+
+func TestFleet_RemovalEndsTheLinkAndTellsTheDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+
+	operator.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.Nil(t, apitest.Decode[api.Driver](driver.Get("/me/driver")).FleetLink)
+	assert.Contains(t, listNotificationTypes(driver.User), api.NotificationTypeFleetRemoved)
+}
+
+func TestFleet_AnotherProvidersDriverIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	_, driver := createFleet(server)
+	stranger := server.CreateProvider(api.CategoryTaxi)
+
+	stranger.Post("/me/provider/drivers/"+driver.DriverID.String()+"/confirm", nil).RequireStatus(http.StatusNotFound)
+	stranger.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNotFound)
+}
+
+func TestFleet_AmbulanceIsListedOnItsOwnOnlyWhileIndependent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := server.CreateDriver(ambulance)
+
+	driver.JoinFleet(server.CreateProvider(api.CategoryHospital))
+	require.Empty(t, searchAmbulanceNames(server))
+	driver.Delete("/me/driver/fleet-link").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{driver.FullName}, searchAmbulanceNames(server))
+}
+
+func createFleet(server *apitest.Server) (*apitest.Provider, *apitest.Driver) {
+	operator, driver := server.CreateProvider(api.CategoryTaxi), server.CreateDriver(taxi)
+	driver.JoinFleet(operator)
+	return operator, driver
+}
+
+func requestLink(driver *apitest.Driver, provider *apitest.Provider) *apitest.Response {
+	return driver.Put("/me/driver/fleet-link", api.FleetLinkRequest{ProviderID: provider.ProviderID})
+}
+
+func listFleet(operator *apitest.Provider) []api.FleetDriver {
+	return apitest.Decode[api.FleetDriverPage](operator.Get("/me/provider/drivers")).Items
+}
+
+func searchAmbulanceNames(server *apitest.Server) []string {
+	page := apitest.Decode[api.ProviderSummaryPage](server.NewAnonymousClient().Get("/providers/search?category=ambulance"))
+	return lo.Map(page.Items, func(provider api.ProviderSummary, _ int) string { return provider.Name })
+}

@@ -1,0 +1,188 @@
+package dispatch_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apitest"
+)
+
+func TestPassengerRide_PreviewShowsTheFare(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := acceptBooking(submitAppointment(server))
+
+	estimate := apitest.Decode[api.RideEstimate](visit.client.Post(visit.path+"/rides/preview", buildRideInput(api.RidePurposeOutbound)))
+
+	assert.Equal(t, "110", estimate.Fare.String())
+}
+
+func TestPassengerRide_NeedsAnAcceptedBooking(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := submitAppointment(server)
+
+	requestRide(visit, buildRideInput(api.RidePurposeOutbound)).RequireError(http.StatusConflict, "action_not_allowed")
+}
+
+func TestPassengerRide_ChangesNeitherTheBookingsStateNorItsTotal(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, _ := startPassengerJob(server, api.RideStateDelivered)
+
+	booking := visit.getBooking()
+	assert.Equal(t, api.BookingStateAccepted, booking.State)
+	assert.Equal(t, "600", booking.Total.String())
+}
+
+func TestPassengerRide_RequestWithTheSameKeyReturnsTheFirstRide(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := acceptBooking(submitAppointment(server))
+	visit.client.Client = visit.client.WithHeader("Idempotency-Key", uuid.NewString())
+
+	first := apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeOutbound)))
+	second := apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeOutbound)))
+
+	assert.Equal(t, first.ID, second.ID)
+}
+
+func TestPassengerRide_SecondOpenRideConflicts(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, _ := startPassengerJob(server, api.RideStateAssigned)
+
+	requestRide(visit, buildRideInput(api.RidePurposeOutbound)).RequireError(http.StatusConflict, "action_not_allowed")
+}
+
+func TestPassengerRide_ScheduledSearchStarts20MinutesBeforePickup(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := buildRideInput(api.RidePurposeOutbound)
+	input.ScheduledAt = new(apitest.StartTime.Add(2 * time.Hour))
+	driver := server.CreateOnlineDriver(taxi, 3)
+	requestRide(acceptBooking(submitAppointment(server)), input).RequireStatus(http.StatusCreated)
+	server.Clock.Advance(99 * time.Minute)
+	driver.GoOnline(3)
+
+	server.AdvanceTime(59 * time.Second)
+	require.Empty(t, driver.ListOffers())
+	server.AdvanceTime(time.Second)
+
+	assert.Len(t, driver.ListOffers(), 1)
+}
+
+func TestPassengerRide_RejectsAPickupTimeInThePastOrAfterTheAppointment(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := acceptBooking(submitAppointment(server))
+
+	for _, clock := range []string{"07:00", "16:00"} {
+		input := buildRideInput(api.RidePurposeOutbound)
+		input.ScheduledAt = new(apitest.GetLocalTime(0, clock))
+		requestRide(visit, input).RequireError(http.StatusBadRequest, "ride_time_invalid")
+	}
+}
+
+func TestPassengerRide_ClientCancelsItBeforePickup(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, driver := startPassengerJob(server, api.RideStateArrived)
+
+	visit.client.SetRideState(visit.rideID, api.RideStateCancelled).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, driver.ListJobs(api.JobTabActive))
+}
+
+func TestPassengerRide_RetryRepeatsASearchThatFoundNoDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := acceptBooking(submitAppointment(server))
+	requestRide(visit, buildRideInput(api.RidePurposeOutbound)).RequireStatus(http.StatusCreated)
+	server.AdvanceTime(10 * time.Minute)
+	driver := server.CreateOnlineDriver(taxi, 3)
+
+	visit.retry()
+
+	assert.Len(t, driver.ListOffers(), 1)
+}
+
+func TestPassengerRide_IsCancelledWithItsBooking(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, _ := startPassengerJob(server, api.RideStateAssigned)
+
+	visit.setBookingState(visit.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.RideStateCancelled, visit.getRide().State)
+}
+
+func TestPassengerRide_ContinuesAfterPickupWhenItsBookingIsCancelled(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, driver := startPassengerJob(server, api.RideStatePickedUp)
+
+	visit.setBookingState(visit.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+
+	driver.SetRideState(visit.rideID, api.RideStateDelivered).RequireStatus(http.StatusOK)
+}
+
+func TestReturnRide_StartsAtTheProviderUntil12HoursAfterCompletion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := completeAppointment(server)
+	server.AdvanceTime(12 * time.Hour)
+
+	ride := apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeReturn)))
+
+	assert.Contains(t, ride.PickupText, visit.provider.Name)
+}
+
+func TestReturnRide_ConflictsMoreThan12HoursAfterCompletion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := completeAppointment(server)
+	server.AdvanceTime(12*time.Hour + time.Second)
+
+	requestRide(visit, buildRideInput(api.RidePurposeReturn)).RequireError(http.StatusConflict, "action_not_allowed")
+}
+
+// submitAppointment books a visit of ETB 600 at 14:00, six hours ahead.
+func submitAppointment(server *apitest.Server) trip {
+	doctor := server.CreateProvider(api.CategoryDoctor)
+	doctor.SetHours(apitest.NewDailyHours("09:00", "17:00", 30)...)
+	service := doctor.CreateItem(api.CatalogItemInput{Name: "Consultation", Kind: api.ItemKindService, Price: decimal.NewFromInt(600)})
+	return createTrip(server, doctor, api.BookingInput{
+		Kind: api.BookingKindAppointment, ServiceID: &service.ID, SlotStart: new(apitest.GetLocalTime(0, "14:00")),
+	})
+}
+
+func completeAppointment(server *apitest.Server) trip {
+	visit := acceptBooking(submitAppointment(server))
+	visit.setBookingState(visit.provider.User, api.BookingStateInProgress).RequireStatus(http.StatusOK)
+	visit.setBookingState(visit.provider.User, api.BookingStateCompleted).RequireStatus(http.StatusOK)
+	return visit
+}
+
+func buildRideInput(purpose api.RidePurpose) api.RideInput {
+	return api.RideInput{Purpose: purpose, Place: buildPlace(4)}
+}
+
+func requestRide(visit trip, input api.RideInput) *apitest.Response {
+	return visit.client.Post(visit.path+"/rides", input)
+}
+
+func startPassengerJob(server *apitest.Server, state api.RideState) (trip, *apitest.Driver) {
+	driver := server.CreateOnlineDriver(taxi, 3)
+	visit := acceptBooking(submitAppointment(server))
+	visit.rideID = apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeOutbound))).ID
+	driver.DriveUntil(visit.rideID, state)
+	return visit, driver
+}

@@ -1,0 +1,164 @@
+package dispatch_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apitest"
+	"wanza.et/server/internal/postgres"
+)
+
+func TestSaveDriver_SubmitsAPendingApplicationAndNotifiesAdmins(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin, applicant := server.CreateUser(api.RoleAdmin), server.CreateUser(api.RoleDriver)
+
+	profile := saveDriver(applicant, buildDriverInput(applicant))
+
+	assert.Equal(t, api.VerificationStatusPending, profile.Status)
+	assert.Equal(t, []api.NotificationType{api.NotificationTypeApplicationSubmitted}, listNotificationTypes(admin))
+}
+
+func TestSaveDriver_RejectsABlankPlateNumber(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant := server.CreateUser(api.RoleDriver)
+	input := buildDriverInput(applicant)
+	input.PlateNumber = "  "
+
+	applicant.Put("/me/driver", input).RequireError(http.StatusBadRequest, "required")
+}
+
+func TestSaveDriver_RejectsAnotherUsersLicensePhoto(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := buildDriverInput(server.CreateUser(api.RoleDriver))
+
+	server.CreateUser(api.RoleDriver).Put("/me/driver", input).RequireStatus(http.StatusNotFound)
+}
+
+func TestSaveDriver_NewPlateNumberKeepsTheApproval(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant := server.CreateUser(api.RoleDriver)
+	input := buildDriverInput(applicant)
+	setDriverStatus(server, saveDriver(applicant, input).ID, api.VerificationStatusVerified)
+
+	input.PlateNumber = "AA 3-99999"
+
+	assert.Equal(t, api.VerificationStatusVerified, saveDriver(applicant, input).Status)
+}
+
+func TestSaveDriver_NewLicenseNeedsApprovalAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := server.CreateOnlineDriver(ambulance, 1)
+
+	profile := saveDriver(driver.User, buildDriverInput(driver.User))
+
+	assert.Equal(t, api.VerificationStatusPending, profile.Status)
+	assert.Empty(t, searchAmbulanceNames(server))
+}
+
+func TestSaveDriver_NewLicenseConflictsDuringAJob(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	_, driver := startAmbulanceJob(server, api.RideStateAssigned)
+
+	driver.Put("/me/driver", buildDriverInput(driver.User)).RequireError(http.StatusConflict, "job_active")
+}
+
+func TestSaveDriver_ResubmitsARejectedApplication(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant := server.CreateUser(api.RoleDriver)
+	input := buildDriverInput(applicant)
+	setDriverStatus(server, saveDriver(applicant, input).ID, api.VerificationStatusRejected)
+
+	profile := saveDriver(applicant, input)
+
+	assert.Equal(t, api.VerificationStatusPending, profile.Status)
+	assert.Nil(t, profile.StatusReason)
+}
+
+func TestApproval_ListsAnIndependentAmbulanceAsAProvider(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant := server.CreateUser(api.RoleDriver)
+
+	setDriverStatus(server, saveDriver(applicant, buildDriverInput(applicant)).ID, api.VerificationStatusVerified)
+
+	assert.Equal(t, []string{applicant.FullName}, searchAmbulanceNames(server))
+}
+
+func TestSuspension_FailsTheDriversRideAndLeavesRetry(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, driver := startAmbulanceJob(server, api.RideStateAssigned)
+
+	setDriverStatus(server, driver.DriverID, api.VerificationStatusSuspended)
+
+	booking := request.getBooking()
+	assert.Equal(t, new(api.RideFailureDriverUnavailable), booking.Ride.Failure)
+	assert.Contains(t, booking.AllowedActions, api.BookingActionRetryRide)
+}
+
+func TestSuspension_PassesTheDriversOfferOn(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first, second := server.CreateOnlineDriver(ambulance, 1), server.CreateOnlineDriver(ambulance, 5)
+	requestAmbulance(server)
+
+	setDriverStatus(server, first.DriverID, api.VerificationStatusSuspended)
+
+	assert.Len(t, second.ListOffers(), 1)
+}
+
+func TestEraseUser_RemovesAClientsAddressFromRides(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	order, _ := startDeliveryJob(server, api.RideStateDelivered)
+
+	eraseUser(t, server, order.client)
+
+	ride := apitest.Decode[api.Booking](order.provider.Get(order.path)).Ride
+	assert.Empty(t, ride.DropText)
+	assert.Nil(t, ride.DropLat)
+}
+
+func TestEraseUser_MakesAProvidersDriversIndependent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+
+	eraseUser(t, server, operator.User)
+
+	assert.Nil(t, apitest.Decode[api.Driver](driver.Get("/me/driver")).FleetLink)
+}
+
+func buildDriverInput(user *apitest.User) api.DriverInput {
+	return api.DriverInput{
+		Type: ambulance, LicenseNo: "DL-20418", LicensePhotoURL: user.UploadPhoto(api.UploadPurposeLicense),
+		VehicleDescription: "White Land Cruiser", PlateNumber: "AA 3-10001", City: "Addis Ababa", Lat: 9.02, Lng: 38.75,
+	}
+}
+
+func saveDriver(user *apitest.User, input api.DriverInput) api.Driver {
+	return apitest.Decode[api.Driver](user.Put("/me/driver", input))
+}
+
+func setDriverStatus(server *apitest.Server, driverID uuid.UUID, status api.VerificationStatus) {
+	body := map[string]any{"status": status, "reason": "License checked"}
+	server.CreateUser(api.RoleAdmin).Patch("/admin/drivers/"+driverID.String()+"/status", body).RequireStatus(http.StatusOK)
+}
+
+func eraseUser(t *testing.T, server *apitest.Server, user *apitest.User) {
+	require.NoError(t, server.DB.RunInTx(t.Context(), func(tx *postgres.Tx) error {
+		return server.App.Services.Dispatch.EraseUser(t.Context(), tx, user.UserID)
+	}))
+}
