@@ -1,0 +1,72 @@
+package catalog
+
+import (
+	"bytes"
+	"context"
+
+	"github.com/samber/lo"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/auth"
+	"wanza.et/server/internal/catalog/stocksheet"
+	"wanza.et/server/internal/db"
+)
+
+// importedKindByCategory is the kind of a seller's new items. Every other category imports services.
+var importedKindByCategory = map[api.Category]api.ItemKind{
+	api.CategoryPharmacy:         api.ItemKindDrug,
+	api.CategoryPharmaWholesaler: api.ItemKindDrug,
+	api.CategoryMedWholesaler:    api.ItemKindProduct,
+	api.CategoryOxygenPlant:      api.ItemKindOxygen,
+}
+
+// ImportInput is the form of an import request.
+type ImportInput struct {
+	Content []byte
+	// ColumnMapping is proposed from the headers when it is nil.
+	ColumnMapping *api.ColumnMapping
+	IsDryRun      bool
+}
+
+// Import creates and updates the caller's items from a CSV or XLSX file, in one transaction. Rejected rows are
+// reported and the others applied. Items that the file does not list are kept.
+func (s *Service) Import(ctx context.Context, caller auth.Principal, input ImportInput) (api.ImportResult, error) {
+	sheet, err := stocksheet.Read(input.Content)
+	if err != nil {
+		return api.ImportResult{}, err
+	}
+	mapping := lo.FromPtrOr(input.ColumnMapping, sheet.ProposeMapping())
+	if !input.IsDryRun && !stocksheet.IsMappingComplete(mapping) {
+		return api.ImportResult{}, apperror.Invalid("import_columns_missing", "columnMapping",
+			"columnMapping needs a name column and a price or stock column; a dry run lists the file's columns")
+	}
+	var plan stocksheet.Plan
+	err = s.runWithCatalogLock(ctx, caller, func(q *db.Queries, category api.Category) error {
+		rows, err := q.ListAllCatalogItems(ctx, caller.ProviderID)
+		if err != nil {
+			return err
+		}
+		kind := lo.ValueOr(importedKindByCategory, category, api.ItemKindService)
+		plan, err = sheet.PlanImport(mapping, toAPIItems(rows), api.CatalogItem{
+			ProviderID: caller.ProviderID, Kind: kind, Active: true, StockUpdatedAt: s.Clock.Now(),
+			// A drug is not sold without a prescription until the file or the pharmacist allows it.
+			PrescriptionOnly: kind == api.ItemKindDrug,
+		})
+		if err != nil || input.IsDryRun {
+			return err
+		}
+		return saveItems(ctx, q, caller.ProviderID, plan.Items...)
+	})
+	plan.Result.IsApplied = !input.IsDryRun
+	return plan.Result, err
+}
+
+// Export returns the caller's whole catalog as an XLSX workbook.
+func (s *Service) Export(ctx context.Context, caller auth.Principal) (*bytes.Buffer, error) {
+	rows, err := s.DB.ListAllCatalogItems(ctx, caller.ProviderID)
+	if err != nil {
+		return nil, err
+	}
+	return stocksheet.WriteXLSX(toAPIItems(rows))
+}

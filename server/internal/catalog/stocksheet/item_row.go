@@ -1,0 +1,196 @@
+package stocksheet
+
+import (
+	"cmp"
+	"errors"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
+
+	"wanza.et/server/api"
+)
+
+// The limits of the API's CatalogItemInput.
+const (
+	maxNameLength  = 300
+	maxLabelLength = 50
+	maxStock       = 100_000_000
+)
+
+// untrackedStockText is the only cell that means null stock, so that a blank cell never does.
+const untrackedStockText = "untracked"
+
+var (
+	maxPrice = decimal.RequireFromString("9999999999.99")
+
+	prescriptionWords = []string{
+		"yes", "y", "true", "t", "1", "x", "✓", "rx", "pom", "prescription", "prescription only", "required", "አዎ", "አዎን", "eeyyee", "eeyyeen",
+	}
+	overTheCounterWords = []string{"no", "n", "false", "f", "0", "otc", "not required", "አይ", "አይደለም", "የለም", "lakki", "miti"}
+
+	tokenPattern = regexp.MustCompile(`\pL+|\d+|\S`)
+)
+
+// itemRow is a row's values. A nil pointer or an empty text leaves the item's value unchanged.
+type itemRow struct {
+	number      int
+	key         itemKey
+	name        string
+	genericName string
+	packSize    string
+	unit        string
+	price       *decimal.Decimal
+	// stock is nil both for untracked stock and without a stock column.
+	stock            *int
+	prescriptionOnly *bool
+	rejection        *rejection
+}
+
+// itemKey identifies an item within a catalog.
+type itemKey struct {
+	name     string
+	packSize string
+}
+
+type rejection struct {
+	cause api.ImportRejection
+	cell  string
+	// relatedRowNumber is the row that a duplicate repeats.
+	relatedRowNumber int
+}
+
+func newItemKey(name, packSize string) itemKey {
+	return itemKey{name: foldText(name), packSize: foldText(cleanPackSize(packSize))}
+}
+
+// foldText ignores case and spacing ("500MG" is "500 mg") and nothing else: punctuation can tell strengths apart.
+func foldText(text string) string {
+	return strings.Join(tokenPattern.FindAllString(strings.ToLower(cleanText(text)), -1), " ")
+}
+
+// cleanPackSize drops the 0 that stock programs write for an item without a pack.
+func cleanPackSize(packSize string) string {
+	return lo.Ternary(packSize == "0", "", packSize)
+}
+
+func (s Sheet) parseItemRows(mapping api.ColumnMapping) []itemRow {
+	style := s.detectNumberStyle(mapping.Price, mapping.Stock)
+	identifyingColumns := s.listIdentifyingColumns(mapping.Name)
+	return lo.Map(s.rows, func(r row, _ int) itemRow {
+		item := itemRow{
+			number:      r.number,
+			genericName: r.getText(mapping.GenericName),
+			packSize:    cleanPackSize(r.getText(mapping.PackSize)),
+			unit:        r.getText(mapping.Unit),
+		}
+		if slices.ContainsFunc(identifyingColumns, func(column int) bool { return r.getText(&column) != "" }) {
+			item.name = joinName(r, mapping.Name)
+		}
+		item.key = newItemKey(item.name, item.packSize)
+		var priceRejection, stockRejection, prescriptionRejection *rejection
+		if mapping.Price != nil {
+			item.price, priceRejection = parsePrice(r.getNumberText(mapping.Price), style)
+		}
+		if mapping.Stock != nil {
+			item.stock, stockRejection = parseStock(r.getNumberText(mapping.Stock), style)
+		}
+		item.prescriptionOnly, prescriptionRejection = parsePrescription(r.getText(mapping.PrescriptionOnly))
+		item.rejection = cmp.Or(s.checkCellCount(r), item.checkTexts(), priceRejection, stockRejection, prescriptionRejection)
+		return item
+	})
+}
+
+// listIdentifyingColumns leaves out a strength and a dosage form that follow the name: "500 mg tablet" names no item.
+func (s Sheet) listIdentifyingColumns(nameColumns []int) []int {
+	return lo.Filter(nameColumns, func(column, index int) bool {
+		columnField := classifyHeader(s.header.getText(&column)).field
+		return index == 0 || (columnField != fieldStrength && columnField != fieldDosageForm)
+	})
+}
+
+// joinName joins the cells of columns, except those that the name already contains.
+func joinName(r row, columns []int) string {
+	var parts []string
+	foldedName := " "
+	for _, column := range columns {
+		cell := r.getText(&column)
+		if foldedCell := foldText(cell); cell != "" && !strings.Contains(foldedName, " "+foldedCell+" ") {
+			parts = append(parts, cell)
+			foldedName += foldedCell + " "
+		}
+	}
+	return strings.Join(parts, " ")
+}
+
+// checkCellCount finds a delimiter inside an unquoted CSV value, such as 1,200, which shifts the cells after it.
+func (s Sheet) checkCellCount(r row) *rejection {
+	if s.header.fieldCount > 0 && len(r.cells) > s.header.fieldCount {
+		return &rejection{cause: api.ImportRejectionExtraCells}
+	}
+	return nil
+}
+
+func (item itemRow) checkTexts() *rejection {
+	switch {
+	case item.name == "":
+		return &rejection{cause: api.ImportRejectionNameMissing}
+	case utf8.RuneCountInString(item.name) > maxNameLength:
+		return &rejection{cause: api.ImportRejectionNameTooLong}
+	case utf8.RuneCountInString(item.genericName) > maxNameLength:
+		return &rejection{cause: api.ImportRejectionTextTooLong, cell: item.genericName}
+	case utf8.RuneCountInString(item.packSize) > maxLabelLength:
+		return &rejection{cause: api.ImportRejectionTextTooLong, cell: item.packSize}
+	case utf8.RuneCountInString(item.unit) > maxLabelLength:
+		return &rejection{cause: api.ImportRejectionTextTooLong, cell: item.unit}
+	default:
+		return nil
+	}
+}
+
+func parsePrice(cell string, style numberStyle) (*decimal.Decimal, *rejection) {
+	price, err := style.parseNumber(cell)
+	price = price.Round(2)
+	switch {
+	case cell == "":
+		return nil, &rejection{cause: api.ImportRejectionPriceMissing}
+	case errors.Is(err, errAmbiguousNumber):
+		return nil, &rejection{cause: api.ImportRejectionPriceAmbiguous, cell: cell}
+	case err != nil || price.GreaterThan(maxPrice):
+		return nil, &rejection{cause: api.ImportRejectionPriceInvalid, cell: cell}
+	default:
+		return &price, nil
+	}
+}
+
+func parseStock(cell string, style numberStyle) (*int, *rejection) {
+	stock, err := style.parseNumber(cell)
+	switch {
+	case cell == "":
+		return nil, &rejection{cause: api.ImportRejectionStockMissing}
+	case strings.EqualFold(cell, untrackedStockText):
+		return nil, nil
+	case errors.Is(err, errAmbiguousNumber):
+		return nil, &rejection{cause: api.ImportRejectionStockAmbiguous, cell: cell}
+	case err != nil || !stock.IsInteger() || stock.GreaterThan(decimal.NewFromInt(maxStock)):
+		return nil, &rejection{cause: api.ImportRejectionStockInvalid, cell: cell}
+	default:
+		return new(int(stock.IntPart())), nil
+	}
+}
+
+func parsePrescription(cell string) (*bool, *rejection) {
+	switch word := strings.ToLower(cell); {
+	case word == "":
+		return nil, nil
+	case slices.Contains(prescriptionWords, word):
+		return new(true), nil
+	case slices.Contains(overTheCounterWords, word):
+		return new(false), nil
+	default:
+		return nil, &rejection{cause: api.ImportRejectionPrescriptionInvalid, cell: cell}
+	}
+}
