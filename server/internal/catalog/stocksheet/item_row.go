@@ -25,8 +25,6 @@ const (
 const untrackedStockText = "untracked"
 
 var (
-	maxPrice = decimal.RequireFromString("9999999999.99")
-
 	prescriptionWords = []string{
 		"yes", "y", "true", "t", "1", "x", "✓", "rx", "pom", "prescription", "prescription only", "required", "አዎ", "አዎን", "eeyyee", "eeyyeen",
 	}
@@ -159,7 +157,7 @@ func parsePrice(cell string, style numberStyle) (*decimal.Decimal, *rejection) {
 		return nil, &rejection{cause: api.ImportRejectionPriceMissing}
 	case errors.Is(err, errAmbiguousNumber):
 		return nil, &rejection{cause: api.ImportRejectionPriceAmbiguous, cell: cell}
-	case err != nil || price.GreaterThan(maxPrice):
+	case err != nil || price.GreaterThan(api.MaxMoney):
 		return nil, &rejection{cause: api.ImportRejectionPriceInvalid, cell: cell}
 	default:
 		return &price, nil
