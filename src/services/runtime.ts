@@ -37,7 +37,8 @@ export function createRuntime(services: PlatformServices): Runtime {
   const queryPersister = createAsyncStoragePersister({ storage: services.storage, key: 'queries' });
   const tokens = new TokenManager({
     secureStorage: services.secureStorage,
-    requestTokens: refreshToken => refreshSession({ refreshToken }),
+    requestTokens: (refreshToken, idempotencyKey) =>
+      refreshSession({ refreshToken }, { idempotencyKey }),
     onRevoked: purgeUserData,
   });
   configureHttpClient(services, tokens);

@@ -76,8 +76,9 @@ func (a *App) CheckRedis(ctx context.Context) error {
 	return nil
 }
 
-// Close releases the connections to PostgreSQL and Redis.
+// Close waits for background emails and releases the connections to PostgreSQL and Redis.
 func (a *App) Close() {
+	a.Services.Accounts.WaitForEmails()
 	_ = a.Services.Redis.Close()
 	a.Services.DB.Pool.Close()
 }

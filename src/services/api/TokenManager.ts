@@ -1,14 +1,17 @@
+import { createRandomId } from '../../utils/randomId';
 import type { SecureStorage } from '../platform/types';
 import { hasErrorCode, hasErrorStatus } from './ApiError';
 
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
+  /** The Idempotency-Key of a refresh whose response has not arrived. */
+  rotationKey?: string;
 }
 
 interface TokenManagerOptions {
   secureStorage: SecureStorage;
-  requestTokens(refreshToken: string): Promise<Tokens>;
+  requestTokens(refreshToken: string, idempotencyKey: string): Promise<Tokens>;
   /** Called when the server refuses the refresh token; never after a network error. */
   onRevoked(): void;
 }
@@ -17,6 +20,7 @@ interface TokenManagerOptions {
 export class TokenManager {
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
+  private signOutCount = 0;
 
   constructor(private readonly options: TokenManagerOptions) {}
 
@@ -36,6 +40,7 @@ export class TokenManager {
 
   async clear(): Promise<void> {
     this.tokens = null;
+    this.signOutCount += 1;
     await this.options.secureStorage.clear();
   }
 
@@ -43,7 +48,7 @@ export class TokenManager {
   async authorize<Result>(
     send: (headers: Record<string, string>) => Promise<Result>,
   ): Promise<Result> {
-    const sentTokens = this.tokens;
+    const { tokens: sentTokens, signOutCount } = this;
     try {
       return await send(this.getHeaders());
     } catch (error) {
@@ -52,6 +57,10 @@ export class TokenManager {
       }
       if (this.tokens === sentTokens) {
         await this.refreshOnce(sentTokens);
+      }
+      // One user's request must not be repeated with the next user's token.
+      if (this.signOutCount !== signOutCount) {
+        throw error;
       }
       return send(this.getHeaders());
     }
@@ -73,7 +82,10 @@ export class TokenManager {
     // The user may sign out while the request runs; its outcome then concerns no session.
     const isSameSession = (): boolean => this.tokens === expiredTokens;
     try {
-      const tokens = await this.options.requestTokens(expiredTokens.refreshToken);
+      // With the same key the server repeats a lost response, also after its grace period or a restart.
+      const rotationKey = (expiredTokens.rotationKey ??= createRandomId());
+      await this.options.secureStorage.write(JSON.stringify(expiredTokens));
+      const tokens = await this.options.requestTokens(expiredTokens.refreshToken, rotationKey);
       if (isSameSession()) {
         await this.save(tokens);
       }
