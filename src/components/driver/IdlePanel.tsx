@@ -1,0 +1,97 @@
+import Power from 'lucide-react-native/icons/power';
+import Radar from 'lucide-react-native/icons/radar';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useListJobs } from '../../services/api';
+import {
+  AppText,
+  Band,
+  Button,
+  CardSkeleton,
+  ErrorState,
+  IconTile,
+  Row,
+  TitleBlock,
+} from '../common';
+import { useActiveJob, usePresence } from './driverQueries';
+import { MapPanel } from './MapPanel';
+import { useIsJobChanging } from './useJobMutation';
+import type { OnlineSwitch } from './useOnlineSwitch';
+
+const tiles = {
+  offline: { icon: Power, tone: 'neutral' },
+  online: { icon: Radar, tone: 'primary' },
+  unreachable: { icon: WifiOff, tone: 'failed' },
+} as const;
+
+interface IdlePanelProps {
+  onlineSwitch: OnlineSwitch;
+  notices: ReactNode;
+}
+
+/** The panel without an offer or a job. It says so only once the server has confirmed it. */
+export function IdlePanel({ onlineSwitch, notices }: IdlePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { query: presenceQuery, status } = usePresence();
+  const queries = [presenceQuery, useActiveJob().query];
+  const isLoading = useIsJobChanging() || queries.some(query => !query.data);
+  const failedQuery = queries.find(query => query.isError);
+  if (failedQuery || isLoading) {
+    return (
+      <MapPanel>
+        {failedQuery ? (
+          <ErrorState
+            error={failedQuery.error}
+            onRetry={() => queries.forEach(query => query.refetch())}
+          />
+        ) : (
+          <CardSkeleton cardCount={1} />
+        )}
+      </MapPanel>
+    );
+  }
+  const goOnlineButton = (
+    <Button
+      label={t('driver.goOnline')}
+      isBusy={onlineSwitch.isPending}
+      onPress={() => onlineSwitch.setOnline(true)}
+    />
+  );
+  return (
+    <MapPanel footer={status === 'offline' && goOnlineButton}>
+      <Row>
+        <IconTile size={48} {...tiles[status]} />
+        <TitleBlock
+          title={t(`driver.idle.${status}.title`)}
+          subtitle={t(`driver.idle.${status}.message`)}
+        />
+      </Row>
+      {notices}
+      <LastFare />
+    </MapPanel>
+  );
+}
+
+/** An ambulance without a destination pin learns its fare here, right after Delivered. */
+function LastFare(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney, formatDateTime } = useFormatter();
+  const job = useListJobs({ tab: 'past', limit: 1 }).data?.items[0];
+  if (job?.state !== 'delivered' || !job.fare) {
+    return null;
+  }
+  return (
+    <Band accessible>
+      <TitleBlock
+        preset="label"
+        title={t('driver.lastFare')}
+        subtitle={formatDateTime(job.updatedAt)}
+      />
+      <AppText preset="title" color="primary">
+        {formatMoney(job.fare)}
+      </AppText>
+    </Band>
+  );
+}
