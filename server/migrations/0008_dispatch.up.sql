@@ -42,8 +42,13 @@ CREATE INDEX drivers_fleet ON drivers (fleet_provider_id) WHERE fleet_provider_i
 CREATE INDEX drivers_operator ON drivers (operator_id) WHERE operator_id IS NOT NULL;
 CREATE UNIQUE INDEX drivers_one_per_ride ON drivers (current_ride_id) WHERE current_ride_id IS NOT NULL;
 
+-- A band is 0.2 degrees (22 km) high, so three bands cover the 20 km matching radius.
+CREATE FUNCTION get_lat_band(lat double precision) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN floor(lat * 5)::integer;
+
 -- Separate from drivers, because matching skips locked driver rows and a position update locks its row.
--- Only the 0.2 degree (22 km) latitude band is indexed, so nearly every update is heap-only and needs no vacuum.
+-- Only the latitude band is indexed, so nearly every update is heap-only and needs no vacuum.
 CREATE TABLE driver_positions (
     driver_id uuid PRIMARY KEY REFERENCES drivers,
     is_online boolean NOT NULL,
@@ -51,7 +56,7 @@ CREATE TABLE driver_positions (
     lng double precision NOT NULL,
     reported_at timestamptz NOT NULL,
     location cube NOT NULL GENERATED ALWAYS AS (earth_point(lat, lng)) STORED,
-    lat_band integer NOT NULL GENERATED ALWAYS AS (floor(lat * 5)::integer) STORED
+    lat_band integer NOT NULL GENERATED ALWAYS AS (get_lat_band(lat)) STORED
 ) WITH (fillfactor = 50);
 CREATE INDEX driver_positions_online ON driver_positions (lat_band) WHERE is_online;
 

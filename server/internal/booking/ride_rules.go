@@ -85,8 +85,9 @@ func needsNewDelivery(booking view) bool {
 // open ride at a time.
 func canRequestRide(booking view, purpose api.RidePurpose, now time.Time) bool {
 	isAtProvider := booking.Fulfilment == api.FulfilmentVisit || booking.Fulfilment == api.FulfilmentPickup
+	hasOpenRide := booking.Ride != nil && dispatch.IsOpen(booking.Ride.State)
 	switch {
-	case booking.Viewer != api.PartyClient || !isAtProvider || (booking.Ride != nil && dispatch.IsOpen(booking.Ride.State)):
+	case booking.Viewer != api.PartyClient || booking.HasInactiveParty || !isAtProvider || hasOpenRide:
 		return false
 	case purpose == api.RidePurposeOutbound:
 		return booking.State == api.BookingStateAccepted

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -124,6 +123,16 @@ func TestPassengerRide_IsCancelledWithItsBooking(t *testing.T) {
 	assert.Equal(t, api.RideStateCancelled, visit.getRide().State)
 }
 
+func TestPassengerRide_IsCancelledWhenItsBookingIsRescheduled(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit, _ := startPassengerJob(server, api.RideStateAssigned)
+
+	visit.client.PatchBookingSlot(visit.getBooking().ID, 1, "11:00").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.RideStateCancelled, visit.getRide().State)
+}
+
 func TestPassengerRide_ContinuesAfterPickupWhenItsBookingIsCancelled(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -156,12 +165,8 @@ func TestReturnRide_ConflictsMoreThan12HoursAfterCompletion(t *testing.T) {
 
 // submitAppointment books a visit of ETB 600 at 14:00, six hours ahead.
 func submitAppointment(server *apitest.Server) trip {
-	doctor := server.CreateProvider(api.CategoryDoctor)
-	doctor.SetHours(apitest.NewDailyHours("09:00", "17:00", 30)...)
-	service := doctor.CreateItem(api.CatalogItemInput{Name: "Consultation", Kind: api.ItemKindService, Price: decimal.NewFromInt(600)})
-	return createTrip(server, doctor, api.BookingInput{
-		Kind: api.BookingKindAppointment, ServiceID: &service.ID, SlotStart: new(apitest.GetLocalTime(0, "14:00")),
-	})
+	doctor := server.CreateBookableProvider(api.CategoryDoctor)
+	return createTrip(server, doctor.Provider, doctor.NewAppointmentInput(0, "14:00"))
 }
 
 func completeAppointment(server *apitest.Server) trip {

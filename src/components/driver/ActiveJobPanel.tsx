@@ -2,8 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlerts } from '../../contexts/AlertContext';
-import { useServices } from '../../contexts/RuntimeContext';
+import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Job } from '../../services/api';
 import { IconButton, Notice, Row, TitleBlock } from '../common';
 import { CallButton } from './CallButton';
@@ -60,8 +59,7 @@ export function ActiveJobPanel({ job, notices }: { job: Job; notices: ReactNode 
 
 function NextStopRow({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const { externalApps } = useServices();
-  const { showToast } = useAlerts();
+  const openMap = useOpenMap();
   const { position, contact } = getNextStop(job);
   const purpose = t(`driver.purpose.${job.purpose}`);
   return (
@@ -78,11 +76,7 @@ function NextStopRow({ job }: { job: Job }): ReactElement {
           color="onPrimary"
           fill="primary"
           label={t('driver.job.openInMaps')}
-          onPress={() =>
-            externalApps
-              .openMap(position)
-              .catch(() => showToast(t('driver.job.noMapsApp'), 'error'))
-          }
+          onPress={() => openMap(position)}
         />
       )}
     </Row>

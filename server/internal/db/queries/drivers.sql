@@ -77,7 +77,7 @@ WHERE drivers.id = (
         SELECT free_drivers.id, free_drivers.location <-> earth_point(@lat::float8, @lng::float8) AS distance_metres
         FROM free_drivers
         WHERE free_drivers.type = @type AND free_drivers.reported_at > @reported_after
-          AND free_drivers.lat_band BETWEEN floor(@lat::float8 * 5)::integer - 1 AND floor(@lat::float8 * 5)::integer + 1
+          AND free_drivers.lat_band BETWEEN get_lat_band(@lat::float8) - 1 AND get_lat_band(@lat::float8) + 1
           AND free_drivers.id <> ALL(@excluded_driver_ids::uuid[])
           AND (sqlc.narg(operator_id)::uuid IS NULL OR free_drivers.operator_id = sqlc.narg(operator_id))
         ORDER BY 2
@@ -105,7 +105,7 @@ FROM (
            free_drivers.location <-> earth_point(@lat::float8, @lng::float8) AS distance_metres
     FROM free_drivers
     WHERE free_drivers.type = 'ambulance' AND free_drivers.reported_at > @reported_after
-      AND free_drivers.lat_band BETWEEN floor(@lat::float8 * 5)::integer - 1 AND floor(@lat::float8 * 5)::integer + 1
+      AND free_drivers.lat_band BETWEEN get_lat_band(@lat::float8) - 1 AND get_lat_band(@lat::float8) + 1
       AND (sqlc.narg(operator_id)::uuid IS NULL OR free_drivers.operator_id = sqlc.narg(operator_id))
     ORDER BY free_drivers.operator_id, 4
 ) AS nearest
