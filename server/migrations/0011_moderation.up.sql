@@ -45,3 +45,5 @@ CREATE INDEX users_account_search ON users
     USING gin ((full_name || ' ' || email || ' ' || coalesce(phone, '')) gin_trgm_ops);
 CREATE INDEX providers_account_search ON providers USING gin ((name || ' ' || phone) gin_trgm_ops);
 CREATE INDEX users_newest ON users (created_at, id);
+CREATE INDEX users_newest_businesses ON users (created_at, id) WHERE role <> 'client';
+CREATE INDEX users_active_admins ON users (id) WHERE role = 'admin' AND status = 'active';

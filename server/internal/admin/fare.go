@@ -1,0 +1,30 @@
+package admin
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/postgres"
+)
+
+// GetFareSettings returns the values that price new rides.
+func (s *Service) GetFareSettings(ctx context.Context) (api.FareSettings, error) {
+	row, err := s.DB.AdminGetFareSettings(ctx)
+	return api.FareSettings(row), err
+}
+
+// SaveFareSettings sets the values that price new rides. A fare that is already fixed does not change.
+func (s *Service) SaveFareSettings(ctx context.Context, adminID uuid.UUID, settings api.FareSettings) (api.FareSettings, error) {
+	return settings, s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
+		changedCount, err := tx.AdminSaveFareSettings(ctx, db.AdminSaveFareSettingsParams(settings))
+		if err != nil || changedCount == 0 {
+			return err
+		}
+		return s.writeAuditEntry(ctx, tx, auditEntry{
+			Action: api.AuditActionFareChanged, AdminID: adminID, BaseFare: &settings.BaseFare, PerKmRate: &settings.PerKmRate,
+		})
+	})
+}
