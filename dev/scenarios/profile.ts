@@ -1,4 +1,39 @@
-// PLACEHOLDER(admin)
-import type { Scenario } from './types';
+import { buildPharmacist, buildUser } from '../fake-api/fixtures/users';
+import type { AppSetup, Scenario } from './types';
 
-export const profileScenarios: Scenario[] = [];
+const user = buildUser('client');
+const account: AppSetup = { user, route: ['Account'] };
+const family: AppSetup = { user, route: ['FamilyMembers'] };
+const addresses: AppSetup = { user, route: ['Addresses'] };
+
+export const profileScenarios: Scenario[] = [
+  { name: 'profile/client', user, route: ['ClientTabs', { screen: 'Profile' }] },
+  { name: 'profile/provider', user: buildPharmacist(), route: ['ProviderTabs', { screen: 'Profile' }] },
+  { name: 'profile/driver', user: buildUser('driver'), route: ['DriverTabs', { screen: 'Profile' }] },
+  { name: 'profile/account', ...account },
+  { name: 'profile/account-name', ...account, listPresses: t => [t('profile.account.name')] },
+  { name: 'profile/account-email', ...account, listPresses: t => [t('profile.account.email')] },
+  {
+    name: 'profile/account-password',
+    ...account,
+    listPresses: t => [t('profile.account.changePassword')],
+  },
+  { name: 'profile/preferences', user, route: ['Preferences'] },
+  { name: 'profile/family', ...family, hasNetworkStates: true },
+  { name: 'profile/family-empty', ...family, prepare: api => (api.state.familyMembers = []) },
+  { name: 'profile/family-edit', ...family, listPresses: t => [`${t('common.edit')}: Naol Tesfaye`] },
+  {
+    name: 'profile/family-invalid',
+    ...family,
+    listPresses: t => [t('profile.family.add'), t('common.save')],
+  },
+  { name: 'profile/addresses', ...addresses, hasNetworkStates: true },
+  { name: 'profile/addresses-empty', ...addresses, prepare: api => (api.state.addresses = []) },
+  { name: 'profile/addresses-edit', ...addresses, listPresses: t => [`${t('common.edit')}: Home`] },
+  { name: 'profile/privacy', user, route: ['Privacy'] },
+  { name: 'profile/delete-account', user, route: ['DeleteAccount'] },
+  {
+    name: 'profile/suspended',
+    user: buildUser('provider', { status: 'suspended', statusReason: 'Overcharging' }),
+  },
+];

@@ -1,4 +1,50 @@
-// PLACEHOLDER(admin)
-import type { Scenario } from './types';
+import type { Booking } from '../../src/services/api';
+import { buildAppointment } from '../fake-api/fixtures/bookings';
+import { buildReview } from '../fake-api/fixtures/reviews';
+import { buildUser } from '../fake-api/fixtures/users';
+import type { AppSetup, Scenario } from './types';
 
-export const reviewScenarios: Scenario[] = [];
+const user = buildUser('client');
+
+export function openCompletedBooking(overrides: Partial<Booking>): AppSetup {
+  return {
+    user,
+    route: ['BookingDetail', { bookingId: 'appointment' }],
+    prepare(api) {
+      api.state.bookings = [
+        buildAppointment({ state: 'completed', allowedActions: [], cancelDeadline: null, ...overrides }),
+      ];
+    },
+  };
+}
+
+const reviewableBooking = openCompletedBooking({ allowedActions: ['review'] });
+
+export const reviewScenarios: Scenario[] = [
+  { name: 'review/prompt', ...reviewableBooking },
+  {
+    name: 'review/sheet',
+    ...reviewableBooking,
+    listPresses: t => [t('review.write'), t('review.stars', { count: 4 })],
+  },
+  {
+    name: 'review/written',
+    ...openCompletedBooking({ review: buildReview({ bookingId: 'appointment' }) }),
+  },
+  {
+    name: 'review/provider',
+    user,
+    route: ['ProviderReviews', { providerId: 'doctor' }],
+    hasNetworkStates: true,
+  },
+  { name: 'review/own', user, route: ['MyReviews'], hasNetworkStates: true },
+  { name: 'review/own-empty', user, route: ['MyReviews'], prepare: api => (api.state.reviews = []) },
+  { name: 'review/reports', user, route: ['MyReports'], hasNetworkStates: true },
+  {
+    name: 'review/reports-edit',
+    user,
+    route: ['MyReports'],
+    listPresses: t => [`${t('common.edit')}: Abay Pharmacy`],
+  },
+  { name: 'review/reports-empty', user, route: ['MyReports'], prepare: api => (api.state.reports = []) },
+];

@@ -1,7 +1,49 @@
-// PLACEHOLDER(admin)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { AccountCard } from '../../components/admin/AccountCard';
+import { Header, PagedList, Screen, SearchField } from '../../components/common';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { getSearchUsersQueryKey, searchUsers } from '../../services/api';
+import { spacing } from '../../styles/theme';
+
+const SearchBar = styled.View`
+  padding: 0px ${spacing.gutter}px ${spacing.gap}px;
+`;
 
 export function AccountsScreen(): ReactElement {
-  return <Screen header={<Header title="Accounts" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const params = { q: useDebouncedValue(searchText.trim()) || undefined };
+  const query = usePagedQuery({
+    queryKey: getSearchUsersQueryKey(params),
+    fetchPage: (cursor, signal) => searchUsers({ ...params, cursor }, undefined, signal),
+  });
+  const header = (
+    <Header title={t('common.tabs.accounts')}>
+      <SearchBar>
+        <SearchField
+          fill="background"
+          placeholder={t('admin.accounts.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </SearchBar>
+    </Header>
+  );
+  return (
+    <Screen header={header} query={query} isScrollable={false}>
+      <PagedList
+        query={query}
+        empty={{
+          icon: UserRoundSearch,
+          title: t('admin.accounts.empty'),
+          message: t('admin.accounts.emptyHint'),
+        }}
+        renderItem={({ item }) => <AccountCard account={item} />}
+      />
+    </Screen>
+  );
 }

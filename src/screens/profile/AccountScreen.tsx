@@ -1,7 +1,58 @@
-// PLACEHOLDER(admin)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider, Header, MenuRow, Row, Screen, TitleBlock } from '../../components/common';
+import { Avatar } from '../../components/profile/Avatar';
+import { EmailSheet } from '../../components/profile/EmailSheet';
+import { NameSheet } from '../../components/profile/NameSheet';
+import { PasswordSheet } from '../../components/profile/PasswordSheet';
+import { useUser } from '../../contexts/UserContext';
+import type { ScreenProps } from '../../routes/types';
+import { formatPhone } from '../../utils/phone';
 
-export function AccountScreen(): ReactElement {
-  return <Screen header={<Header title="Account" />}>{null}</Screen>;
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [openSheet, setOpenSheet] = useState<'name' | 'email' | 'password' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <Screen header={<Header title={t('profile.menu.Account')} />}>
+      <Card>
+        <Row>
+          <Avatar name={user.fullName} />
+          <TitleBlock title={formatPhone(user.phone)} subtitle={t('profile.account.phoneHint')} />
+        </Row>
+      </Card>
+      <MenuRow
+        icon={UserRound}
+        title={t('profile.account.name')}
+        subtitle={user.fullName}
+        onPress={() => setOpenSheet('name')}
+      />
+      <MenuRow
+        icon={Mail}
+        title={t('profile.account.email')}
+        subtitle={user.email}
+        onPress={() => setOpenSheet('email')}
+      />
+      <MenuRow
+        icon={KeyRound}
+        title={t('profile.account.changePassword')}
+        onPress={() => setOpenSheet('password')}
+      />
+      <Divider />
+      <MenuRow
+        isDestructive
+        icon={Trash}
+        title={t('profile.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+      {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
+      {openSheet === 'email' && <EmailSheet onClose={closeSheet} />}
+      {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, Sheet } from '../common';
+
+interface FormSheetProps {
+  title: string;
+  /** "Save" by default. */
+  submitLabel?: string;
+  hasUnsavedChanges: boolean;
+  mutation: { error: unknown; isPending: boolean };
+  onSubmit(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A sheet of fields that ends with its write's error and its submit button. */
+export function FormSheet({
+  submitLabel,
+  mutation,
+  onSubmit,
+  children,
+  ...sheet
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet}>
+      {children}
+      <ErrorNotice error={mutation.error} onRetry={onSubmit} />
+      <Button
+        label={submitLabel ?? t('common.save')}
+        isBusy={mutation.isPending}
+        onPress={onSubmit}
+      />
+    </Sheet>
+  );
+}

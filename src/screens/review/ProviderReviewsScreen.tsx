@@ -1,0 +1,46 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Header, Notice, PagedList, Screen } from '../../components/common';
+import { PublicReviewItem } from '../../components/review/PublicReviewItem';
+import { RatingSummary } from '../../components/review/RatingSummary';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { ScreenProps } from '../../routes/types';
+import {
+  getListProviderReviewsQueryKey,
+  listProviderReviews,
+  useGetProvider,
+} from '../../services/api';
+
+export function ProviderReviewsScreen({ route }: ScreenProps<'ProviderReviews'>): ReactElement {
+  const { t } = useTranslation();
+  const { providerId } = route.params;
+  const { data: provider } = useGetProvider(providerId);
+  const query = usePagedQuery({
+    queryKey: getListProviderReviewsQueryKey(providerId),
+    fetchPage: (cursor, signal) => listProviderReviews(providerId, { cursor }, undefined, signal),
+  });
+  const summary = provider?.ratingCount ? (
+    <Card>
+      <RatingSummary provider={provider} />
+      <Notice icon={BadgeCheck} message={t('review.verifiedOnly')} />
+    </Card>
+  ) : null;
+  return (
+    <Screen header={<Header title={t('review.title')} />} query={query} isScrollable={false}>
+      <PagedList
+        query={query}
+        // The list holds no control, so a keyboard can scroll it only if it takes the focus.
+        tabIndex={0}
+        ListHeaderComponent={summary}
+        empty={{ icon: Star, title: t('review.empty'), message: t('review.verifiedOnly') }}
+        renderItem={({ item }) => (
+          <Card>
+            <PublicReviewItem review={item} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
