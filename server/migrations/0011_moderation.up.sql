@@ -46,4 +46,3 @@ CREATE INDEX users_account_search ON users
 CREATE INDEX providers_account_search ON providers USING gin ((name || ' ' || phone) gin_trgm_ops);
 CREATE INDEX users_newest ON users (created_at, id);
 CREATE INDEX users_newest_businesses ON users (created_at, id) WHERE role <> 'client';
-CREATE INDEX users_active_admins ON users (id) WHERE role = 'admin' AND status = 'active';

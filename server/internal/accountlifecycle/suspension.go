@@ -55,6 +55,9 @@ func (s *Service) ReleasePhone(ctx context.Context, tx *postgres.Tx, userID uuid
 	if _, err := s.Suspend(ctx, tx, userID, reason); err != nil {
 		return false, err
 	}
+	if err := s.Accounts.RevokeSessions(ctx, tx, userID, uuid.Nil); err != nil {
+		return false, err
+	}
 	releasedCount, err := tx.ReleaseAccountPhone(ctx, userID)
 	return releasedCount > 0, err
 }
@@ -82,7 +85,10 @@ func (s *Service) deactivateAccount(ctx context.Context, tx *postgres.Tx, userID
 			return err
 		}
 	}
-	return s.Bookings.CancelOpenBookings(ctx, tx, userID, reason)
+	if err := s.Bookings.CancelOpenBookings(ctx, tx, userID, reason); err != nil {
+		return err
+	}
+	return s.Bookings.CancelClientRides(ctx, tx, userID)
 }
 
 // replaceVerificationStatus changes the status of the account's driver or provider only where it is oldStatus.

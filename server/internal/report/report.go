@@ -3,7 +3,6 @@ package report
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -14,6 +13,7 @@ import (
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 const maxOpenReportsPerUser = 20
@@ -26,9 +26,8 @@ var (
 
 // Create stores reporterID's report about a provider or a driver, and tells the admins.
 func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input api.ReportInput, idempotencyKey *string) (api.Report, error) {
-	reason := strings.TrimSpace(input.Reason)
-	if reason == "" {
-		return api.Report{}, apperror.Required("reason")
+	if err := textinput.TrimRequired("reason", &input.Reason); err != nil {
+		return api.Report{}, err
 	}
 	id := idempotency.DeriveID(reporterID, idempotencyKey)
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.Report, error) {
@@ -38,7 +37,7 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input api.Re
 		}
 		insertedCount, err := tx.InsertReport(ctx, db.InsertReportParams{
 			ID: id, ReporterID: reporterID, SubjectUserID: subjectUserID,
-			ProviderID: input.ProviderID, DriverID: input.DriverID, Reason: reason, CreatedAt: s.Clock.Now(),
+			ProviderID: input.ProviderID, DriverID: input.DriverID, Reason: input.Reason, CreatedAt: s.Clock.Now(),
 		})
 		if err != nil {
 			return api.Report{}, fmt.Errorf("insert report: %w", err)
@@ -56,12 +55,11 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input api.Re
 
 // Update edits reporterID's report. A changed text reopens a closed report, so that an admin reads it.
 func (s *Service) Update(ctx context.Context, reporterID, id uuid.UUID, input api.ReportUpdate) (api.Report, error) {
-	reason := strings.TrimSpace(input.Reason)
-	if reason == "" {
-		return api.Report{}, apperror.Required("reason")
+	if err := textinput.TrimRequired("reason", &input.Reason); err != nil {
+		return api.Report{}, err
 	}
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.Report, error) {
-		if _, err := tx.UpdateReportReason(ctx, db.UpdateReportReasonParams{ID: id, ReporterID: reporterID, Reason: reason}); err != nil {
+		if _, err := tx.UpdateReportReason(ctx, db.UpdateReportReasonParams{ID: id, ReporterID: reporterID, Reason: input.Reason}); err != nil {
 			return api.Report{}, postgres.MapNotFound(err, "report")
 		}
 		row, err := tx.GetReport(ctx, id)

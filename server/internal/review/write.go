@@ -3,7 +3,6 @@ package review
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,6 +12,7 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 var (
@@ -22,11 +22,12 @@ var (
 
 // Create reviews clientID's completed booking. A second review is an already_reviewed conflict.
 func (s *Service) Create(ctx context.Context, clientID, bookingID uuid.UUID, input api.ReviewInput, idempotencyKey *string) (api.Review, error) {
+	textinput.Trim(input.Text)
 	id := idempotency.DeriveID(clientID, idempotencyKey)
 	return s.changeReview(ctx, clientID, bookingID, func(tx *postgres.Tx, providerID uuid.UUID) (db.Review, error) {
 		err := tx.InsertReview(ctx, db.InsertReviewParams{
 			ID: id, BookingID: bookingID, ClientID: clientID, ProviderID: providerID,
-			Stars: input.Stars, Text: strings.TrimSpace(lo.FromPtr(input.Text)), CreatedAt: s.Clock.Now(),
+			Stars: input.Stars, Text: lo.FromPtr(input.Text), CreatedAt: s.Clock.Now(),
 		})
 		if err != nil {
 			return db.Review{}, fmt.Errorf("insert review: %w", err)
@@ -41,12 +42,9 @@ func (s *Service) Create(ctx context.Context, clientID, bookingID uuid.UUID, inp
 
 // Update edits the review of clientID's booking. An omitted text keeps its value.
 func (s *Service) Update(ctx context.Context, clientID, bookingID uuid.UUID, input api.ReviewInput) (api.Review, error) {
-	params := db.UpdateReviewParams{BookingID: bookingID, Stars: input.Stars}
-	if input.Text != nil {
-		params.Text = new(strings.TrimSpace(*input.Text))
-	}
+	textinput.Trim(input.Text)
 	return s.changeReview(ctx, clientID, bookingID, func(tx *postgres.Tx, _ uuid.UUID) (db.Review, error) {
-		return tx.UpdateReview(ctx, params)
+		return tx.UpdateReview(ctx, db.UpdateReviewParams{BookingID: bookingID, Stars: input.Stars, Text: input.Text})
 	})
 }
 

@@ -1,6 +1,6 @@
 -- name: AdminListProviders :many
 SELECT providers.* FROM providers
-JOIN users ON users.id = providers.owner_user_id AND users.status = @user_status
+JOIN users ON users.id = providers.owner_user_id AND users.role = 'provider' AND users.status = @user_status
 WHERE providers.status = @status
   AND (providers.submitted_at, providers.id) > (@after_time::timestamptz, @after_id::uuid)
 ORDER BY providers.submitted_at, providers.id
@@ -8,7 +8,7 @@ LIMIT @row_limit::integer;
 
 -- name: AdminCountProviders :one
 SELECT count(*)::integer FROM providers
-JOIN users ON users.id = providers.owner_user_id AND users.status = @user_status
+JOIN users ON users.id = providers.owner_user_id AND users.role = 'provider' AND users.status = @user_status
 WHERE providers.status = @status;
 
 -- name: AdminListDrivers :many

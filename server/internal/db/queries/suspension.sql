@@ -23,5 +23,4 @@ UPDATE providers SET status = @new_status WHERE owner_user_id = @user_id AND sta
 UPDATE drivers SET status = @new_status WHERE user_id = @user_id AND status = @old_status;
 
 -- name: ReleaseAccountPhone :execrows
-WITH deleted_sessions AS (DELETE FROM sessions WHERE sessions.user_id = @user_id)
-UPDATE users SET phone = NULL WHERE users.id = @user_id AND phone IS NOT NULL;
+UPDATE users SET phone = NULL WHERE id = @user_id AND phone IS NOT NULL;
