@@ -49,10 +49,19 @@ export const adminScenarios: Scenario[] = [
     ...openTab('Accounts'),
     listPresses: t => [t('admin.accounts.release')],
   },
-  { name: 'admin/accounts-empty', ...openTab('Accounts'), prepare: api => (api.state.accounts = []) },
+  {
+    name: 'admin/accounts-empty',
+    ...openTab('Accounts'),
+    prepare: api => (api.state.accounts = []),
+  },
   { name: 'admin/settings', ...openTab('Settings') },
   { name: 'admin/fare', user, route: ['FareSettings'], hasNetworkStates: true },
-  { name: 'admin/fare-edit', user, route: ['FareSettings'], listPresses: t => [t('admin.fare.change')] },
+  {
+    name: 'admin/fare-edit',
+    user,
+    route: ['FareSettings'],
+    listPresses: t => [t('admin.fare.change')],
+  },
   { name: 'admin/audit-log', user, route: ['AuditLog'], hasNetworkStates: true },
   {
     name: 'admin/audit-log-empty',

@@ -8,8 +8,16 @@ const addresses: AppSetup = { user, route: ['Addresses'] };
 
 export const profileScenarios: Scenario[] = [
   { name: 'profile/client', user, route: ['ClientTabs', { screen: 'Profile' }] },
-  { name: 'profile/provider', user: buildPharmacist(), route: ['ProviderTabs', { screen: 'Profile' }] },
-  { name: 'profile/driver', user: buildUser('driver'), route: ['DriverTabs', { screen: 'Profile' }] },
+  {
+    name: 'profile/provider',
+    user: buildPharmacist(),
+    route: ['ProviderTabs', { screen: 'Profile' }],
+  },
+  {
+    name: 'profile/driver',
+    user: buildUser('driver'),
+    route: ['DriverTabs', { screen: 'Profile' }],
+  },
   { name: 'profile/account', ...account },
   { name: 'profile/account-name', ...account, listPresses: t => [t('profile.account.name')] },
   { name: 'profile/account-email', ...account, listPresses: t => [t('profile.account.email')] },
@@ -21,7 +29,11 @@ export const profileScenarios: Scenario[] = [
   { name: 'profile/preferences', user, route: ['Preferences'] },
   { name: 'profile/family', ...family, hasNetworkStates: true },
   { name: 'profile/family-empty', ...family, prepare: api => (api.state.familyMembers = []) },
-  { name: 'profile/family-edit', ...family, listPresses: t => [`${t('common.edit')}: Naol Tesfaye`] },
+  {
+    name: 'profile/family-edit',
+    ...family,
+    listPresses: t => [`${t('common.edit')}: Naol Tesfaye`],
+  },
   {
     name: 'profile/family-invalid',
     ...family,

@@ -12,7 +12,12 @@ export function openCompletedBooking(overrides: Partial<Booking>): AppSetup {
     route: ['BookingDetail', { bookingId: 'appointment' }],
     prepare(api) {
       api.state.bookings = [
-        buildAppointment({ state: 'completed', allowedActions: [], cancelDeadline: null, ...overrides }),
+        buildAppointment({
+          state: 'completed',
+          allowedActions: [],
+          cancelDeadline: null,
+          ...overrides,
+        }),
       ];
     },
   };
@@ -38,7 +43,12 @@ export const reviewScenarios: Scenario[] = [
     hasNetworkStates: true,
   },
   { name: 'review/own', user, route: ['MyReviews'], hasNetworkStates: true },
-  { name: 'review/own-empty', user, route: ['MyReviews'], prepare: api => (api.state.reviews = []) },
+  {
+    name: 'review/own-empty',
+    user,
+    route: ['MyReviews'],
+    prepare: api => (api.state.reviews = []),
+  },
   { name: 'review/reports', user, route: ['MyReports'], hasNetworkStates: true },
   {
     name: 'review/reports-edit',
@@ -46,5 +56,10 @@ export const reviewScenarios: Scenario[] = [
     route: ['MyReports'],
     listPresses: t => [`${t('common.edit')}: Abay Pharmacy`],
   },
-  { name: 'review/reports-empty', user, route: ['MyReports'], prepare: api => (api.state.reports = []) },
+  {
+    name: 'review/reports-empty',
+    user,
+    route: ['MyReports'],
+    prepare: api => (api.state.reports = []),
+  },
 ];

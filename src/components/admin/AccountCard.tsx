@@ -67,7 +67,13 @@ function ReleasePhoneButton({ userId, phone }: { userId: string; phone: string }
   const label = t('admin.accounts.release');
   return (
     <>
-      <Button isCompact flex={1} variant="outline" label={label} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        isCompact
+        flex={1}
+        variant="outline"
+        label={label}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <ReasonSheet
           title={t('admin.accounts.releaseTitle', { phone: formatPhone(phone) })}

@@ -11,7 +11,11 @@ export function SuspensionButton({ account }: { account: AdminUser }): ReactElem
     return null;
   }
   const props = { userId: account.id, name: account.providerName ?? account.fullName };
-  return account.status === 'active' ? <SuspendButton {...props} /> : <ReinstateButton {...props} />;
+  return account.status === 'active' ? (
+    <SuspendButton {...props} />
+  ) : (
+    <ReinstateButton {...props} />
+  );
 }
 
 interface StatusButtonProps {

@@ -86,7 +86,10 @@ export function FamilyMemberSheet({
         render={({ field, fieldState }) => (
           <Field label={t('profile.family.sex')} error={fieldState.error?.message}>
             <SegmentedControl
-              options={shape.sex.options.map(value => ({ value, label: t(`profile.sex.${value}`) }))}
+              options={shape.sex.options.map(value => ({
+                value,
+                label: t(`profile.sex.${value}`),
+              }))}
               value={field.value}
               onChange={field.onChange}
             />

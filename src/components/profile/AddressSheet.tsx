@@ -35,7 +35,8 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
     location: address && createSavedLocationChoice(address),
   });
   const mutation = useCreateMutation<AddressInput, Address>(
-    (input, options) => (address ? updateAddress(address.id, input) : createAddress(input, options)),
+    (input, options) =>
+      address ? updateAddress(address.id, input) : createAddress(input, options),
     {
       async onSuccess() {
         await invalidatePaths(['/me/addresses']);

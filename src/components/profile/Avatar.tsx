@@ -9,7 +9,10 @@ const Circle = styled(Tile)`
 
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(word => Array.from(word)[0]).join('').toUpperCase();
+  return words
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }
 
 export function Avatar({ name, isLarge }: { name: string; isLarge?: boolean }): ReactElement {

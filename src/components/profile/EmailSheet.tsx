@@ -31,7 +31,7 @@ export function EmailSheet({ onClose }: { onClose(): void }): ReactElement {
       {request.isSuccess ? (
         <>
           <EmailCodeForm change={request.variables.data} onConfirmed={onClose} />
-          <Button variant="text" label={t('profile.account.otherEmail')} onPress={request.reset} />
+          <Button variant="text" label={t('auth.code.changeDetails')} onPress={request.reset} />
         </>
       ) : (
         <>
@@ -49,7 +49,11 @@ export function EmailSheet({ onClose }: { onClose(): void }): ReactElement {
             label={t('profile.account.currentPassword')}
           />
           <ErrorNotice error={request.error} onRetry={submit} />
-          <Button label={t('profile.account.sendCode')} isBusy={request.isPending} onPress={submit} />
+          <Button
+            label={t('profile.account.sendCode')}
+            isBusy={request.isPending}
+            onPress={submit}
+          />
         </>
       )}
     </Sheet>
@@ -76,7 +80,7 @@ function EmailCodeForm({ change, onConfirmed }: EmailCodeFormProps): ReactElemen
   });
   return (
     <CodeForm
-      message={t('profile.account.codeSent', { email: change.email })}
+      message={t('auth.code.sentTo', { email: change.email })}
       isSubmitting={confirmation.isPending}
       error={confirmation.error}
       onSubmit={code => confirmation.mutate({ data: { code } })}

@@ -38,7 +38,11 @@ export function OwnReportCard({ report }: { report: Report }): ReactElement {
       </Row>
       <AppText>{report.reason}</AppText>
       {isEditing && (
-        <ReportSheet report={report} subjectName={subjectName} onClose={() => setIsEditing(false)} />
+        <ReportSheet
+          report={report}
+          subjectName={subjectName}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </Card>
   );

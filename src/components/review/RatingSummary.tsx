@@ -57,6 +57,12 @@ function DistributionBar({ stars, count, totalCount }: DistributionBarProps): Re
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.border },
+  track: {
+    flex: 1,
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: 4,
+    backgroundColor: colors.border,
+  },
   fill: { height: 8, borderRadius: 4, backgroundColor: colors.star },
 });

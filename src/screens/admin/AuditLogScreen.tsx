@@ -13,7 +13,11 @@ export function AuditLogScreen(): ReactElement {
     fetchPage: (cursor, signal) => listAuditEntries({ cursor }, undefined, signal),
   });
   return (
-    <Screen header={<Header title={t('profile.menu.AuditLog')} />} query={query} isScrollable={false}>
+    <Screen
+      header={<Header title={t('profile.menu.AuditLog')} />}
+      query={query}
+      isScrollable={false}
+    >
       <PagedList
         query={query}
         // The list holds no control, so a keyboard can scroll it only if it takes the focus.

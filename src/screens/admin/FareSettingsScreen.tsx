@@ -26,7 +26,9 @@ export function FareSettingsScreen(): ReactElement {
     <Screen
       header={<Header title={t('profile.menu.FareSettings')} />}
       query={query}
-      footer={query.data && <Button label={t('admin.fare.change')} onPress={() => setIsEditing(true)} />}
+      footer={
+        query.data && <Button label={t('admin.fare.change')} onPress={() => setIsEditing(true)} />
+      }
     >
       <QueryContent query={query}>
         {settings => (

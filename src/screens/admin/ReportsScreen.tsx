@@ -17,7 +17,7 @@ export function ReportsScreen(): ReactElement {
   });
   const header = (
     <Header title={t('common.tabs.reports')}>
-      <TopTabs
+      <TopTabs<ReportStatus>
         options={STATUSES.map(value => ({ value, label: t(`admin.reports.${value}.tab`) }))}
         value={status}
         onChange={setStatus}

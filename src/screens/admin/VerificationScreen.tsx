@@ -18,11 +18,13 @@ import {
   setProviderStatus,
 } from '../../services/api';
 
-const TABS = ['providers', 'drivers'] as const;
+type QueueName = 'providers' | 'drivers';
+
+const TABS: QueueName[] = ['providers', 'drivers'];
 
 export function VerificationScreen(): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('providers');
+  const [tab, setTab] = useState<QueueName>('providers');
   const queries = {
     providers: usePagedQuery({
       queryKey: getListProviderApplicationsQueryKey(),
@@ -45,7 +47,7 @@ export function VerificationScreen(): ReactElement {
   };
   const header = (
     <Header title={t('common.tabs.verification')} action={<InboxButton />}>
-      <TopTabs options={options} value={tab} onChange={setTab} />
+      <TopTabs<QueueName> options={options} value={tab} onChange={setTab} />
     </Header>
   );
   return (

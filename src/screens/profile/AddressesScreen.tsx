@@ -15,7 +15,9 @@ export function AddressesScreen(): ReactElement {
     <Screen
       header={<Header title={t('profile.menu.Addresses')} />}
       query={query}
-      footer={<Button icon={Plus} label={t('profile.address.add')} onPress={() => setIsAdding(true)} />}
+      footer={
+        <Button icon={Plus} label={t('profile.address.add')} onPress={() => setIsAdding(true)} />
+      }
     >
       <QueryContent query={query}>
         {({ items }) =>

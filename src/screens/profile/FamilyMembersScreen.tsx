@@ -15,7 +15,9 @@ export function FamilyMembersScreen(): ReactElement {
     <Screen
       header={<Header title={t('profile.menu.FamilyMembers')} />}
       query={query}
-      footer={<Button icon={Plus} label={t('profile.family.add')} onPress={() => setIsAdding(true)} />}
+      footer={
+        <Button icon={Plus} label={t('profile.family.add')} onPress={() => setIsAdding(true)} />
+      }
     >
       <QueryContent query={query}>
         {({ items }) =>
