@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import {
+  type CatalogItem,
+  getListProviderCatalogQueryKey,
+  listProviderCatalog,
+  type ProviderDetail,
+} from '../../services/api';
+import { colors, sizes } from '../../styles/theme';
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  ErrorNotice,
+  Row,
+  SectionHeader,
+  Stack,
+  Touchable,
+} from '../common';
+import { CatalogItemRow } from '../order/CatalogItemRow';
+import { ItemPrice } from '../order/ItemPrice';
+
+const PREVIEW_ITEM_COUNT = 5;
+
+// The negative margin keeps the 44 dp touch target from widening the card's gaps.
+const ServiceButton = styled(Touchable)`
+  justify-content: center;
+  min-height: ${sizes.touchTarget}px;
+  margin: -8px 0px;
+`;
+
+function ItemCard({
+  items,
+  renderItem,
+}: {
+  items: CatalogItem[];
+  renderItem(item: CatalogItem): ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {items.length === 0 && <AppText color="textSecondary">{t('search.detail.noItems')}</AppText>}
+      {items.map((item, index) => (
+        <Fragment key={item.id}>
+          {index > 0 && <Divider />}
+          {renderItem(item)}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+/** A seller's first items, with a link to its searchable catalog. */
+export function CatalogPreview({ provider }: { provider: ProviderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader
+        title={t('search.detail.catalog')}
+        action={{
+          label: t('common.seeAll'),
+          onPress: () => navigation.navigate('ProviderCatalog', { providerId: provider.id }),
+        }}
+      />
+      <ItemCard
+        items={provider.catalog.items.slice(0, PREVIEW_ITEM_COUNT)}
+        renderItem={item => <CatalogItemRow seller={provider} item={item} />}
+      />
+    </>
+  );
+}
+
+/** Services with their prices. While isBookable, each opens the booking form. */
+export function ServicePriceList({
+  provider,
+  isBookable,
+}: {
+  provider: ProviderDetail;
+  isBookable: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = usePagedQuery({
+    queryKey: getListProviderCatalogQueryKey(provider.id),
+    fetchPage: (cursor, signal) => listProviderCatalog(provider.id, { cursor }, undefined, signal),
+    enabled: isExpanded && provider.catalog.nextCursor !== null,
+  });
+  const loadedServices = query.data?.pages.flatMap(page => page.items) ?? provider.catalog.items;
+  const hasMore = isExpanded
+    ? query.isLoading || query.hasNextPage
+    : loadedServices.length > PREVIEW_ITEM_COUNT;
+
+  function renderService(service: CatalogItem): ReactElement {
+    const row = (
+      <Row $gap={8}>
+        <Stack $fill>
+          <AppText preset="label">{service.name}</AppText>
+        </Stack>
+        <ItemPrice item={service} />
+        {isBookable && <ChevronRight size={18} color={colors.textSecondary} />}
+      </Row>
+    );
+    const bookService = (): void =>
+      navigation.navigate('BookAppointment', { providerId: provider.id, serviceId: service.id });
+    return isBookable ? <ServiceButton onPress={bookService}>{row}</ServiceButton> : row;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('search.detail.services')} />
+      <ItemCard
+        items={isExpanded ? loadedServices : provider.catalog.items.slice(0, PREVIEW_ITEM_COUNT)}
+        renderItem={renderService}
+      />
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+      {hasMore && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('search.detail.moreServices')}
+          isBusy={query.isFetching}
+          onPress={isExpanded ? query.fetchNextPage : () => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCallPhone } from '../../hooks/useCallPhone';
+import { useOpenMap } from '../../hooks/useOpenMap';
+import type { ProviderDetail } from '../../services/api';
+import { colors } from '../../styles/theme';
+import { AppText, Band, Button, Card, Row, Stack } from '../common';
+import { NextSlots } from '../search/NextSlots';
+import { ProviderOverview } from '../search/ProviderOverview';
+
+export function ProviderProfile({ provider }: { provider: ProviderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const callPhone = useCallPhone();
+  const openMap = useOpenMap();
+  const { specialties } = provider;
+  const instantConfirmation = provider.schedules.some(schedule => schedule.instantConfirmation);
+  return (
+    <Card>
+      <ProviderOverview provider={{ ...provider, instantConfirmation }} />
+      {specialties.length > 1 && (
+        <AppText preset="label">
+          {specialties.map(specialty => t(`category.specialty.${specialty}`)).join(' · ')}
+        </AppText>
+      )}
+      {provider.description ? <AppText>{provider.description}</AppText> : null}
+      <NextSlots provider={provider} />
+      <Band $gap={8}>
+        <MapPin size={16} color={colors.primary} />
+        <Stack $fill>
+          <AppText preset="label">
+            {[provider.addressText, provider.city].filter(Boolean).join(', ')}
+          </AppText>
+        </Stack>
+      </Band>
+      <Row $gap={8}>
+        <Button
+          isCompact
+          flex={2}
+          variant="outline"
+          icon={Phone}
+          label={t('common.call')}
+          onPress={() => callPhone(provider.phone)}
+        />
+        <Button
+          isCompact
+          flex={3}
+          variant="outline"
+          icon={Navigation}
+          label={t('search.detail.openMap')}
+          onPress={() => openMap(provider)}
+        />
+      </Row>
+    </Card>
+  );
+}

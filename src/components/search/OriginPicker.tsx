@@ -1,0 +1,79 @@
+import Building from 'lucide-react-native/icons/building';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { createDeviceOrigin } from '../../hooks/useSearchOrigin';
+import { useAppDispatch } from '../../store';
+import { preferencesChanged, type SearchOrigin } from '../../store/preferencesSlice';
+import { MenuRow, Notice, PermissionNotice, Sheet } from '../common';
+import { AreaList } from '../location/AreaList';
+import { CityForm } from './CityForm';
+
+interface OriginPickerProps {
+  /** Asks for the device's position without waiting for a tap. */
+  locatesOnMount?: boolean;
+  onSelected?(): void;
+}
+
+/** Sets the search origin to the device's position, a bundled area or a typed city. */
+export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { status, requestPosition } = useCurrentPosition();
+  const [isAreaListOpen, setIsAreaListOpen] = useState(false);
+
+  function selectOrigin(searchOrigin: SearchOrigin): void {
+    dispatch(preferencesChanged({ searchOrigin }));
+    onSelected?.();
+  }
+
+  async function selectDevicePosition(): Promise<void> {
+    const position = await requestPosition();
+    if (position) {
+      selectOrigin(createDeviceOrigin(position));
+    }
+  }
+
+  const locateOnMount = useEffectEvent(selectDevicePosition);
+  useEffect(() => {
+    if (locatesOnMount) {
+      void locateOnMount();
+    }
+  }, [locatesOnMount]);
+
+  return (
+    <>
+      {status === 'denied' && <PermissionNotice permission="location" />}
+      {status === 'unavailable' && <Notice tone="failed" message={t('location.unavailable')} />}
+      <MenuRow
+        icon={LocateFixed}
+        title={t('location.current')}
+        subtitle={status === 'locating' ? t('location.locating') : undefined}
+        onPress={selectDevicePosition}
+      />
+      <CityForm onSubmit={city => selectOrigin({ kind: 'city', city })} />
+      {isAreaListOpen ? (
+        <AreaList
+          onSelect={({ lat, lng }) => selectOrigin({ kind: 'area', position: { lat, lng } })}
+        />
+      ) : (
+        <MenuRow
+          icon={Building}
+          title={t('location.area')}
+          subtitle={t('location.areaHint')}
+          onPress={() => setIsAreaListOpen(true)}
+        />
+      )}
+    </>
+  );
+}
+
+export function OriginSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('search.origin.title')} onClose={onClose}>
+      <OriginPicker onSelected={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,118 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import Star from 'lucide-react-native/icons/star';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
+import type { ProviderSummary } from '../../services/api';
+import { type ColorName, colors } from '../../styles/theme';
+import { AppText, CategoryTile, type Icon, Row, Stack, Tag } from '../common';
+
+/** A provider's picture, name, rating, price and state, for its card and its page. */
+export function ProviderOverview({ provider }: { provider: ProviderSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatMoney } = useFormatter();
+  const details = [
+    t(`category.name.${provider.category}`),
+    ...provider.specialties.slice(0, 1).map(specialty => t(`category.specialty.${specialty}`)),
+    provider.distanceKm === undefined ? provider.city : formatDistance(provider.distanceKm),
+  ];
+  return (
+    <Stack $gap={8}>
+      <Row $align="flex-start">
+        <CategoryTile category={provider.category} photoUrl={provider.photoUrl} size={66} />
+        <Stack $fill $gap={0}>
+          <Row $gap={4}>
+            <AppText preset="heading">{provider.name}</AppText>
+            <View>
+              <BadgeCheck size={16} color={colors.primary} />
+            </View>
+          </Row>
+          <AppText color="textSecondary">{details.join(' · ')}</AppText>
+          <Row $spread $wrap $gap={2}>
+            <Rating provider={provider} />
+            {provider.minPrice !== undefined && (
+              <AppText preset="label" color="primary">
+                {t('search.provider.fromPrice', { price: formatMoney(provider.minPrice) })}
+              </AppText>
+            )}
+          </Row>
+        </Stack>
+      </Row>
+      <Features provider={provider} />
+    </Stack>
+  );
+}
+
+function Rating({ provider }: { provider: ProviderSummary }): ReactElement {
+  const { t } = useTranslation();
+  if (provider.ratingCount === 0) {
+    return <Tag label={t('search.provider.new')} tone="accepted" />;
+  }
+  const rating = provider.ratingAvg.toFixed(1);
+  return (
+    <Row role="img" aria-label={t('search.provider.rating', { rating })} $gap={4}>
+      <Star size={15} color={colors.star} fill={colors.star} />
+      <AppText preset="label" weight="Bold">
+        {rating}
+      </AppText>
+      <AppText preset="caption" color="textSecondary">
+        ({provider.ratingCount})
+      </AppText>
+    </Row>
+  );
+}
+
+function Features({ provider }: { provider: ProviderSummary }): ReactElement {
+  const { t } = useTranslation();
+  const getOpenStateLabel = useOpenStateLabel();
+  const { openState } = provider;
+  return (
+    <FeatureList>
+      <Feature
+        icon={Clock}
+        label={getOpenStateLabel(openState)}
+        color={openState.isOpen ? 'success' : 'textSecondary'}
+      />
+      {provider.instantConfirmation && (
+        <Feature icon={Zap} label={t('search.provider.instantConfirmation')} color="primary" />
+      )}
+      {provider.homeService && (
+        <Feature icon={House} label={t('search.filters.homeService')} color="primary" />
+      )}
+    </FeatureList>
+  );
+}
+
+function Feature({
+  icon: FeatureIcon,
+  label,
+  color,
+}: {
+  icon: Icon;
+  label: string;
+  color: ColorName;
+}): ReactElement {
+  return (
+    <FeatureRow $gap={4}>
+      <FeatureIcon size={14} color={colors[color]} />
+      <AppText preset="caption" weight="SemiBold" color={color}>
+        {label}
+      </AppText>
+    </FeatureRow>
+  );
+}
+
+const FeatureList = styled.View`
+  flex-flow: row wrap;
+  column-gap: 12px;
+`;
+
+const FeatureRow = styled(Row)`
+  max-width: 100%;
+`;

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
+import type { SellerStock } from '../../utils/searchResults';
+import { Card, CategoryTile, Divider, Notice, Row, TitleBlock, Touchable } from '../common';
+import { CatalogItemRow } from '../order/CatalogItemRow';
+
+/** A seller and its matching items. Memoized, because the search screen renders on each keystroke. */
+export const SellerCard = memo(({ seller, results }: Omit<SellerStock, 'id'>): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatter();
+  const getOpenStateLabel = useOpenStateLabel();
+  const location =
+    seller.distanceKm === undefined ? seller.city : formatDistance(seller.distanceKm);
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('ProviderDetail', { providerId: seller.id })}>
+        <Row>
+          <CategoryTile category={seller.category} size={44} />
+          <TitleBlock
+            title={seller.name}
+            subtitle={`${location} · ${getOpenStateLabel(seller.openState)}`}
+          />
+        </Row>
+      </Touchable>
+      {results.map(({ item, isGenericAlternative }) => (
+        <Fragment key={item.id}>
+          <Divider />
+          {isGenericAlternative && (
+            <Notice
+              tone="accepted"
+              message={t('search.drugs.alternative', { genericName: item.genericName })}
+            />
+          )}
+          <CatalogItemRow seller={seller} item={item} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+});

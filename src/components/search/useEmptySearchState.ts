@@ -1,0 +1,29 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Search } from '../../hooks/useSearch';
+import { findWiderRadiusKm } from '../../utils/searchFilters';
+import type { StateViewProps } from '../common';
+
+/** Describes a search without results. Its action widens the radius, or changes the origin when it cannot. */
+export function useEmptySearchState(search: Search): StateViewProps {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const radiusKm = search.origin && findWiderRadiusKm(search.filters, search.origin);
+  const state = { icon: SearchX, message: t('search.empty.hint') };
+  if (!radiusKm) {
+    return {
+      ...state,
+      title: t('search.empty.providers'),
+      action: { label: t('search.empty.changeOrigin'), onPress: () => search.openSheet('origin') },
+    };
+  }
+  return {
+    ...state,
+    title: t('search.empty.providersInRadius'),
+    action: {
+      label: t('search.empty.widen', { distance: formatDistance(radiusKm) }),
+      onPress: () => search.changeFilters({ radiusKm }),
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  getSearchDrugsQueryKey,
+  getSearchProvidersQueryKey,
+  type ProviderSummaryPage,
+  searchDrugs,
+  searchProviders,
+} from '../services/api';
+import type { SearchOrigin } from '../store/preferencesSlice';
+import { bookingKindByCategory } from '../utils/categories';
+import { buildSearchParams, type SearchFilters } from '../utils/searchFilters';
+import {
+  groupBySeller,
+  rankResultKinds,
+  type ResultKind,
+  type SellerStockPage,
+} from '../utils/searchResults';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+/** One letter matches too much of the stock to be useful. */
+const MIN_ITEM_TEXT_LENGTH = 2;
+
+export interface SearchResults {
+  providers: PagedQuery<ProviderSummaryPage>;
+  items: PagedQuery<SellerStockPage>;
+  /** The kinds to offer, best first. It is never empty. */
+  kinds: ResultKind[];
+}
+
+/** Searches providers and stock in parallel. Sends nothing without an origin. */
+export function useSearchResults(
+  text: string,
+  filters: SearchFilters,
+  origin: SearchOrigin | null,
+): SearchResults {
+  const providerParams = {
+    ...(origin && buildSearchParams(filters, origin)),
+    q: text || undefined,
+  };
+  const providers = usePagedQuery({
+    queryKey: getSearchProvidersQueryKey(providerParams),
+    fetchPage: (cursor, signal) =>
+      searchProviders({ ...providerParams, cursor }, undefined, signal),
+    enabled: origin !== null,
+  });
+
+  const itemParams = { ...providerParams, q: text, sort: filters.sort };
+  const sellsItems = !filters.category || bookingKindByCategory[filters.category] === 'order';
+  const items = usePagedQuery({
+    queryKey: getSearchDrugsQueryKey(itemParams),
+    async fetchPage(cursor, signal): Promise<SellerStockPage> {
+      const page = await searchDrugs({ ...itemParams, cursor }, undefined, signal);
+      return { ...page, items: groupBySeller(page.items) };
+    },
+    enabled: origin !== null && sellsItems && text.length >= MIN_ITEM_TEXT_LENGTH,
+  });
+
+  const kinds = rankResultKinds(providers.data?.pages[0], items.data?.pages[0]);
+  // "Nothing found" is only true once both searches have answered.
+  const isItemSearchUnanswered = items.isLoading || items.isLoadingError;
+  const fallbackKind = providers.data && isItemSearchUnanswered ? 'items' : 'providers';
+  return { providers, items, kinds: kinds.length > 0 ? kinds : [fallbackKind] };
+}

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
+import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
+
+function renderHome(state = {}) {
+  return renderApp({ user: buildUser('client'), prepare: api => Object.assign(api.state, state) });
+}
+
+it("names the device's area", async () => {
+  await renderHome();
+
+  expect(await screen.findByText('Bole, Addis Ababa')).toBeOnTheScreen();
+});
+
+it('replaces the origin with a chosen area', async () => {
+  await renderHome();
+
+  await pressButton(/Search near/);
+  await pressButton(/Choose an area/);
+  await pressButton('Hawassa');
+
+  expect(screen.getByLabelText('Search near: Hawassa')).toBeOnTheScreen();
+});
+
+it('opens Search with a category from behind More', async () => {
+  await renderHome();
+
+  await pressButton('More');
+  await pressButton('Drug wholesalers');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Search',
+    params: { category: 'pharma_wholesaler' },
+  });
+});
+
+it('says that there is no upcoming booking', async () => {
+  await renderHome({ bookings: [] });
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+it('offers the emergency call when offline', async () => {
+  const { setNetworkMode } = await renderHome();
+
+  await setNetworkMode('offline');
+
+  expect(screen.getByRole('button', { name: 'Emergency call' })).toBeOnTheScreen();
+});
+
+it('repeats a completed visit with its service and patient', async () => {
+  const visit = buildAppointment({ state: 'completed', serviceId: 'visit', patientId: 'naol' });
+  await renderHome({ bookings: [visit] });
+
+  await pressButton(/Dr. Selam Bekele/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'BookAppointment',
+    params: { providerId: 'doctor', serviceId: 'visit', patientId: 'naol' },
+  });
+});
