@@ -1,4 +1,217 @@
-// PLACEHOLDER(bookings)
-import type { Scenario } from './types';
+import type { Booking, User } from '../../src/services/api';
+import { buildRequestFields, buildRequestedBooking } from '../fake-api/fixtures/bookingRequests';
+import { buildAppointment, buildOrder, buildRide, homePlace } from '../fake-api/fixtures/bookings';
+import { getInstantFromNow, getInstantOnDay } from '../fake-api/fixtures/time';
+import {
+  buildAgency,
+  buildAgencyOwner,
+  buildQuotedTourism,
+  buildTourismDetails,
+} from '../fake-api/fixtures/tourism';
+import { buildPharmacist, buildUser } from '../fake-api/fixtures/users';
+import type { RouteTarget, Scenario } from './types';
 
-export const bookingScenarios: Scenario[] = [];
+const client = buildUser('client');
+const doctor = buildUser('provider');
+const operator = buildUser('provider', {
+  provider: { id: 'operator', name: 'Fetan Ambulance', category: 'ambulance', status: 'verified' },
+});
+const bookingsTab: RouteTarget = ['ClientTabs', { screen: 'Bookings' }];
+
+const accepted = buildAppointment();
+const requested = buildAppointment({
+  ...buildRequestFields('client'),
+  id: 'requested',
+  notes: 'He has had a cough and a fever since Thursday.',
+  attachmentUrls: ['/uploads/referral'],
+});
+const completed = buildAppointment({
+  id: 'completed',
+  state: 'completed',
+  slotStart: getInstantFromNow(-25),
+  allowedActions: ['review', 'remove', 'message', 'request_return_ride'],
+  timeline: [
+    ...accepted.timeline,
+    { state: 'in_progress', actor: 'provider', createdAt: getInstantFromNow(-25) },
+    { state: 'completed', actor: 'provider', createdAt: getInstantFromNow(-2) },
+  ],
+});
+const rejectedOrder = buildOrder({
+  id: 'rejected',
+  state: 'rejected',
+  allowedActions: ['remove', 'message'],
+  lines: buildOrder().lines.map(line => ({
+    ...line,
+    name: 'Oral rehydration salts with sodium chloride 2.6 g, trisodium citrate dihydrate 2.9 g, potassium chloride 1.5 g and anhydrous glucose 13.5 g, powder for one litre of solution',
+  })),
+  timeline: [
+    accepted.timeline[0],
+    {
+      state: 'rejected',
+      actor: 'provider',
+      reason: 'Out of stock until Monday',
+      createdAt: getInstantFromNow(-30),
+    },
+  ],
+});
+const ambulance = buildRequestedBooking(
+  {
+    kind: 'ambulance',
+    patientCondition: 'Labour, contractions every 4 min',
+    contactPhone: '+251911234567',
+  },
+  [],
+);
+const tourismRequest = buildQuotedTourism({
+  ...buildRequestFields('client'),
+  tourism: buildTourismDetails(),
+});
+
+const incoming: Booking = {
+  ...requested,
+  ...buildRequestFields('provider', 200),
+  slotStart: getInstantOnDay(0, '15:30'),
+};
+const visitToday = buildAppointment({
+  id: 'today',
+  viewer: 'provider',
+  patient: { name: 'Kebede', birthDate: '1965-03-02', sex: 'male' },
+  serviceName: 'Blood pressure review',
+  slotStart: getInstantOnDay(0, '13:00'),
+  allowedActions: ['start', 'no_show', 'cancel', 'message'],
+});
+const doctorBookings = [
+  incoming,
+  buildAppointment({
+    ...buildRequestFields('provider'),
+    patient: { name: 'Marta', birthDate: '1992-08-20', sex: 'female' },
+    serviceName: 'Antenatal check',
+    fulfilment: 'home',
+    address: homePlace,
+  }),
+  visitToday,
+];
+const incomingOrder = buildOrder({ ...buildRequestFields('provider'), id: 'incoming' });
+const orderToDeliver = buildOrder({
+  viewer: 'provider',
+  ride: buildRide({ state: 'assigned' }),
+  allowedActions: ['start', 'cancel', 'message'],
+});
+const agencyBookings: Booking[] = [
+  { ...tourismRequest, id: 'incoming', viewer: 'provider', allowedActions: ['reject', 'quote'] },
+  buildQuotedTourism({ viewer: 'provider', allowedActions: ['quote', 'cancel', 'message'] }),
+];
+
+function createScenario(
+  name: string,
+  user: User,
+  bookings: Booking[],
+  rest: Partial<Scenario> = {},
+): Scenario {
+  return {
+    ...rest,
+    name: `booking/${name}`,
+    user,
+    prepare(api) {
+      api.state.bookings = bookings.map(booking => ({ ...booking }));
+      api.state.providers.push(buildAgency());
+      rest.prepare?.(api);
+    },
+  };
+}
+
+function createDetailScenario(
+  name: string,
+  user: User,
+  booking: Booking,
+  rest?: Partial<Scenario>,
+): Scenario {
+  return createScenario(`detail-${name}`, user, [booking], {
+    route: ['BookingDetail', { bookingId: booking.id }],
+    ...rest,
+  });
+}
+
+function createSuccessScenario(name: string, booking: Booking): Scenario {
+  return createScenario(`success-${name}`, client, [booking], {
+    route: ['BookingSuccess', { bookingId: booking.id }],
+  });
+}
+
+export const bookingScenarios: Scenario[] = [
+  createScenario(
+    'list',
+    client,
+    [
+      { ...accepted, unreadMessageCount: 1 },
+      buildOrder(buildRequestFields('client')),
+      buildQuotedTourism(),
+    ],
+    { route: bookingsTab, hasNetworkStates: true },
+  ),
+  createScenario('list-empty', client, [], { route: bookingsTab }),
+  createScenario('list-past', client, [completed, rejectedOrder], {
+    route: bookingsTab,
+    listPresses: t => [t('booking.tab.past')],
+  }),
+
+  createDetailScenario('accepted', client, accepted, { hasNetworkStates: true }),
+  createDetailScenario('requested', client, requested),
+  createDetailScenario('edit-notes', client, requested, { listPresses: t => [t('common.edit')] }),
+  createDetailScenario('cancel', client, accepted, {
+    listPresses: t => [t('booking.cancel.booking')],
+  }),
+  createDetailScenario('past-deadline', client, {
+    ...accepted,
+    slotStart: getInstantFromNow(60),
+    allowedActions: ['message', 'request_ride'],
+  }),
+  createDetailScenario('completed', client, completed),
+  createDetailScenario('order-rejected', client, rejectedOrder),
+  createDetailScenario('ambulance', client, ambulance),
+  createDetailScenario('quote', client, buildQuotedTourism()),
+  createDetailScenario('provider-request', doctor, incoming),
+  createDetailScenario('provider-visit', doctor, visitToday),
+  createDetailScenario('provider-order', buildPharmacist(), orderToDeliver),
+  createDetailScenario('provider-quote', buildAgencyOwner(), agencyBookings[1]),
+
+  createSuccessScenario('requested', requested),
+  createSuccessScenario('confirmed', accepted),
+  createSuccessScenario('order', buildOrder(buildRequestFields('client'))),
+  createSuccessScenario('tourism', tourismRequest),
+
+  createScenario('dashboard', doctor, doctorBookings, { hasNetworkStates: true }),
+  createScenario('dashboard-reject', doctor, [incoming], {
+    listPresses: t => [t('booking.action.reject')],
+  }),
+  createScenario('dashboard-new', doctor, [], {
+    prepare: api =>
+      Object.assign(api.state.dashboard, {
+        hasHours: false,
+        hasCatalog: false,
+        ratingCount: 0,
+        openState: { isOpen: false },
+      }),
+  }),
+  createScenario('dashboard-pharmacy', buildPharmacist(), [incomingOrder, orderToDeliver]),
+  createScenario('dashboard-ambulance', operator, [
+    { ...ambulance, ...buildRequestFields('provider', 4.5), allowedActions: ['reject'] },
+  ]),
+  createScenario('dashboard-agency', buildAgencyOwner(), agencyBookings),
+  createScenario('dashboard-quote', buildAgencyOwner(), agencyBookings, {
+    listPresses: t => [t('tourism.quote.send')],
+  }),
+  createScenario('provider-list', doctor, doctorBookings, {
+    route: ['ProviderBookings'],
+    hasNetworkStates: true,
+  }),
+
+  createScenario('tourism-request', client, [], {
+    route: ['TourismRequest', { providerId: 'agency' }],
+    hasNetworkStates: true,
+  }),
+  createScenario('tourism-request-invalid', client, [], {
+    route: ['TourismRequest', { providerId: 'agency' }],
+    listPresses: t => [t('tourism.submit')],
+  }),
+];

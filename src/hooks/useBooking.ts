@@ -3,7 +3,15 @@ import { useLayoutEffect, useMemo } from 'react';
 import { type ApiError, type Booking, getGetBookingQueryKey, useGetBooking } from '../services/api';
 import { findListedBooking } from '../services/api/bookingCache';
 import { BOOKING_PATHS } from '../services/realtime/invalidation';
+import { isUpcoming } from '../utils/bookingStatus';
 import { useInvalidatePaths } from './useInvalidatePaths';
+
+const ACTIONS_REFETCH_INTERVAL_MS = 60_000;
+
+/** An appointment's allowedActions change with time, which no event reports. */
+function getRefetchInterval(booking?: Booking): number | false {
+  return booking?.slotStart && isUpcoming(booking) ? ACTIONS_REFETCH_INTERVAL_MS : false;
+}
 
 /** Reads a booking. The newest copy in any cached list shows at once, and offline. */
 export function useBooking(bookingId: string): UseQueryResult<Booking, ApiError> {
@@ -19,7 +27,11 @@ export function useBooking(bookingId: string): UseQueryResult<Booking, ApiError>
   }, [queryClient, bookingId, listed]);
 
   return useGetBooking<Booking, ApiError>(bookingId, {
-    query: { initialData: listed?.booking, initialDataUpdatedAt: listed?.updatedAt },
+    query: {
+      initialData: listed?.booking,
+      initialDataUpdatedAt: listed?.updatedAt,
+      refetchInterval: ({ state: { data } }) => getRefetchInterval(data),
+    },
   });
 }
 

@@ -1,7 +1,69 @@
-// PLACEHOLDER(bookings)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EarlierSlotAlert } from '../../components/appointment/EarlierSlotAlert';
+import { BookingSummary } from '../../components/booking/BookingSummary';
+import { ClientActions, hasClientActions } from '../../components/booking/ClientActions';
+import { NotesCard } from '../../components/booking/NotesCard';
+import { hasProviderActions, ProviderActions } from '../../components/booking/ProviderActions';
+import { RemoveButton } from '../../components/booking/RemoveButton';
+import { ShareButton } from '../../components/booking/ShareButton';
+import { ShortcutTiles } from '../../components/booking/ShortcutTiles';
+import { Timeline } from '../../components/booking/Timeline';
+import { CardSkeleton, Header, QueryContent, Screen } from '../../components/common';
+import { MessagesRow } from '../../components/message/MessagesRow';
+import { OrderSection } from '../../components/order/OrderSection';
+import { ReviewSection } from '../../components/review/ReviewSection';
+import { RideSection } from '../../components/ride/RideSection';
+import { QuoteCard } from '../../components/tourism/QuoteCard';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBooking } from '../../hooks/useBooking';
+import type { ScreenProps } from '../../routes/types';
+import type { Booking } from '../../services/api';
+import { formatReference, formatStatus } from '../../utils/bookingText';
 
-export function BookingDetailScreen(): ReactElement {
-  return <Screen header={<Header title="BookingDetail" />}>{null}</Screen>;
+function renderActions(booking: Booking): ReactNode {
+  return booking.viewer === 'client'
+    ? hasClientActions(booking) && <ClientActions booking={booking} />
+    : hasProviderActions(booking) && <ProviderActions booking={booking} />;
+}
+
+export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useBooking(route.params.bookingId);
+  const booking = query.data;
+  useAnnouncement(booking && formatStatus(t, booking));
+  const title = booking ? formatReference(t, booking) : t('booking.title', { reference: '' });
+  return (
+    <Screen
+      header={<Header title={title} action={booking && <ShareButton booking={booking} />} />}
+      query={query}
+      footer={booking && renderActions(booking)}
+    >
+      <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={140} />}>
+        {loaded => <BookingSections booking={loaded} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+/** Each section renders nothing for a booking that it does not apply to. */
+function BookingSections({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <>
+      <BookingSummary
+        booking={booking}
+        hasPrice={booking.kind !== 'order' && !booking.quoteAmount}
+      />
+      <QuoteCard booking={booking} />
+      <RideSection booking={booking} />
+      <ShortcutTiles booking={booking} />
+      <ReviewSection booking={booking} />
+      {booking.kind === 'order' && <OrderSection booking={booking} />}
+      <NotesCard booking={booking} />
+      <Timeline booking={booking} />
+      <MessagesRow booking={booking} />
+      <EarlierSlotAlert booking={booking} />
+      {booking.allowedActions.includes('remove') && <RemoveButton bookingId={booking.id} />}
+    </>
+  );
 }

@@ -1,7 +1,40 @@
-// PLACEHOLDER(bookings)
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { CardSkeleton, MenuRow, QueryContent, Screen } from '../../components/common';
+import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
+import { RequestSection, TodaySection } from '../../components/dashboard/DashboardSections';
+import { SetupPrompts } from '../../components/dashboard/SetupPrompts';
+import { OnDutySwitch } from '../../components/inbox/OnDutySwitch';
+import { useOwnProvider } from '../../contexts/UserContext';
+import { useGetProviderDashboard } from '../../services/api';
+import { bookingKindByCategory } from '../../utils/categories';
 
 export function DashboardScreen(): ReactElement {
-  return <Screen header={<Header title="Dashboard" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A taxi fleet, which has no kind, does not get this tab.
+  const kind = bookingKindByCategory[useOwnProvider().category] ?? 'ambulance';
+  const query = useGetProviderDashboard();
+  return (
+    <Screen header={<DashboardHeader kind={kind} dashboard={query.data} />} query={query}>
+      <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={96} />}>
+        {dashboard => (
+          <>
+            <SetupPrompts kind={kind} dashboard={dashboard} />
+            <RequestSection dashboard={dashboard} />
+            <OnDutySwitch />
+            <TodaySection kind={kind} dashboard={dashboard} />
+            <MenuRow
+              icon={ClipboardList}
+              title={t('booking.allBookings')}
+              subtitle={t('booking.allBookingsHint')}
+              onPress={() => navigation.navigate('ProviderBookings')}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

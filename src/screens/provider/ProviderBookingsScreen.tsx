@@ -1,7 +1,8 @@
-// PLACEHOLDER(bookings)
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { BookingTabsScreen } from '../../components/booking/BookingTabsScreen';
 
 export function ProviderBookingsScreen(): ReactElement {
-  return <Screen header={<Header title="ProviderBookings" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  return <BookingTabsScreen title={t('booking.allBookings')} party="provider" />;
 }

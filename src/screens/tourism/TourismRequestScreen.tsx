@@ -1,7 +1,58 @@
-// PLACEHOLDER(bookings)
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, Header, QueryContent, Screen } from '../../components/common';
+import { tourismRequestSchema } from '../../components/tourism/schemas';
+import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
+import { useAttachments } from '../../hooks/useAttachments';
+import { useStoreBooking } from '../../hooks/useBooking';
+import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { ScreenProps } from '../../routes/types';
+import { createBooking, useGetProvider } from '../../services/api';
 
-export function TourismRequestScreen(): ReactElement {
-  return <Screen header={<Header title="TourismRequest" />}>{null}</Screen>;
+export function TourismRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<'TourismRequest'>): ReactElement {
+  const { t } = useTranslation();
+  const { providerId } = route.params;
+  const query = useGetProvider(providerId);
+  const storeBooking = useStoreBooking();
+  const attachments = useAttachments('attachment');
+  const form = useZodForm(tourismRequestSchema, {
+    treatment: '',
+    destinationFacility: '',
+    partySize: '1',
+    notes: '',
+  });
+  const mutation = useCreateMutation(createBooking, {
+    onSuccess(booking) {
+      storeBooking(booking);
+      navigation.replace('BookingSuccess', { bookingId: booking.id });
+    },
+  });
+  useDiscardConfirmation(form.formState.isDirty || attachments.items.length > 0);
+
+  const submit = form.handleSubmit(values =>
+    mutation.mutate({ ...values, kind: 'tourism', providerId, attachmentUrls: attachments.urls }),
+  );
+  const footer = query.data && (
+    <>
+      <ErrorNotice error={mutation.error} onRetry={attachments.isIncomplete ? undefined : submit} />
+      <Button
+        label={t('tourism.submit')}
+        isBusy={mutation.isPending}
+        isDisabled={attachments.isIncomplete}
+        onPress={submit}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header title={t('tourism.title')} />} query={query} footer={footer}>
+      <QueryContent query={query}>
+        {agency => <TourismRequestFields agency={agency} form={form} attachments={attachments} />}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,80 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hospital from 'lucide-react-native/icons/hospital';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingText } from '../../hooks/useBookingText';
+import type { Booking } from '../../services/api';
+import { isFinished } from '../../utils/bookingStatus';
+import { formatPhone } from '../../utils/phone';
+import { Card, DetailRow, Divider } from '../common';
+import { BookingHeading } from './BookingHeading';
+import { ValueBand } from './ValueBand';
+
+/** Returns the rows that have a value for booking's kind and viewer. */
+function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
+  const { t } = useTranslation();
+  const { when, alternateWhen, patient, address } = useBookingText(booking);
+  const { kind, viewer, client, tourism } = booking;
+  return [
+    {
+      icon: CalendarDays,
+      label: t(kind === 'order' ? 'booking.field.ordered' : 'booking.field.when'),
+      value: when,
+      note: alternateWhen,
+    },
+    { icon: Stethoscope, label: t('booking.field.schedule'), value: booking.scheduleName ?? '' },
+    {
+      icon: UserRound,
+      label: t('booking.field.patient'),
+      value: viewer === 'client' && kind === 'appointment' ? patient : '',
+    },
+    { icon: Hospital, label: t('tourism.destination'), value: tourism?.destinationFacility ?? '' },
+    { icon: UsersRound, label: t('tourism.partySize'), value: String(tourism?.partySize ?? '') },
+    {
+      icon: MapPin,
+      label: t(`booking.location.${booking.fulfilment}`),
+      value: address,
+      note: viewer === 'provider' && booking.address?.isApproximate ? t('booking.approximate') : '',
+    },
+    {
+      icon: Phone,
+      label: t('booking.field.bookedBy'),
+      value: viewer === 'provider' ? client.name : '',
+      note: formatPhone(client.phone),
+    },
+  ].filter(row => row.value);
+}
+
+interface BookingSummaryProps {
+  booking: Booking;
+  /** Pass false when another section shows the price. */
+  hasPrice?: boolean;
+}
+
+export function BookingSummary({ booking, hasPrice = true }: BookingSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { price } = useBookingText(booking);
+  const rows = useSummaryRows(booking);
+  const isDueAtVisit =
+    booking.kind === 'appointment' && booking.viewer === 'client' && !isFinished(booking);
+  return (
+    <Card>
+      <BookingHeading booking={booking} isExpanded={booking.kind !== 'order'} />
+      <Divider />
+      {rows.map(row => (
+        <DetailRow key={row.label} {...row} />
+      ))}
+      {hasPrice && price ? (
+        <ValueBand
+          label={t(isDueAtVisit ? 'booking.payAtVisit' : 'booking.field.total')}
+          value={price}
+        />
+      ) : null}
+    </Card>
+  );
+}

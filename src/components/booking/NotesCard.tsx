@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '../../services/api';
+import { needsPrescription } from '../../utils/bookingStatus';
+import { AppText, Card, Row, SectionHeader } from '../common';
+import { PhotoThumbnail } from '../photo/PhotoThumbnail';
+import { NotesSheet } from './NotesSheet';
+
+export function AttachmentThumbnails({ urls }: { urls: string[] }): ReactElement | null {
+  const { t } = useTranslation();
+  return urls.length === 0 ? null : (
+    <Row $wrap $gap={8}>
+      {urls.map((url, index) => (
+        <PhotoThumbnail key={url} url={url} label={t('photo.numbered', { number: index + 1 })} />
+      ))}
+    </Row>
+  );
+}
+
+/** The client's notes and photos, with Edit while the server allows it. */
+export function NotesCard({ booking }: { booking: Booking }): ReactElement | null {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const isEditable = booking.allowedActions.includes('edit');
+  const isEmpty = !booking.notes && booking.attachmentUrls.length === 0;
+  // The sheet outlives the edit action, so that an accept during typing does not drop the text unseen.
+  if (isEmpty && !isEditable && !isEditing) {
+    return null;
+  }
+  return (
+    <Card>
+      <SectionHeader
+        title={t(
+          needsPrescription(booking) ? 'booking.notes.prescriptionTitle' : 'booking.notes.title',
+        )}
+        action={
+          isEditable ? { label: t('common.edit'), onPress: () => setIsEditing(true) } : undefined
+        }
+      />
+      {isEmpty && <AppText color="textSecondary">{t('booking.notes.empty')}</AppText>}
+      {booking.notes ? <AppText selectable>{booking.notes}</AppText> : null}
+      <AttachmentThumbnails urls={booking.attachmentUrls} />
+      {isEditing && <NotesSheet booking={booking} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}

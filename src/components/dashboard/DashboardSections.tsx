@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BookingKind, ProviderDashboard } from '../../services/api';
+import { AppointmentRow } from '../booking/AppointmentRow';
+import { BookingCard } from '../booking/BookingCard';
+import { Card, type Icon, IconTile, PopIn, Row, SectionHeader, TitleBlock } from '../common';
+import { RequestCard } from './RequestCard';
+
+function EmptyCard({
+  icon,
+  title,
+  subtitle,
+}: {
+  icon: Icon;
+  title: string;
+  subtitle?: string;
+}): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={icon} />
+        <TitleBlock preset="button" title={title} subtitle={subtitle} />
+      </Row>
+    </Card>
+  );
+}
+
+export function RequestSection({
+  dashboard: { requests, requestCount },
+}: {
+  dashboard: ProviderDashboard;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('ProviderBookings'),
+  };
+  return (
+    <>
+      <SectionHeader
+        title={t('booking.dashboard.requests')}
+        action={requestCount > requests.length ? seeAll : undefined}
+      />
+      {requests.map(booking => (
+        <PopIn key={booking.id}>
+          <RequestCard booking={booking} />
+        </PopIn>
+      ))}
+      {requests.length === 0 && (
+        <EmptyCard
+          icon={CheckCheck}
+          title={t('booking.dashboard.noRequests')}
+          subtitle={t('booking.dashboard.noRequestsHint')}
+        />
+      )}
+    </>
+  );
+}
+
+/** Today's appointments or, for the kinds without slots, the open accepted bookings. */
+export function TodaySection({
+  kind,
+  dashboard: { today },
+}: {
+  kind: BookingKind;
+  dashboard: ProviderDashboard;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasSlots = kind === 'appointment';
+  const openAll = (): void =>
+    hasSlots
+      ? navigation.navigate('ProviderTabs', { screen: 'Schedule' })
+      : navigation.navigate('ProviderBookings');
+  return (
+    <>
+      <SectionHeader
+        title={t(`booking.dashboard.${kind}.title`)}
+        action={{ label: t('common.seeAll'), onPress: openAll }}
+      />
+      {today.map(booking =>
+        hasSlots ? (
+          <AppointmentRow key={booking.id} booking={booking} />
+        ) : (
+          <BookingCard key={booking.id} booking={booking} isCompact />
+        ),
+      )}
+      {today.length === 0 && (
+        <EmptyCard icon={CalendarCheck} title={t(`booking.dashboard.${kind}.empty`)} />
+      )}
+    </>
+  );
+}

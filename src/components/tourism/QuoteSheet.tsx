@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingWrite } from '../../hooks/useBookingWrite';
+import { useZodForm } from '../../hooks/useZodForm';
+import { type Booking, type QuoteInput, sendQuote } from '../../services/api';
+import { addDays, getToday } from '../../utils/calendar';
+import { formatAmount } from '../../utils/money';
+import { FormTextField, Notice } from '../common';
+import { FormSheet } from '../profile/FormSheet';
+import { FormDateField } from './FormDateField';
+import { quoteSchema } from './schemas';
+
+const DEFAULT_VALIDITY_DAYS = 14;
+
+interface QuoteSheetProps {
+  title: string;
+  booking: Booking;
+  onClose(): void;
+}
+
+export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const quote = booking.tourism?.quote;
+  const today = getToday();
+  const { control, formState, handleSubmit } = useZodForm(quoteSchema, {
+    amount: quote ? formatAmount(quote.amount) : '',
+    details: quote?.details ?? '',
+    validUntil:
+      quote && quote.validUntil >= today ? quote.validUntil : addDays(today, DEFAULT_VALIDITY_DAYS),
+  });
+  const mutation = useBookingWrite((input: QuoteInput) => sendQuote(booking.id, input));
+  return (
+    <FormSheet
+      title={title}
+      submitLabel={t('tourism.quote.send')}
+      hasUnsavedChanges={formState.isDirty}
+      mutation={mutation}
+      onSubmit={handleSubmit(input => mutation.mutate(input, { onSuccess: onClose }))}
+      onClose={onClose}
+    >
+      {quote?.isConfirmed && <Notice tone="waiting" message={t('tourism.quote.reconfirm')} />}
+      <FormTextField
+        control={control}
+        name="amount"
+        kind="amount"
+        label={t('tourism.quote.amount')}
+      />
+      <FormTextField
+        control={control}
+        name="details"
+        label={t('tourism.quote.details')}
+        multiline
+      />
+      <FormDateField
+        control={control}
+        name="validUntil"
+        label={t('tourism.quote.validUntil')}
+        minimumDate={today}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Booking, BookingState } from '../services/api';
+import type { Tone } from '../styles/theme';
+
+export const toneByStatus = {
+  requested: 'waiting',
+  accepted: 'accepted',
+  rejected: 'failed',
+  in_progress: 'primary',
+  completed: 'done',
+  cancelled: 'neutral',
+  no_show: 'failed',
+  expired: 'neutral',
+  readyForPickup: 'done',
+  onTheWay: 'primary',
+  searching: 'waiting',
+  needsDriver: 'failed',
+  quoteReady: 'done',
+  quoteSent: 'waiting',
+  quoteConfirmed: 'accepted',
+} as const satisfies Record<string, Tone>;
+
+/** A booking's state, refined into what it means for its kind. */
+export type BookingStatus = keyof typeof toneByStatus;
+
+export function isUpcoming({ state }: Booking): boolean {
+  return state === 'requested' || state === 'accepted';
+}
+
+export function isFinished(booking: Booking): boolean {
+  return !isUpcoming(booking) && booking.state !== 'in_progress';
+}
+
+/** True when the booking has a ride that is neither delivered, cancelled nor failed. */
+export function hasOpenRide({ ride }: Booking): boolean {
+  return ride !== undefined && !['delivered', 'cancelled', 'failed'].includes(ride.state);
+}
+
+/** Returns the status of one step in booking's timeline. */
+export function getStepStatus({ kind, fulfilment }: Booking, state: BookingState): BookingStatus {
+  if (state !== 'in_progress') {
+    return state;
+  }
+  if (fulfilment === 'pickup') {
+    return 'readyForPickup';
+  }
+  return fulfilment === 'delivery' || kind === 'ambulance' ? 'onTheWay' : state;
+}
+
+export function getBookingStatus(booking: Booking): BookingStatus {
+  const { state, kind, fulfilment, allowedActions } = booking;
+  const quote = booking.tourism?.quote;
+  if (booking.timeline.at(-1)?.reasonCode === 'expired') {
+    return 'expired';
+  }
+  const dependsOnRide = kind === 'ambulance' || fulfilment === 'delivery';
+  if (dependsOnRide && !isFinished(booking) && allowedActions.includes('retry_ride')) {
+    return 'needsDriver';
+  }
+  if (state === 'requested' && kind === 'ambulance') {
+    return 'searching';
+  }
+  if (state === 'accepted' && quote) {
+    const openStatus = allowedActions.includes('confirm_quote') ? 'quoteReady' : 'quoteSent';
+    return quote.isConfirmed ? 'quoteConfirmed' : openStatus;
+  }
+  return getStepStatus(booking, state);
+}
+
+export function needsPrescription({ lines }: Booking): boolean {
+  return lines.some(line => line.prescriptionOnly);
+}

@@ -1,0 +1,86 @@
+import type { TFunction } from 'i18next';
+import type { Booking } from '../services/api';
+import { getBookingStatus, isFinished } from './bookingStatus';
+import type { DateFormatter } from './dateFormatter';
+import { toCents } from './money';
+
+/** Returns "Booking W-7K4Q2M" or "Order W-7K4Q2M". */
+export function formatReference(t: TFunction, { kind, reference }: Booking): string {
+  return t(kind === 'order' ? 'booking.orderTitle' : 'booking.title', { reference });
+}
+
+export function formatStatus(t: TFunction, booking: Booking): string {
+  return t(`booking.status.${getBookingStatus(booking)}`);
+}
+
+/** Returns "Naol, 6 years". A deleted client's booking has no name left. */
+export function formatPatient(
+  t: TFunction,
+  formatter: DateFormatter,
+  { patient, client }: Booking,
+): string {
+  const name = patient?.name || client.name || t('profile.deletedAccount');
+  return patient?.birthDate ? `${name}, ${formatter.formatAge(patient.birthDate)}` : name;
+}
+
+/** Returns what was booked: the service, the first order line, the treatment or the condition. */
+export function formatSubject(t: TFunction, booking: Booking): string {
+  const [firstLine, ...otherLines] = booking.lines;
+  if (!firstLine) {
+    return (
+      booking.serviceName ||
+      booking.tourism?.treatment ||
+      booking.ambulance?.patientCondition ||
+      t(`booking.kind.${booking.kind}`)
+    );
+  }
+  return otherLines.length > 0
+    ? t('booking.moreItems', { name: firstLine.name, count: otherLines.length })
+    : `${firstLine.qty} × ${firstLine.name}`;
+}
+
+/** Returns the slot, the travel dates or else the time of the request, and its reading in the other calendar. */
+export function formatSchedule(
+  formatter: DateFormatter,
+  { slotStart, tourism, createdAt }: Booking,
+): { when: string; alternateWhen?: string } {
+  if (tourism) {
+    const [when, alternateWhen] = [formatter.calendar, formatter.otherCalendar].map(calendar =>
+      [tourism.travelStartDate, tourism.travelEndDate]
+        .map(date => formatter.formatDayAndMonth(date, calendar))
+        .join(' – '),
+    );
+    return { when, alternateWhen };
+  }
+  return slotStart
+    ? {
+        when: formatter.formatDateTime(slotStart),
+        alternateWhen: formatter.formatAlternateDateTime(slotStart),
+      }
+    : { when: formatter.formatDateTime(createdAt) };
+}
+
+/** Returns the address of a visit, pickup or delivery. The other kinds show their own places. */
+export function formatAddress({ kind, fulfilment, address, provider }: Booking): string {
+  if (kind === 'ambulance' || kind === 'tourism') {
+    return '';
+  }
+  const isAtProvider = fulfilment === 'visit' || fulfilment === 'pickup';
+  const parts = isAtProvider
+    ? [provider?.addressText, provider?.city]
+    : [address?.text, address?.area];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Returns the total, or the quote for tourism. It is empty while a booking has no price. */
+export function formatPrice(
+  t: TFunction,
+  formatMoney: (amount: string) => string,
+  booking: Booking,
+): string {
+  const amount = booking.quoteAmount ?? booking.total;
+  if (toCents(amount) > 0) {
+    return formatMoney(amount);
+  }
+  return booking.kind === 'tourism' && !isFinished(booking) ? t('tourism.awaitingQuote') : '';
+}
