@@ -44,7 +44,7 @@ type storedFile struct {
 // normalizeContent detects the type from content, and returns a PDF unchanged and a photo re-encoded.
 func normalizeContent(ctx context.Context, content []byte, purpose api.UploadPurpose) (storedFile, error) {
 	if len(content) == 0 {
-		return storedFile{}, apperror.Invalid("empty_file", "file", "file is empty")
+		return storedFile{}, apperror.Invalid("empty_upload", "file", "file is empty")
 	}
 	detected := mimetype.Detect(content)
 	switch {

@@ -1,4 +1,30 @@
-// PLACEHOLDER(messaging)
+import { useEffect } from 'react';
+import { useAutomaticReadMarks } from './useAutomaticReadMarks';
+import { useCurrentRoute } from './useCurrentRoute';
+import { useNotificationAlerts } from './useNotificationAlerts';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useNotificationPresses } from './useNotificationPresses';
+import { useOnDutyService } from './useOnDutyService';
+import { useReminders } from './useReminders';
+
+/** Asks for the permission when the user has just booked, and so has an answer to wait for. */
+function usePermissionPrompt(): void {
+  const hasJustBooked = useCurrentRoute().name === 'BookingSuccess';
+  const { requestPermission } = useNotificationPermission();
+  useEffect(() => {
+    if (hasJustBooked) {
+      requestPermission();
+    }
+  }, [hasJustBooked, requestPermission]);
+}
+
+/** Connects the inbox and the bookings to the phone's notifications. */
 export function NotificationListener(): null {
+  useNotificationAlerts();
+  useNotificationPresses();
+  useAutomaticReadMarks();
+  useReminders();
+  useOnDutyService();
+  usePermissionPrompt();
   return null;
 }

@@ -1,4 +1,41 @@
-// PLACEHOLDER(messaging)
-export function OnDutySwitch(): null {
-  return null;
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/RuntimeContext';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { preferencesChanged } from '../../store/preferencesSlice';
+import { Card, IconTile, PermissionNotice, SwitchRow } from '../common';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Lets a provider hear requests with the screen locked. It needs Android's foreground service. */
+export function OnDutySwitch(): ReactElement | null {
+  const { t } = useTranslation();
+  const { foregroundService } = useServices();
+  const dispatch = useAppDispatch();
+  const isOnDuty = useAppSelector(state => state.preferences.isOnDuty);
+  const { status, requestPermission } = useNotificationPermission();
+  if (!foregroundService.isSupported) {
+    return null;
+  }
+
+  function handleChange(isOn: boolean): void {
+    dispatch(preferencesChanged({ isOnDuty: isOn }));
+    if (isOn) {
+      requestPermission();
+    }
+  }
+
+  return (
+    <Card>
+      <SwitchRow
+        title={t('inbox.onDuty.title')}
+        subtitle={t(isOnDuty ? 'inbox.onDuty.on' : 'inbox.onDuty.off')}
+        leading={<IconTile icon={isOnDuty ? BellRing : BellOff} size={36} tone={isOnDuty ? 'done' : 'neutral'} />}
+        isOn={isOnDuty}
+        onChange={handleChange}
+      />
+      {isOnDuty && status && status !== 'granted' && <PermissionNotice permission="notifications" />}
+    </Card>
+  );
 }

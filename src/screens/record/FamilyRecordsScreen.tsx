@@ -1,7 +1,41 @@
-// PLACEHOLDER(messaging)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, PagedList, Screen } from '../../components/common';
+import { PatientChips } from '../../components/record/PatientChips';
+import { RecordCard } from '../../components/record/RecordCard';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { ScreenProps } from '../../routes/types';
+import { getListPatientRecordsQueryKey, listPatientRecords } from '../../services/api';
 
-export function FamilyRecordsScreen(): ReactElement {
-  return <Screen header={<Header title="FamilyRecords" />}>{null}</Screen>;
+export function FamilyRecordsScreen({ navigation }: ScreenProps<'FamilyRecords'>): ReactElement {
+  const { t } = useTranslation();
+  const [patientId, setPatientId] = useState<string>();
+  const query = usePagedQuery({
+    queryKey: getListPatientRecordsQueryKey({ patientId }),
+    fetchPage: (cursor, signal) => listPatientRecords({ patientId, cursor }, undefined, signal),
+  });
+  return (
+    <Screen
+      isScrollable={false}
+      query={query}
+      header={
+        <Header title={t('message.records.title')}>
+          <PatientChips patientId={patientId} onChange={setPatientId} />
+        </Header>
+      }
+    >
+      <PagedList
+        key={patientId}
+        query={query}
+        empty={{
+          icon: FolderHeart,
+          title: t('message.records.emptyTitle'),
+          message: t('message.records.emptyMessage'),
+          action: { label: t('message.records.findProvider'), onPress: () => navigation.navigate('Search') },
+        }}
+        renderItem={({ item }) => <RecordCard record={item} />}
+      />
+    </Screen>
+  );
 }

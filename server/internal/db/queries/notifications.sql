@@ -23,7 +23,7 @@ SELECT count(*)::int FROM notifications WHERE user_id = @user_id AND read_at IS 
 UPDATE notifications SET read_at = @now::timestamptz, email_due_at = NULL
 WHERE user_id = @user_id AND read_at IS NULL
   AND (sqlc.narg(id)::uuid IS NULL OR id = sqlc.narg(id))
-  AND (sqlc.narg(booking_id)::uuid IS NULL OR booking_id = sqlc.narg(booking_id));
+  AND (sqlc.narg(booking_id)::uuid IS NULL OR (booking_id = sqlc.narg(booking_id) AND type <> 'earlier_slot'));
 
 -- name: MarkMessageNotificationsRead :exec
 UPDATE notifications SET read_at = @now::timestamptz

@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Notification } from '../../services/api';
+import { colors, spacing } from '../../styles/theme';
+import { AppText, Card, IconTile, Stack } from '../common';
+import { tileByNotificationType } from './notificationTiles';
+
+interface InboxRowProps {
+  entry: Notification;
+  now: number;
+  onPress(): void;
+}
+
+function describeEntry({ type, bookingKind }: Notification, t: TFunction): string {
+  const hasOrderText =
+    type === 'booking_started' || type === 'booking_completed' || type === 'booking_cancelled';
+  return bookingKind === 'order' && hasOrderText
+    ? t(`inbox.orderTypes.${type}`)
+    : t(`inbox.types.${type}`);
+}
+
+export function InboxRow({ entry, now, onPress }: InboxRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatElapsed } = useFormatter();
+  const isUnread = !entry.readAt;
+  const subject = [entry.subjectName, entry.bookingReference].filter(Boolean).join(' · ');
+  return (
+    <Card onPress={onPress} style={[styles.row, isUnread && styles.unreadRow]}>
+      <IconTile {...tileByNotificationType[entry.type]} />
+      <Stack $fill $gap={0}>
+        <AppText preset={isUnread ? 'heading' : 'input'}>{describeEntry(entry, t)}</AppText>
+        {subject ? <AppText color="textSecondary">{subject}</AppText> : null}
+        {entry.slotStart ? (
+          <AppText preset="label" color="primary">
+            {formatDateTime(entry.slotStart)}
+          </AppText>
+        ) : null}
+        <AppText preset="caption" color="textSecondary">
+          {formatElapsed(entry.createdAt, now)}
+        </AppText>
+      </Stack>
+      {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', padding: spacing.gap, borderWidth: 1, borderColor: colors.surface },
+  unreadRow: { borderColor: colors.accent },
+  unreadDot: { width: 10, height: 10, marginTop: 7, borderRadius: 5, backgroundColor: colors.primary },
+});

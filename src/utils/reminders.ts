@@ -1,0 +1,38 @@
+import type { Booking } from '../services/api';
+
+const MINUTES_PER_DAY = 24 * 60;
+const ID_PREFIX = 'reminder:';
+
+export type RemindedBooking = Pick<Booking, 'id' | 'state' | 'slotStart'>;
+
+export interface Reminder {
+  id: string;
+  bookingId: string;
+  slotStart: string;
+  timestamp: number;
+}
+
+export function isReminderId(id: string): boolean {
+  return id.startsWith(ID_PREFIX);
+}
+
+/** Returns the reminders after now: a day before each accepted appointment, and chosenLeadMinutes before it. */
+export function listReminders(
+  bookings: RemindedBooking[],
+  chosenLeadMinutes: number,
+  now: number,
+): Reminder[] {
+  return bookings
+    .flatMap(({ id: bookingId, state, slotStart }) => {
+      if (state !== 'accepted' || !slotStart) {
+        return [];
+      }
+      return [MINUTES_PER_DAY, chosenLeadMinutes].map(leadMinutes => ({
+        id: `${ID_PREFIX}${bookingId}:${leadMinutes}`,
+        bookingId,
+        slotStart,
+        timestamp: Date.parse(slotStart) - leadMinutes * 60_000,
+      }));
+    })
+    .filter(reminder => reminder.timestamp > now);
+}
