@@ -21,7 +21,7 @@ import (
 const maxMessagesPerMinute = 30
 
 // Send adds a message from the booking's client or provider. A retry with the same idempotencyKey returns the
-// first message. It is a conflict when the booking has no other party, or that party's account is deleted.
+// first message. It is a conflict when the booking has no other party, or that party's account is not active.
 func (s *Service) Send(ctx context.Context, userID, bookingID uuid.UUID, input api.MessageInput, idempotencyKey *string) (api.Message, error) {
 	id := idempotency.DeriveID(userID, idempotencyKey)
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.Message, error) {
@@ -50,7 +50,7 @@ func (s *Service) createMessage(ctx context.Context, tx *postgres.Tx, conversati
 	if text == "" && len(attachmentURLs) == 0 {
 		return db.Message{}, apperror.Invalid("required", "text", "text or attachmentUrls is required")
 	}
-	if conversation.peer.userID == uuid.Nil || conversation.peer.isDeleted {
+	if !conversation.peer.isActive {
 		return db.Message{}, apperror.Conflict("recipient_unavailable", "the booking has no %s to receive the message", conversation.peer.party)
 	}
 	if err := s.checkRateLimit(ctx, tx, conversation); err != nil {

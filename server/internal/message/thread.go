@@ -18,10 +18,10 @@ import (
 
 // participant is one side of a booking. The provider's userID is uuid.Nil until a driver accepts an ambulance request.
 type participant struct {
-	party     api.Party
-	userID    uuid.UUID
-	name      string
-	isDeleted bool
+	party    api.Party
+	userID   uuid.UUID
+	name     string
+	isActive bool
 }
 
 // thread is a booking's conversation, as one of its two parties sees it.
@@ -40,11 +40,11 @@ func loadThread(ctx context.Context, q *db.Queries, userID, bookingID uuid.UUID)
 	}
 	client := participant{
 		party: api.PartyClient, userID: row.ClientID, name: row.ClientName,
-		isDeleted: row.ClientStatus == api.UserStatusDeleted,
+		isActive: row.ClientStatus == api.UserStatusActive,
 	}
 	provider := participant{
 		party: api.PartyProvider, userID: lo.FromPtr(row.ProviderUserID), name: lo.FromPtr(row.ProviderName),
-		isDeleted: lo.FromPtr(row.ProviderUserStatus) == api.UserStatusDeleted,
+		isActive: lo.FromPtr(row.ProviderUserStatus) == api.UserStatusActive,
 	}
 	if userID == client.userID {
 		return thread{bookingID: bookingID, bookingState: row.State, caller: client, peer: provider}, nil

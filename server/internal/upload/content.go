@@ -76,10 +76,11 @@ func normalizePhoto(ctx context.Context, photo storedFile, purpose api.UploadPur
 	}
 	defer decodedPixels.Release(weight)
 
-	decoded, err := imaging.Decode(bytes.NewReader(photo.content), imaging.AutoOrientation(true))
+	decoded, err := imaging.Decode(bytes.NewReader(photo.content))
 	if err != nil {
 		return storedFile{}, errDamagedImage
 	}
+	decoded = applyOrientation(decoded, photo)
 	if purpose == api.UploadPurposeProfile {
 		return encodeJPEG(imaging.Fit(decoded, maxProfileSidePixels, maxProfileSidePixels, imaging.CatmullRom))
 	}
