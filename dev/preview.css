@@ -50,6 +50,11 @@ svg {
   flex-shrink: 0;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .map,
 .map-pins {
   position: absolute;

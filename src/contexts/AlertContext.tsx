@@ -11,7 +11,7 @@ export interface Confirmation {
 export interface Alerts {
   /** Shows the confirmation dialog, and resolves with whether the user confirmed. */
   confirm(confirmation: Confirmation): Promise<boolean>;
-  showToast(message: string, tone?: 'success' | 'error'): void;
+  showToast(message: string, tone?: 'success' | 'info' | 'error'): void;
   /** Shows the translated message of a failed request. */
   showError(error: unknown): void;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import type { Page, PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -9,6 +9,7 @@ import { CardSkeleton } from './Skeleton';
 import { StateView, type StateViewProps } from './StateView';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  ref?: Ref<FlatList<Item>>;
   query: PagedQuery<Page<Item>>;
   empty: StateViewProps;
   skeleton?: ReactNode;

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { type ColorName, colors } from '../../styles/theme';
+import { type ColorName, colors, sizes } from '../../styles/theme';
 import { getFontFamily, MAX_FONT_SCALE, textPresets } from '../../styles/typography';
 import { controlStyle } from './Field';
 
@@ -10,6 +10,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   fill?: ColorName;
   hasError?: boolean;
+  /** A multiline input then starts at one line, and grows with its text. */
+  isCompact?: boolean;
 }
 
 /** A text input in its box, without a visible label. Forms use TextField. */
@@ -18,6 +20,7 @@ export function TextBox({
   trailing,
   fill = 'surface',
   hasError,
+  isCompact,
   onFocus,
   onBlur,
   ...props
@@ -29,6 +32,7 @@ export function TextBox({
       style={[
         styles.box,
         { backgroundColor: colors[fill] },
+        isCompact && styles.compactBox,
         isFocused && styles.focused,
         hasError && styles.invalid,
       ]}
@@ -47,7 +51,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { fontFamily }, props.multiline && styles.multiline]}
+        style={[styles.input, { fontFamily }, props.multiline && styles.multiline, isCompact && styles.compactInput]}
       />
       {trailing}
     </View>
@@ -78,4 +82,6 @@ const styles = StyleSheet.create({
     lineHeight: textPresets.input.lineHeight,
     textAlignVertical: 'top',
   },
+  compactBox: { minHeight: sizes.touchTarget },
+  compactInput: { minHeight: sizes.touchTarget, maxHeight: 116, paddingVertical: 10 },
 });

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -8,16 +9,18 @@ import { colors, radii, shadows, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Stack } from './layout';
 
+const iconByTone = { success: CircleCheck, info: Bell, error: CircleAlert };
+
 export interface ToastProps {
   message: string;
-  tone: 'success' | 'error';
+  tone: keyof typeof iconByTone;
 }
 
 /** Screens show it through useAlerts().showToast. */
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isError = tone === 'error';
-  const ToastIcon = isError ? CircleAlert : CircleCheck;
+  const ToastIcon = iconByTone[tone];
   useAnnouncement(message);
   return (
     <View

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { Dialog } from '../common/Dialog';
 import { Toast, type ToastProps } from '../common/Toast';
 
-const TOAST_DURATION_MS = { success: 2_500, error: 6_000 };
+const TOAST_DURATION_MS = { success: 2_500, info: 4_000, error: 6_000 };
 
 interface PendingConfirmation {
   confirmation: Confirmation;
