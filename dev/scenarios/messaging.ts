@@ -1,7 +1,12 @@
 import { NotificationType } from '../../src/services/api';
 import type { FakeApi } from '../fake-api/FakeApi';
 import { buildAppointment } from '../fake-api/fixtures/bookings';
-import { buildMessage, buildNotification, prescriptionUpload, resultUpload } from '../fake-api/fixtures/messaging';
+import {
+  buildMessage,
+  buildNotification,
+  prescriptionUpload,
+  resultUpload,
+} from '../fake-api/fixtures/messaging';
 import { getInstantFromNow, getInstantOnDay } from '../fake-api/fixtures/time';
 import { buildUser } from '../fake-api/fixtures/users';
 import type { AppSetup, Scenario } from './types';
@@ -32,7 +37,13 @@ function addUnreadEntries({ state }: FakeApi): void {
     buildNotification({ type: 'earlier_slot', slotStart: getInstantOnDay(1, '09:30') }),
     buildNotification({ type: 'message_received', createdAt: getInstantFromNow(-25) }),
     ...state.notifications,
-    buildNotification({ ...order, type: 'booking_completed', bookingKind: 'order', createdAt: yesterday, readAt: yesterday }),
+    buildNotification({
+      ...order,
+      type: 'booking_completed',
+      bookingKind: 'order',
+      createdAt: yesterday,
+      readAt: yesterday,
+    }),
     buildNotification({ ...order, type: 'ride_assigned', createdAt: yesterday, readAt: yesterday }),
   ];
 }
@@ -42,7 +53,11 @@ export const messagingScenarios: Scenario[] = [
   { ...thread, name: 'messaging/thread-long', prepare: addLongMessages },
   { ...thread, name: 'messaging/thread-empty', route: ['Messages', { bookingId: 'order' }] },
   { ...thread, name: 'messaging/thread-attach', listPresses: t => [t('message.attach')] },
-  { ...thread, name: 'messaging/thread-draft', listPresses: t => [t('message.attach'), t('photo.choosePdf')] },
+  {
+    ...thread,
+    name: 'messaging/thread-draft',
+    listPresses: t => [t('message.attach'), t('photo.choosePdf')],
+  },
   {
     ...thread,
     name: 'messaging/thread-closed',
@@ -56,7 +71,9 @@ export const messagingScenarios: Scenario[] = [
     route: ['BookingDetail', { bookingId: 'appointment' }],
     prepare: api => {
       const lastMessageText = api.state.messages[0].text;
-      api.state.bookings = [buildAppointment({ lastMessageText, unreadMessageCount: 2, allowedActions: ['message'] })];
+      api.state.bookings = [
+        buildAppointment({ lastMessageText, unreadMessageCount: 2, allowedActions: ['message'] }),
+      ];
     },
   },
   { ...inbox, name: 'messaging/inbox', prepare: addUnreadEntries, hasNetworkStates: true },
@@ -64,7 +81,9 @@ export const messagingScenarios: Scenario[] = [
     ...inbox,
     name: 'messaging/inbox-types',
     prepare: api => {
-      api.state.notifications = Object.values(NotificationType).map(type => buildNotification({ type }));
+      api.state.notifications = Object.values(NotificationType).map(type =>
+        buildNotification({ type }),
+      );
     },
   },
   {

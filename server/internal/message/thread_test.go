@@ -27,9 +27,9 @@ func TestListMessages_PagesBothPartiesNewestFirst(t *testing.T) {
 	second := conversation.Provider.SendMessage(conversation.BookingID, "", conversation.Provider.UploadPDF())
 	third := conversation.Client.SendMessage(conversation.BookingID, "Thank you")
 
-	page := listMessages(c, "limit=2")
+	page := listMessages(conversation, "limit=2")
 	require.NotNil(t, page.NextCursor)
-	nextPage := listMessages(c, "cursor="+*page.NextCursor)
+	nextPage := listMessages(conversation, "cursor="+*page.NextCursor)
 
 	assert.Equal(t, []api.Message{third, second, first}, append(page.Items, nextPage.Items...))
 }

@@ -51,7 +51,12 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { fontFamily }, props.multiline && styles.multiline, isCompact && styles.compactInput]}
+        style={[
+          styles.input,
+          { fontFamily },
+          props.multiline && styles.multiline,
+          isCompact && styles.compactInput,
+        ]}
       />
       {trailing}
     </View>

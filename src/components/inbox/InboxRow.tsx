@@ -50,5 +50,11 @@ export function InboxRow({ entry, now, onPress }: InboxRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: spacing.gap, borderWidth: 1, borderColor: colors.surface },
   unreadRow: { borderColor: colors.accent },
-  unreadDot: { width: 10, height: 10, marginTop: 7, borderRadius: 5, backgroundColor: colors.primary },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 7,
+    borderRadius: 5,
+    backgroundColor: colors.primary,
+  },
 });

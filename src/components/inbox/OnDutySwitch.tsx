@@ -31,11 +31,19 @@ export function OnDutySwitch(): ReactElement | null {
       <SwitchRow
         title={t('inbox.onDuty.title')}
         subtitle={t(isOnDuty ? 'inbox.onDuty.on' : 'inbox.onDuty.off')}
-        leading={<IconTile icon={isOnDuty ? BellRing : BellOff} size={36} tone={isOnDuty ? 'done' : 'neutral'} />}
+        leading={
+          <IconTile
+            icon={isOnDuty ? BellRing : BellOff}
+            size={36}
+            tone={isOnDuty ? 'done' : 'neutral'}
+          />
+        }
         isOn={isOnDuty}
         onChange={handleChange}
       />
-      {isOnDuty && status && status !== 'granted' && <PermissionNotice permission="notifications" />}
+      {isOnDuty && status && status !== 'granted' && (
+        <PermissionNotice permission="notifications" />
+      )}
     </Card>
   );
 }

@@ -51,7 +51,7 @@ function listTargets(link: NotificationLink): Target[] {
 
 /** Only the routes of the user's gate are mounted. */
 function findTarget(link: NotificationLink): Target {
-  const { routeNames } = navigationRef.getRootState();
+  const routeNames = navigationRef.getRootState()?.routeNames ?? [];
   return listTargets(link).find(([name]) => routeNames.includes(name)) ?? ['Inbox'];
 }
 
@@ -63,7 +63,7 @@ export function isNotificationTargetOpen(link: NotificationLink): boolean {
 
 export function openNotificationTarget(link: NotificationLink): void {
   const [name, params] = findTarget(link);
-  if (name === navigationRef.getRootState().routes[0].name) {
+  if (name === navigationRef.getRootState()?.routes[0].name) {
     navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
   } else if (!isNotificationTargetOpen(link)) {
     // navigate would reuse an open screen of another booking, with its draft.

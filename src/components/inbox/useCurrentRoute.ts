@@ -13,7 +13,10 @@ function subscribeToRoute(listener: () => void): () => void {
 function getCurrentRoute(): CurrentRoute {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const params: object = route?.params ?? {};
-  return { name: route?.name, bookingId: 'bookingId' in params ? String(params.bookingId) : undefined };
+  return {
+    name: route?.name,
+    bookingId: 'bookingId' in params ? String(params.bookingId) : undefined,
+  };
 }
 
 /** The focused route, for a listener outside the navigator. */

@@ -30,7 +30,13 @@ function useShowAlert(): (entry: AlertedEntry) => void {
           channel: isUrgent ? 'urgent' : 'updates',
           title,
           body: t('inbox.openForDetails'),
-          data: { source: 'inbox', id, type, ...(bookingId && { bookingId }), ...(slotStart && { slotStart }) },
+          data: {
+            source: 'inbox',
+            id,
+            type,
+            ...(bookingId && { bookingId }),
+            ...(slotStart && { slotStart }),
+          },
         })
         .catch(crashReporter.reportError);
     } else if (!isNotificationTargetOpen(entry)) {
@@ -65,7 +71,10 @@ export function useNotificationAlerts(): void {
       hasLoadedInbox.current = true;
       loadedEntries.forEach(entry => knownIds.current.add(entry.id));
     }
-    loadedEntries.filter(entry => !entry.readAt).reverse().forEach(alertOnce);
+    loadedEntries
+      .filter(entry => !entry.readAt)
+      .reverse()
+      .forEach(alertOnce);
   });
   useEffect(() => {
     if (entries) {

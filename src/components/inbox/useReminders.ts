@@ -8,7 +8,12 @@ import { type Formatter, useFormatter } from '../../hooks/useFormatter';
 import { getListBookingsQueryKey, listBookings, type ListBookingsParams } from '../../services/api';
 import type { LocalNotification } from '../../services/platform/types';
 import { useAppSelector } from '../../store';
-import { isReminderId, listReminders, type RemindedBooking, type Reminder } from '../../utils/reminders';
+import {
+  isReminderId,
+  listReminders,
+  type RemindedBooking,
+  type Reminder,
+} from '../../utils/reminders';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Selected by state, because an appointment leaves the Upcoming tab while its ride runs. */

@@ -24,7 +24,10 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps): ReactElem
   const StatusIcon = readAt ? CheckCheck : Check;
   return (
     <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
-      <UploadList uploads={attachments} photoSize={attachments.length === 1 ? SINGLE_PHOTO_SIZE : GROUPED_PHOTO_SIZE} />
+      <UploadList
+        uploads={attachments}
+        photoSize={attachments.length === 1 ? SINGLE_PHOTO_SIZE : GROUPED_PHOTO_SIZE}
+      />
       {text ? (
         <AppText selectable preset="input" color={isOwn ? 'onPrimary' : 'text'}>
           {text}

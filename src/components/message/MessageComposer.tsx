@@ -3,7 +3,10 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { sendMessageBodyAttachmentUrlsMax, sendMessageBodyTextMax } from '../../services/api/generated/validation';
+import {
+  sendMessageBodyAttachmentUrlsMax,
+  sendMessageBodyTextMax,
+} from '../../services/api/generated/validation';
 import { ErrorNotice, IconButton, type IconProps, Notice, Row, Stack, TextBox } from '../common';
 import { AttachmentRow } from '../photo/AttachmentRow';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
@@ -21,7 +24,10 @@ export function MessageComposer({ bookingId }: { bookingId: string }): ReactElem
     <>
       <ErrorNotice error={draft.error} onRetry={draft.canSend ? draft.sendDraft : undefined} />
       {draft.isTooLong && (
-        <Notice tone="failed" message={t('common.validation.tooLong', { limit: sendMessageBodyTextMax })} />
+        <Notice
+          tone="failed"
+          message={t('common.validation.tooLong', { limit: sendMessageBodyTextMax })}
+        />
       )}
       {attachments.items.length > 0 && (
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.attachments}>
@@ -62,7 +68,12 @@ export function MessageComposer({ bookingId }: { bookingId: string }): ReactElem
         />
       </Row>
       {isSheetOpen && (
-        <PhotoSourceSheet allowsPdf title={t('message.attach')} onPick={attachments.add} onClose={() => setIsSheetOpen(false)} />
+        <PhotoSourceSheet
+          allowsPdf
+          title={t('message.attach')}
+          onPick={attachments.add}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -29,12 +29,16 @@ export function MessageList({ booking, query }: MessageListProps): ReactElement 
 
   const listRef = useRef<FlatList<Message>>(null);
   const sentMessageId = messages[0]?.sender === booking.viewer ? messages[0].id : undefined;
-  useEffect(() => { if (sentMessageId) { listRef.current?.scrollToOffset({ offset: 0 }); } }, [sentMessageId]);
+  useEffect(() => {
+    if (sentMessageId) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
+  }, [sentMessageId]);
 
   return (
     <PagedList
       ref={listRef}
-skeleton={<MessageSkeleton />}
+      skeleton={<MessageSkeleton />}
       query={query}
       inverted={messages.length > 0}
       refreshControl={undefined}

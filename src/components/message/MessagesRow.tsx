@@ -27,7 +27,10 @@ export function MessagesRow({ booking }: { booking: Booking }): ReactElement | n
           </AppText>
         </Stack>
         {unreadMessageCount > 0 && (
-          <Tag tone="failed" label={t('message.unreadCount', { unreadCount: unreadMessageCount })} />
+          <Tag
+            tone="failed"
+            label={t('message.unreadCount', { unreadCount: unreadMessageCount })}
+          />
         )}
         <ChevronRight size={20} color={colors.textSecondary} />
       </Row>

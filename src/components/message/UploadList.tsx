@@ -30,7 +30,12 @@ export function UploadList({ uploads, photoSize }: UploadListProps): ReactElemen
       {photos.length > 0 && (
         <Row $wrap $gap={6}>
           {photos.map(({ id, url }, index) => (
-            <PhotoThumbnail key={id} url={url} size={photoSize} label={t('photo.numbered', { number: index + 1 })} />
+            <PhotoThumbnail
+              key={id}
+              url={url}
+              size={photoSize}
+              label={t('photo.numbered', { number: index + 1 })}
+            />
           ))}
         </Row>
       )}
@@ -65,7 +70,11 @@ function DocumentRow({ upload }: { upload: Upload }): ReactElement {
         </AppText>
       </Stack>
       <Stack>
-        {isOpening ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Download size={20} color={colors.primary} />}
+        {isOpening ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Download size={20} color={colors.primary} />
+        )}
       </Stack>
     </Touchable>
   );

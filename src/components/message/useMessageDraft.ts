@@ -4,7 +4,13 @@ import { type Attachments, useAttachments } from '../../hooks/useAttachments';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
-import { getListMessagesQueryKey, type Message, type MessageInput, type MessagePage, sendMessage } from '../../services/api';
+import {
+  getListMessagesQueryKey,
+  type Message,
+  type MessageInput,
+  type MessagePage,
+  sendMessage,
+} from '../../services/api';
 import { sendMessageBodyTextMax } from '../../services/api/generated/validation';
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
 
@@ -27,7 +33,10 @@ function addToThread(thread: Thread, message: Message): Thread {
   if (newestPage.items.some(({ id }) => id === message.id)) {
     return thread;
   }
-  return { ...thread, pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages] };
+  return {
+    ...thread,
+    pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
+  };
 }
 
 /** The message being written. It is cleared only once the server has stored it. */

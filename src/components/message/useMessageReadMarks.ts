@@ -6,7 +6,11 @@ import { type Booking, type Message, useMarkMessagesRead } from '../../services/
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
 
 /** Marks the other party's messages as read while the user can see them. A new fetchedAt retries a failed mark. */
-export function useMessageReadMarks({ id, viewer }: Booking, messages: Message[], fetchedAt: number): void {
+export function useMessageReadMarks(
+  { id, viewer }: Booking,
+  messages: Message[],
+  fetchedAt: number,
+): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const invalidatePaths = useInvalidatePaths();

@@ -21,9 +21,20 @@ export function PatientChips({ patientId, onChange }: PatientChipsProps): ReactE
   const patients = [{ id: undefined, name: t('message.records.self') }, ...familyMembers];
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Row role="radiogroup" aria-label={t('message.records.patient')} $gap={8} style={styles.chips}>
+      <Row
+        role="radiogroup"
+        aria-label={t('message.records.patient')}
+        $gap={8}
+        style={styles.chips}
+      >
         {patients.map(({ id, name }) => (
-          <Chip key={id ?? 'self'} role="radio" label={name} isSelected={id === patientId} onPress={() => onChange(id)} />
+          <Chip
+            key={id ?? 'self'}
+            role="radio"
+            label={name}
+            isSelected={id === patientId}
+            onPress={() => onChange(id)}
+          />
         ))}
       </Row>
     </ScrollView>

@@ -10,7 +10,11 @@ import { UploadList } from '../message/UploadList';
 
 const PHOTO_SIZE = 72;
 
-const toneByType: Record<RecordType, Tone> = { visit: 'done', prescription: 'waiting', result: 'accepted' };
+const toneByType: Record<RecordType, Tone> = {
+  visit: 'done',
+  prescription: 'waiting',
+  result: 'accepted',
+};
 
 export function RecordCard({ record }: { record: PatientRecord }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +28,9 @@ export function RecordCard({ record }: { record: PatientRecord }): ReactElement 
         </AppText>
         <Tag tone={toneByType[record.type]} label={t(`message.records.types.${record.type}`)} />
       </Row>
-      <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: record.bookingId })}>
+      <Touchable
+        onPress={() => navigation.navigate('BookingDetail', { bookingId: record.bookingId })}
+      >
         <Row>
           <CategoryTile category={record.category} />
           <TitleBlock title={record.providerName} subtitle={record.title} />

@@ -8,7 +8,11 @@ import { openNotificationTarget } from '../../components/inbox/notificationTarge
 import { useAlerts } from '../../contexts/AlertContext';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getListNotificationsQueryKey, listNotifications, type Notification } from '../../services/api';
+import {
+  getListNotificationsQueryKey,
+  listNotifications,
+  type Notification,
+} from '../../services/api';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +35,10 @@ export function InboxScreen(): ReactElement {
   const unreadHeader = (
     <SectionHeader
       title={t('inbox.unreadCount', { unreadCount })}
-      action={{ label: t('inbox.markAllRead'), onPress: () => markRead({ data: {} }, { onError: showError }) }}
+      action={{
+        label: t('inbox.markAllRead'),
+        onPress: () => markRead({ data: {} }, { onError: showError }),
+      }}
     />
   );
   return (
@@ -41,7 +48,9 @@ export function InboxScreen(): ReactElement {
         skeleton={<CardSkeleton cardCount={5} bodyHeight={0} />}
         empty={{ icon: Bell, title: t('inbox.empty.title'), message: t('inbox.empty.message') }}
         ListHeaderComponent={unreadCount > 0 ? unreadHeader : null}
-        renderItem={({ item }) => <InboxRow entry={item} now={now} onPress={() => openEntry(item)} />}
+        renderItem={({ item }) => (
+          <InboxRow entry={item} now={now} onPress={() => openEntry(item)} />
+        )}
       />
     </Screen>
   );

@@ -3,7 +3,20 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Header, IconTile, Notice, OptionRow, PermissionNotice, Row, Screen, SectionHeader, Stack, TitleBlock } from '../../components/common';
+import {
+  AppText,
+  Card,
+  Header,
+  IconTile,
+  Notice,
+  OptionRow,
+  PermissionNotice,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  TitleBlock,
+} from '../../components/common';
 import { useNotificationPermission } from '../../components/inbox/useNotificationPermission';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -22,7 +35,10 @@ export function ReminderSettingsScreen(): ReactElement {
       <Card>
         <Row>
           <IconTile icon={AlarmClock} />
-          <TitleBlock title={t('inbox.settings.dayBefore')} subtitle={t('inbox.settings.dayBeforeHint')} />
+          <TitleBlock
+            title={t('inbox.settings.dayBefore')}
+            subtitle={t('inbox.settings.dayBeforeHint')}
+          />
         </Row>
       </Card>
       <SectionHeader title={t('inbox.settings.secondReminder')} />

@@ -2,19 +2,28 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, contentStyle, Header, IconButton, Notice, QueryContent, Screen } from '../../components/common';
+import {
+  AppText,
+  contentStyle,
+  Header,
+  IconButton,
+  Notice,
+  QueryContent,
+  Screen,
+} from '../../components/common';
 import { MessageComposer } from '../../components/message/MessageComposer';
 import { MessageList } from '../../components/message/MessageList';
 import { MessageSkeleton } from '../../components/message/MessageSkeleton';
+import { useBooking } from '../../hooks/useBooking';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
-import { type Booking, getListMessagesQueryKey, listMessages, useGetBooking } from '../../services/api';
+import { type Booking, getListMessagesQueryKey, listMessages } from '../../services/api';
 import { colors, spacing } from '../../styles/theme';
 
 export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();
   const { bookingId } = route.params;
-  const bookingQuery = useGetBooking(bookingId);
+  const bookingQuery = useBooking(bookingId);
   const messagesQuery = usePagedQuery({
     queryKey: getListMessagesQueryKey(bookingId),
     fetchPage: (cursor, signal) => listMessages(bookingId, { cursor }, undefined, signal),
@@ -63,10 +72,22 @@ export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): 
 /** Names the patient, since one client can have a conversation for each family member. */
 function ThreadSubject({ booking }: { booking: Booking }): ReactElement {
   return (
-    <AppText preset="caption" color="textSecondary" align="center" numberOfLines={1} style={styles.subject}>
+    <AppText
+      preset="caption"
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+      style={styles.subject}
+    >
       {[booking.reference, booking.patient?.name, booking.serviceName].filter(Boolean).join(' · ')}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({ subject: { paddingHorizontal: spacing.gutter, paddingVertical: 6, backgroundColor: colors.primaryTint } });
+const styles = StyleSheet.create({
+  subject: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 6,
+    backgroundColor: colors.primaryTint,
+  },
+});

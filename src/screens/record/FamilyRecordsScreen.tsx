@@ -32,7 +32,10 @@ export function FamilyRecordsScreen({ navigation }: ScreenProps<'FamilyRecords'>
           icon: FolderHeart,
           title: t('message.records.emptyTitle'),
           message: t('message.records.emptyMessage'),
-          action: { label: t('message.records.findProvider'), onPress: () => navigation.navigate('Search') },
+          action: {
+            label: t('message.records.findProvider'),
+            onPress: () => navigation.navigate('Search'),
+          },
         }}
         renderItem={({ item }) => <RecordCard record={item} />}
       />
