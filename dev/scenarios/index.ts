@@ -1,5 +1,6 @@
 import { accountScenarios } from './account';
 import { adminScenarios } from './admin';
+import { appointmentScenarios } from './appointment';
 import { bookingScenarios } from './booking';
 import { catalogScenarios } from './catalog';
 import { driverScenarios } from './driver';
@@ -14,6 +15,7 @@ import type { Scenario } from './types';
 export const scenarios: Scenario[] = [
   ...accountScenarios,
   ...adminScenarios,
+  ...appointmentScenarios,
   ...bookingScenarios,
   ...catalogScenarios,
   ...driverScenarios,

@@ -36,6 +36,19 @@ func TestReschedule_NotifiesTheProvider(t *testing.T) {
 	assert.Equal(t, []time.Time{apitest.GetLocalTime(2, "14:00")}, listNotifiedSlots(doctor.User, api.NotificationTypeBookingRescheduled))
 }
 
+func TestReschedule_CancelsARideThatIsNotPickedUp(t *testing.T) {
+	t.Parallel()
+	doctor := apitest.NewServer(t).CreateBookableProvider(api.CategoryDoctor)
+	client, booking := doctor.BookNewClient(0, "11:00")
+	doctor.AdvanceBooking(booking.ID, api.BookingStateAccepted)
+	ride := api.RideInput{Purpose: api.RidePurposeOutbound, Place: api.Place{Lat: 9.03, Lng: 38.76, Text: "Blue gate"}}
+	client.Post(apitest.FormatBookingPath(booking.ID)+"/rides", ride).RequireStatus(http.StatusCreated)
+
+	moved := apitest.Decode[api.Booking](client.PatchBookingSlot(booking.ID, 2, "14:00"))
+
+	assert.Equal(t, api.RideStateCancelled, moved.Ride.State)
+}
+
 func TestReschedule_ChangesNothingOnRetry(t *testing.T) {
 	t.Parallel()
 	doctor := apitest.NewServer(t).CreateBookableProvider(api.CategoryDoctor)

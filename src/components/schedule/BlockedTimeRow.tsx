@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAlerts } from '../../contexts/AlertContext';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
+import { SCHEDULE_PATHS } from '../../hooks/useScheduleWrites';
+import { type BlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
+import { spacing } from '../../styles/theme';
+import { formatBlockedRange, getScheduleName } from '../../utils/schedules';
+import { Card, IconButton, IconTile, TitleBlock } from '../common';
+
+interface BlockedTimeRowProps {
+  blockedTime: BlockedTime;
+  /** Named in a list that mixes schedules. */
+  schedule?: Schedule;
+}
+
+export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { confirm, showError } = useAlerts();
+  const invalidatePaths = useInvalidatePaths();
+  const mutation = useMutation({
+    mutationFn: () => deleteBlockedTime(blockedTime.id),
+    onSuccess: () => invalidatePaths(SCHEDULE_PATHS),
+    onError: showError,
+  });
+  const reason = blockedTime.reason || t('schedule.blocks.blocked');
+  const range = formatBlockedRange(formatter, blockedTime);
+
+  async function confirmUnblocking(): Promise<void> {
+    const confirmLabel = t('schedule.blocks.unblock');
+    if (await confirm({ title: t('schedule.blocks.unblockTitle'), message: range, confirmLabel })) {
+      mutation.mutate();
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <IconTile icon={CalendarOff} tone="neutral" size={36} />
+      <TitleBlock
+        preset="button"
+        title={schedule ? `${getScheduleName(schedule)} · ${reason}` : reason}
+        subtitle={range}
+      />
+      <IconButton
+        icon={Trash}
+        color="textSecondary"
+        label={`${t('schedule.blocks.unblock')}: ${range}`}
+        isDisabled={mutation.isPending}
+        onPress={confirmUnblocking}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.gap, paddingRight: 4 },
+});

@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { OpeningHours } from '../../services/api';
+import { colors, sizes } from '../../styles/theme';
+import { getToday, toInstant } from '../../utils/calendar';
+import {
+  endsNextDay,
+  type Interval,
+  isAllDay,
+  listDayIntervals,
+  WEEKDAYS,
+} from '../../utils/schedules';
+import { AppText, Card, Divider, Stack, Touchable } from '../common';
+
+interface WeeklyHoursCardProps {
+  hours: OpeningHours[];
+  onEditDay(weekday: number): void;
+}
+
+export function WeeklyHoursCard({ hours, onEditDay }: WeeklyHoursCardProps): ReactElement {
+  const { t } = useTranslation();
+  const weekdayNames = t('date.weekdays', { returnObjects: true });
+  return (
+    <Card style={styles.card}>
+      {WEEKDAYS.map((weekday, index) => {
+        const intervals = listDayIntervals(hours, weekday);
+        return (
+          <Fragment key={weekday}>
+            {index > 0 && <Divider />}
+            <Touchable onPress={() => onEditDay(weekday)} style={styles.row}>
+              <AppText preset="label">{weekdayNames[weekday]}</AppText>
+              <Stack $fill $gap={0} $align="flex-end">
+                {intervals.map(interval => (
+                  <IntervalText key={interval.opens} interval={interval} />
+                ))}
+                {intervals.length === 0 && (
+                  <AppText color="textSecondary">{t('schedule.hours.closed')}</AppText>
+                )}
+              </Stack>
+              <ChevronRight size={20} color={colors.textSecondary} />
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
+
+function IntervalText({ interval }: { interval: Interval }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  if (isAllDay(interval)) {
+    return <AppText>{t('schedule.hours.allDay')}</AppText>;
+  }
+  const times = [interval.opens, interval.closes];
+  const range = times.join(' – ');
+  const text = endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
+  if (formatter.clock !== 'ethiopian') {
+    return <AppText align="right">{text}</AppText>;
+  }
+  return (
+    <>
+      <AppText align="right">
+        {times.map(time => formatter.formatEthiopianTime(toInstant(getToday(), time))).join(' – ')}
+      </AppText>
+      <AppText preset="caption" color="textSecondary" align="right">
+        {text}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: sizes.control,
+    paddingVertical: 6,
+  },
+});

@@ -1,0 +1,25 @@
+import type { SlotPage } from '../services/api';
+import { toLocalDate } from './calendar';
+
+/** The last bookable date is this many days after today. */
+export const BOOKABLE_DAY_COUNT = 60;
+
+/** Slot starts by Addis Ababa date. Dates and starts are in ascending order. */
+export type SlotStartsByDate = Partial<Record<string, string[]>>;
+
+export function groupSlotStartsByDate({ items }: SlotPage): SlotStartsByDate {
+  const startsByDate: SlotStartsByDate = {};
+  for (const { start } of items) {
+    (startsByDate[toLocalDate(Date.parse(start))] ??= []).push(start);
+  }
+  return startsByDate;
+}
+
+/** Returns the first date after date that has slots, or else the last one that has. */
+export function findClosestFreeDate(
+  startsByDate: SlotStartsByDate,
+  date: string,
+): string | undefined {
+  const freeDates = Object.keys(startsByDate);
+  return freeDates.find(freeDate => freeDate > date) ?? freeDates.at(-1);
+}
