@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { usePermission } from '../../hooks/usePermission';
 import { useAutomaticReadMarks } from './useAutomaticReadMarks';
 import { useCurrentRoute } from './useCurrentRoute';
 import { useNotificationAlerts } from './useNotificationAlerts';
-import { useNotificationPermission } from './useNotificationPermission';
 import { useNotificationPresses } from './useNotificationPresses';
 import { useOnDutyService } from './useOnDutyService';
 import { useReminders } from './useReminders';
@@ -10,7 +10,7 @@ import { useReminders } from './useReminders';
 /** Asks for the permission when the user has just booked, and so has an answer to wait for. */
 function usePermissionPrompt(): void {
   const hasJustBooked = useCurrentRoute().name === 'BookingSuccess';
-  const { requestPermission } = useNotificationPermission();
+  const { requestPermission } = usePermission('notifications');
   useEffect(() => {
     if (hasJustBooked) {
       requestPermission();

@@ -3,10 +3,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
+import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import { Card, IconTile, PermissionNotice, SwitchRow } from '../common';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** Lets a provider hear requests with the screen locked. It needs Android's foreground service. */
 export function OnDutySwitch(): ReactElement | null {
@@ -14,7 +14,7 @@ export function OnDutySwitch(): ReactElement | null {
   const { foregroundService } = useServices();
   const dispatch = useAppDispatch();
   const isOnDuty = useAppSelector(state => state.preferences.isOnDuty);
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = usePermission('notifications');
   if (!foregroundService.isSupported) {
     return null;
   }

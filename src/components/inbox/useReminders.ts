@@ -5,29 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useUser } from '../../contexts/UserContext';
 import { type Formatter, useFormatter } from '../../hooks/useFormatter';
-import { getListBookingsQueryKey, listBookings, type ListBookingsParams } from '../../services/api';
+import { usePermission } from '../../hooks/usePermission';
+import {
+  type Booking,
+  type BookingPage,
+  getListBookingsQueryKey,
+  listBookings,
+  type ListBookingsParams,
+} from '../../services/api';
 import type { LocalNotification } from '../../services/platform/types';
 import { useAppSelector } from '../../store';
-import {
-  isReminderId,
-  listReminders,
-  type RemindedBooking,
-  type Reminder,
-} from '../../utils/reminders';
-import { useNotificationPermission } from './useNotificationPermission';
+import { isReminderId, listReminders, type Reminder } from '../../utils/reminders';
 
 /** Selected by state, because an appointment leaves the Upcoming tab while its ride runs. */
 const ACCEPTED_BOOKINGS: ListBookingsParams = { as: 'client', state: 'accepted', limit: 100 };
 
-async function listAcceptedBookings(signal: AbortSignal): Promise<RemindedBooking[]> {
-  const bookings: RemindedBooking[] = [];
+/** Joins all pages into one, the shape that findListedBooking reads under this query key. */
+async function listAcceptedBookings(signal: AbortSignal): Promise<BookingPage> {
+  const items: Booking[] = [];
   let cursor: string | undefined;
   do {
     const page = await listBookings({ ...ACCEPTED_BOOKINGS, cursor }, undefined, signal);
-    bookings.push(...page.items.map(({ id, state, slotStart }) => ({ id, state, slotStart })));
+    items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return bookings;
+  return { items, nextCursor: null };
 }
 
 /** The text is written days before it is shown, so it has no relative date. */
@@ -44,7 +46,7 @@ function toNotification(reminder: Reminder, t: TFunction, formatter: Formatter):
   };
 }
 
-/** Keeps the phone's scheduled reminders equal to the last known bookings. Without any, it changes nothing. */
+/** Keeps the phone's scheduled reminders equal to the last known bookings. Until they load, it changes nothing. */
 export function useReminders(): void {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -52,13 +54,13 @@ export function useReminders(): void {
   const { notifications, crashReporter } = services;
   const { role } = useUser();
   const leadMinutes = useAppSelector(state => state.preferences.reminderLeadMinutes);
-  // iOS discards what is scheduled before the permission is granted.
-  const { status: permissionStatus } = useNotificationPermission();
-  const { data: bookings } = useQuery({
+  // Reminders are scheduled again once the permission is granted.
+  const { status: permissionStatus } = usePermission('notifications');
+  const bookings = useQuery({
     queryKey: [...getListBookingsQueryKey(ACCEPTED_BOOKINGS), 'reminders'],
     queryFn: ({ signal }) => listAcceptedBookings(signal),
     enabled: role === 'client' || role === 'provider',
-  });
+  }).data?.items;
 
   useEffect(() => {
     if (!bookings) {

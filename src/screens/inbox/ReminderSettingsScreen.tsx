@@ -17,8 +17,8 @@ import {
   Stack,
   TitleBlock,
 } from '../../components/common';
-import { useNotificationPermission } from '../../components/inbox/useNotificationPermission';
 import { useFormatter } from '../../hooks/useFormatter';
+import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { preferencesChanged } from '../../store/preferencesSlice';
 
@@ -59,7 +59,7 @@ export function ReminderSettingsScreen(): ReactElement {
 
 function PermissionState(): ReactElement | null {
   const { t } = useTranslation();
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = usePermission('notifications');
   switch (status) {
     case 'granted':
       return <Notice tone="done" icon={BellRing} message={t('inbox.settings.granted')} />;
