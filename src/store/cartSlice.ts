@@ -35,6 +35,15 @@ export const cartSlice = createSlice({
       const lines = state.lines.filter(line => line.itemId !== itemId);
       return lines.length > 0 ? { ...state, lines } : initialState;
     },
+    /** Takes names, prices and prescription flags from the server's lines, and keeps the quantities. */
+    cartRepriced(state, { payload: pricedLines }: PayloadAction<OrderLine[]>) {
+      for (const { itemId, name, unit, unitPrice, prescriptionOnly } of pricedLines) {
+        const line = state.lines.find(candidate => candidate.itemId === itemId);
+        if (line) {
+          Object.assign(line, { name, unit, unitPrice, prescriptionOnly });
+        }
+      }
+    },
     cartCleared: () => initialState,
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
@@ -45,5 +54,5 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { cartLinesSet, cartLineRemoved, cartCleared } = cartSlice.actions;
+export const { cartLinesSet, cartLineRemoved, cartRepriced, cartCleared } = cartSlice.actions;
 export const { selectCartLineCount, selectCartQuantity } = cartSlice.selectors;

@@ -1,4 +1,4 @@
-import type { CatalogItem, OrderLine } from '../services/api';
+import type { CatalogItem, OrderLine, OrderLineInput } from '../services/api';
 import { fromCents, toCents } from './money';
 
 /** Returns the name with its pack size, which tells two items of one name apart. */
@@ -17,6 +17,11 @@ export function toOrderLine(item: CatalogItem, qty: number): OrderLine {
   };
 }
 
-export function sumLines(lines: Pick<OrderLine, 'qty' | 'unitPrice'>[]): string {
-  return fromCents(lines.reduce((sum, line) => sum + line.qty * toCents(line.unitPrice), 0));
+/** Returns the sum of qty × unitPrice, plus fare. */
+export function sumLines(lines: Pick<OrderLine, 'qty' | 'unitPrice'>[], fare = '0'): string {
+  return fromCents(lines.reduce((sum, line) => sum + line.qty * toCents(line.unitPrice), toCents(fare)));
+}
+
+export function toLineInputs(lines: OrderLineInput[]): OrderLineInput[] {
+  return lines.map(({ itemId, qty }) => ({ itemId, qty }));
 }

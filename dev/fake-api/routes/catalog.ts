@@ -6,7 +6,6 @@ import type {
   CatalogItemInput,
   CatalogItemUpdate,
 } from '../../../src/services/api';
-import { fromCents, toCents } from '../../../src/utils/money';
 import { sumLines, toOrderLine } from '../../../src/utils/orderLines';
 import { buildImportResult } from '../fixtures/catalog';
 import { buildService } from '../fixtures/providers';
@@ -38,7 +37,6 @@ function previewOrder({ body }: FakeRequest<BookingInput>, state: FakeState): Bo
     items.filter(item => item.id === itemId).map(item => toOrderLine(item, qty)),
   );
   const quote = body.fulfilment === 'delivery' ? state.deliveryQuote : { fare: '0' };
-  const subtotal = sumLines(lines);
   return {
     ...quote,
     lines,
@@ -46,8 +44,8 @@ function previewOrder({ body }: FakeRequest<BookingInput>, state: FakeState): Bo
       .map(line => line.itemId)
       .filter(itemId => !items.some(item => item.id === itemId)),
     needsPrescription: lines.some(line => line.prescriptionOnly),
-    subtotal,
-    total: fromCents(toCents(subtotal) + toCents(quote.fare)),
+    subtotal: sumLines(lines),
+    total: sumLines(lines, quote.fare),
   };
 }
 

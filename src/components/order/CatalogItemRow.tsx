@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { CatalogItem } from '../../services/api';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { cartLineRemoved, type CartSeller, selectCartQuantity } from '../../store/cartSlice';
-import { colors } from '../../styles/theme';
 import { formatItemName, toOrderLine } from '../../utils/orderLines';
 import { AppText, Button, Notice, PopIn, Row, Stack } from '../common';
 import { ItemPrice } from './ItemPrice';
+import { PrescriptionFlag } from './PrescriptionFlag';
 import { QuantityStepper } from './QuantityStepper';
 
 interface CatalogItemRowProps {
@@ -78,14 +77,7 @@ function ItemFacts({ item }: { item: CatalogItem }): ReactElement {
           {t('order.stockAge', { stock, elapsed: formatElapsed(item.stockUpdatedAt) })}
         </AppText>
       )}
-      {item.prescriptionOnly && (
-        <Row $gap={4}>
-          <FileText size={13} color={colors.warning} />
-          <AppText preset="caption" weight="SemiBold" color="warning">
-            {t('order.prescriptionOnly')}
-          </AppText>
-        </Row>
-      )}
+      {item.prescriptionOnly && <PrescriptionFlag />}
     </Stack>
   );
 }

@@ -1,7 +1,10 @@
-// PLACEHOLDER(orders)
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { CheckoutView } from '../../components/order/CheckoutView';
 
 export function CartScreen(): ReactElement {
-  return <Screen header={<Header title="Cart" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <CheckoutView title={t('common.tabs.cart')} onPlaced={bookingId => navigation.navigate('BookingSuccess', { bookingId })} />;
 }

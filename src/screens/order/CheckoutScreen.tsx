@@ -1,7 +1,9 @@
-// PLACEHOLDER(orders)
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import { CheckoutView } from '../../components/order/CheckoutView';
+import type { ScreenProps } from '../../routes/types';
 
-export function CheckoutScreen(): ReactElement {
-  return <Screen header={<Header title="Checkout" />}>{null}</Screen>;
+export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactElement {
+  const { t } = useTranslation();
+  return <CheckoutView title={t('order.checkout')} onPlaced={bookingId => navigation.replace('BookingSuccess', { bookingId })} />;
 }

@@ -1,7 +1,63 @@
-// PLACEHOLDER(orders)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { CatalogSearchBar, describeNoMatch } from '../../components/catalog/CatalogSearchBar';
+import { Card, CardSkeleton, Header, PagedList, QueryContent, Screen } from '../../components/common';
+import { CartButton } from '../../components/order/CartButton';
+import { CatalogItemRow } from '../../components/order/CatalogItemRow';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { ScreenProps } from '../../routes/types';
+import { getListProviderCatalogQueryKey, listProviderCatalog, useGetProvider } from '../../services/api';
+import { useAppSelector } from '../../store';
+import { selectCartLineCount } from '../../store/cartSlice';
+import { spacing } from '../../styles/theme';
 
-export function ProviderCatalogScreen(): ReactElement {
-  return <Screen header={<Header title="ProviderCatalog" />}>{null}</Screen>;
+const Gutter = styled.View`
+  padding: ${spacing.gutter}px;
+`;
+
+export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>): ReactElement {
+  const { providerId } = route.params;
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const q = useDebouncedValue(text.trim() || undefined);
+  const hasCart = useAppSelector(selectCartLineCount) > 0;
+  const sellerQuery = useGetProvider(providerId);
+  const itemsQuery = usePagedQuery({
+    queryKey: getListProviderCatalogQueryKey(providerId, { q }),
+    fetchPage: (cursor, signal) => listProviderCatalog(providerId, { q, cursor }, undefined, signal),
+  });
+  const skeleton = <CardSkeleton cardCount={5} bodyHeight={0} />;
+  const noItems = { icon: PackageOpen, title: t('order.noItems.title'), message: t('order.noItems.message') };
+  return (
+    <Screen
+      isScrollable={false}
+      query={itemsQuery}
+      header={
+        <Header title={sellerQuery.data?.name ?? t('common.tabs.catalog')}>
+          <CatalogSearchBar text={text} onChangeText={setText} />
+        </Header>
+      }
+      footer={hasCart && <CartButton />}
+    >
+      <QueryContent query={sellerQuery} skeleton={<Gutter>{skeleton}</Gutter>}>
+        {seller => (
+          <PagedList
+            query={itemsQuery}
+            skeleton={skeleton}
+            empty={q ? describeNoMatch(t, () => setText('')) : noItems}
+            // Android otherwise detaches a focused quantity field when the keyboard shrinks the list.
+            removeClippedSubviews={false}
+            renderItem={({ item }) => (
+              <Card>
+                <CatalogItemRow seller={seller} item={item} />
+              </Card>
+            )}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

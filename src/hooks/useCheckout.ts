@@ -1,0 +1,77 @@
+import { hashKey } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { LocationChoice } from '../components/location/locationChoice';
+import type { ApiError, BookingInput } from '../services/api';
+import { useAppSelector } from '../store';
+import { sumLines, toLineInputs } from '../utils/orderLines';
+import { type Attachments, useAttachments } from './useAttachments';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { type OrderPreview, useOrderPreview } from './useOrderPreview';
+import { usePlaceOrder } from './usePlaceOrder';
+
+interface CheckoutValues {
+  fulfilment: 'pickup' | 'delivery';
+  location?: LocationChoice;
+  notes: string;
+}
+
+export interface Checkout {
+  values: CheckoutValues;
+  changeValues(change: Partial<CheckoutValues>): void;
+  prescriptions: Attachments;
+  preview: OrderPreview;
+  /** What stopped the last submit before it reached the server, while that still applies. */
+  problem?: 'address' | 'upload';
+  /** The failure of the last submit, until the order changes. */
+  error: ApiError | null;
+  isSubmitting: boolean;
+  submit(): void;
+}
+
+export function useCheckout(providerId: string, onPlaced: (bookingId: string) => void): Checkout {
+  const lines = useAppSelector(state => state.cart.lines);
+  const [values, setValues] = useState<CheckoutValues>({ fulfilment: 'pickup', notes: '' });
+  const [submittedInputHash, setSubmittedInputHash] = useState<string>();
+  const location = values.fulfilment === 'delivery' ? values.location : undefined;
+  const prescriptions = useAttachments('prescription');
+  const preview = useOrderPreview(providerId, location?.place);
+  const placement = usePlaceOrder({ onPlaced, onConflict: preview.query.refetch });
+  useDiscardConfirmation(prescriptions.items.length > 0 || Boolean(values.notes || location));
+
+  const input: BookingInput = {
+    kind: 'order',
+    providerId,
+    lines: toLineInputs(lines),
+    fulfilment: values.fulfilment,
+    ...(location?.savedAddress ? { addressId: location.savedAddress.id } : { address: location?.place }),
+    notes: values.notes.trim(),
+    attachmentUrls: prescriptions.urls,
+  };
+
+  function findProblem(): Checkout['problem'] {
+    if (values.fulfilment === 'delivery' && !location) {
+      return 'address';
+    }
+    return prescriptions.isIncomplete ? 'upload' : undefined;
+  }
+
+  function submit(): void {
+    setSubmittedInputHash(hashKey([input]));
+    if (!findProblem()) {
+      // The cart holds the preview's prices, so this is the shown total, also just after a change of quantity.
+      const expectedTotal = sumLines(lines, location && preview.query.data?.fare);
+      placement.mutate({ ...input, expectedTotal });
+    }
+  }
+
+  return {
+    values,
+    changeValues: change => setValues(current => ({ ...current, ...change })),
+    prescriptions,
+    preview,
+    problem: submittedInputHash ? findProblem() : undefined,
+    error: submittedInputHash === hashKey([input]) && !findProblem() ? placement.error : null,
+    isSubmitting: placement.isPending,
+    submit,
+  };
+}
