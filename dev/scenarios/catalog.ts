@@ -8,14 +8,24 @@ import { buildPharmacist, buildUser } from '../fake-api/fixtures/users';
 import { getRecord, toPage } from '../fake-api/records';
 import type { AppSetup, Scenario } from './types';
 
-const client: AppSetup = { user: buildUser('client'), prepare: api => setPharmacyItems(api.state, buildVariedItems()) };
+const client: AppSetup = {
+  user: buildUser('client'),
+  prepare: api => setPharmacyItems(api.state, buildVariedItems()),
+};
 const checkout: AppSetup = { ...client, route: ['Checkout'], storedState: { cart: buildCart() } };
 const orderDetail: AppSetup = { ...client, route: ['BookingDetail', { bookingId: 'order' }] };
-const stockEditor: AppSetup = { ...client, user: buildPharmacist(), route: ['ProviderTabs', { screen: 'Catalog' }] };
+const stockEditor: AppSetup = {
+  ...client,
+  user: buildPharmacist(),
+  route: ['ProviderTabs', { screen: 'Catalog' }],
+};
 const serviceEditor: AppSetup = { ...stockEditor, user: buildUser('provider') };
 const catalogImport: AppSetup = { user: buildPharmacist(), route: ['CatalogImport'] };
 
-const insulinShortage = { ...toOrderLine(getRecord(buildVariedItems(), 'insulin'), 4), availableStock: 3 };
+const insulinShortage = {
+  ...toOrderLine(getRecord(buildVariedItems(), 'insulin'), 4),
+  availableStock: 3,
+};
 const shortagePreview: BookingPreview = {
   lines: [insulinShortage],
   unavailableItemIds: ['paracetamol'],
@@ -30,19 +40,43 @@ function listPreviewPresses(t: TFunction): string[] {
 }
 
 export const catalogScenarios: Scenario[] = [
-  { ...checkout, name: 'order/seller-catalog', route: ['ProviderCatalog', { providerId: 'pharmacy' }], hasNetworkStates: true },
-  { ...client, name: 'order/seller-catalog-empty', route: ['ProviderCatalog', { providerId: 'pharmacy' }], prepare: api => setPharmacyItems(api.state, []) },
+  {
+    ...checkout,
+    name: 'order/seller-catalog',
+    route: ['ProviderCatalog', { providerId: 'pharmacy' }],
+    hasNetworkStates: true,
+  },
+  {
+    ...client,
+    name: 'order/seller-catalog-empty',
+    route: ['ProviderCatalog', { providerId: 'pharmacy' }],
+    prepare: api => setPharmacyItems(api.state, []),
+  },
   { ...client, name: 'order/cart-empty', route: ['ClientTabs', { screen: 'Cart' }] },
-  { ...checkout, name: 'order/cart', route: ['ClientTabs', { screen: 'Cart' }], hasNetworkStates: true },
+  {
+    ...checkout,
+    name: 'order/cart',
+    route: ['ClientTabs', { screen: 'Cart' }],
+    hasNetworkStates: true,
+  },
   {
     ...checkout,
     name: 'order/checkout-delivery',
-    listPresses: t => [t('photo.add'), t('photo.choose'), t('order.delivery'), t('location.choose'), t('location.current')],
+    listPresses: t => [
+      t('photo.add'),
+      t('photo.choose'),
+      t('order.delivery'),
+      t('location.choose'),
+      t('location.current'),
+    ],
   },
   {
     ...checkout,
     name: 'order/checkout-prescription-missing',
-    prepare: api => api.failOnce('POST /bookings', 400, 'prescription_required', { name: 'Amoxicillin 500 mg capsule' }),
+    prepare: api =>
+      api.failOnce('POST /bookings', 400, 'prescription_required', {
+        name: 'Amoxicillin 500 mg capsule',
+      }),
     listPresses: t => [t('order.placeOrder')],
   },
   {
@@ -92,12 +126,20 @@ export const catalogScenarios: Scenario[] = [
   { ...stockEditor, name: 'catalog/items', hasNetworkStates: true },
   { ...stockEditor, name: 'catalog/items-empty', prepare: api => setPharmacyItems(api.state, []) },
   { ...stockEditor, name: 'catalog/item-edit', listPresses: () => ['Paracetamol 500 mg tablet'] },
-  { ...stockEditor, name: 'catalog/item-invalid', listPresses: t => [t('catalog.item.add'), t('common.save')] },
+  {
+    ...stockEditor,
+    name: 'catalog/item-invalid',
+    listPresses: t => [t('catalog.item.add'), t('common.save')],
+  },
   { ...stockEditor, name: 'catalog/tools', listPresses: t => [t('catalog.actions')] },
   {
     ...stockEditor,
     name: 'catalog/selection',
-    listPresses: t => [t('catalog.actions'), t('catalog.selection.start'), 'Paracetamol 500 mg tablet'],
+    listPresses: t => [
+      t('catalog.actions'),
+      t('catalog.selection.start'),
+      'Paracetamol 500 mg tablet',
+    ],
   },
   { ...serviceEditor, name: 'catalog/services', hasNetworkStates: true },
   {
@@ -115,8 +157,16 @@ export const catalogScenarios: Scenario[] = [
     prepare: api => api.failOnce('POST /me/provider/catalog/import', 415, 'import_format'),
     listPresses: t => [t('catalog.import.chooseFile')],
   },
-  { ...catalogImport, name: 'catalog/import-columns', listPresses: t => [t('catalog.import.chooseFile')] },
-  { ...catalogImport, name: 'catalog/import-name-columns', listPresses: t => [t('catalog.import.chooseFile'), 'Item + Strength'] },
+  {
+    ...catalogImport,
+    name: 'catalog/import-columns',
+    listPresses: t => [t('catalog.import.chooseFile')],
+  },
+  {
+    ...catalogImport,
+    name: 'catalog/import-name-columns',
+    listPresses: t => [t('catalog.import.chooseFile'), 'Item + Strength'],
+  },
   { ...catalogImport, name: 'catalog/import-preview', listPresses: listPreviewPresses },
   {
     ...catalogImport,

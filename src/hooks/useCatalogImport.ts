@@ -43,7 +43,10 @@ export function useCatalogImport(): CatalogImport {
     mutationFn: ({ step, file, mapping }: ImportRequest) =>
       fileTransfer.upload<ImportResult>('/me/provider/catalog/import', {
         file,
-        fields: { dryRun: String(step !== 'result'), ...(mapping && { columnMapping: JSON.stringify(mapping) }) },
+        fields: {
+          dryRun: String(step !== 'result'),
+          ...(mapping && { columnMapping: JSON.stringify(mapping) }),
+        },
       }),
     onSuccess(result, { step, file }) {
       setProgress({ step, file, mapping: result.columnMapping, result });
@@ -58,13 +61,17 @@ export function useCatalogImport(): CatalogImport {
     isBusy: request.isPending,
     error: request.error,
     async pickFile() {
-      const file = await services.pickers.pickDocument('spreadsheet').catch(() => showToast(t('photo.pickFailed'), 'error'));
+      const file = await services.pickers
+        .pickDocument('spreadsheet')
+        .catch(() => showToast(t('photo.pickFailed'), 'error'));
       if (file) {
         request.mutate({ step: 'columns', file });
       }
     },
     changeMapping: mapping => setProgress(current => current && { ...current, mapping }),
-    goToNextStep: () => progress && request.mutate({ ...progress, step: progress.step === 'columns' ? 'preview' : 'result' }),
+    goToNextStep: () =>
+      progress &&
+      request.mutate({ ...progress, step: progress.step === 'columns' ? 'preview' : 'result' }),
     goToPreviousStep() {
       if (!request.isPending) {
         request.reset();

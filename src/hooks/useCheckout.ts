@@ -43,7 +43,9 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     providerId,
     lines: toLineInputs(lines),
     fulfilment: values.fulfilment,
-    ...(location?.savedAddress ? { addressId: location.savedAddress.id } : { address: location?.place }),
+    ...(location?.savedAddress
+      ? { addressId: location.savedAddress.id }
+      : { address: location?.place }),
     notes: values.notes.trim(),
     attachmentUrls: prescriptions.urls,
   };

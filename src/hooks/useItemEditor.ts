@@ -35,11 +35,14 @@ export function useItemEditor(onDone: () => void): ItemEditor {
   const saveOptions = { onSuccess: () => finishWrite(t('common.saved')) };
   const creation = useCreateMutation(createCatalogItem, saveOptions);
   const update = useUpdateCatalogItem({ mutation: saveOptions });
-  const deletion = useDeleteCatalogItem({ mutation: { onSuccess: () => finishWrite(t('catalog.deleted')) } });
+  const deletion = useDeleteCatalogItem({
+    mutation: { onSuccess: () => finishWrite(t('catalog.deleted')) },
+  });
 
   return {
     createItem: (kind, fields) => creation.mutate({ ...fields, kind }),
-    updateItem: (item, fields) => update.mutate({ id: item.id, data: pickChangedFields(item, fields) }),
+    updateItem: (item, fields) =>
+      update.mutate({ id: item.id, data: pickChangedFields(item, fields) }),
     async deleteItem({ id, name }) {
       const isConfirmed = await confirm({
         title: t('catalog.deleteTitle', { name }),

@@ -10,7 +10,12 @@ import { useInvalidatePaths } from './useInvalidatePaths';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 /** The paths whose responses change with the provider's own catalog. */
-export const CATALOG_PATHS = ['/me/provider/catalog', '/me/provider/dashboard', '/providers', '/drugs'];
+export const CATALOG_PATHS = [
+  '/me/provider/catalog',
+  '/me/provider/dashboard',
+  '/providers',
+  '/drugs',
+];
 
 export function useOwnCatalog(filter: ListMyCatalogParams): PagedQuery<CatalogItemPage> {
   return usePagedQuery({

@@ -55,7 +55,10 @@ export function usePlaceOrder({
     const total = formatMoney(newTotal);
     const isConfirmed = await confirm({
       title: t('order.priceChange.title'),
-      message: t('order.priceChange.message', { total, previousTotal: formatMoney(input.expectedTotal) }),
+      message: t('order.priceChange.message', {
+        total,
+        previousTotal: formatMoney(input.expectedTotal),
+      }),
       confirmLabel: t('order.priceChange.confirm', { total }),
     });
     if (isConfirmed) {

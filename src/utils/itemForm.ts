@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import type { CatalogItem, CatalogItemUpdate, Category, ItemKind } from '../services/api';
-import { createCatalogItemBody, createCatalogItemBodyStockMax } from '../services/api/generated/validation';
+import {
+  createCatalogItemBody,
+  createCatalogItemBodyStockMax,
+} from '../services/api/generated/validation';
 import { i18n } from '../translations';
 import { amountSchema, withTrim } from './validation';
 
@@ -67,6 +70,10 @@ export function toFormValues(item: CatalogItem | undefined, kind: ItemKind): Ite
 
 /** Leaves out the fields that the user did not change, so that a rename does not restore stock sold meanwhile. */
 export function pickChangedFields(item: CatalogItem, fields: ItemFields): CatalogItemUpdate {
-  const initialFields: Record<string, unknown> = itemFormSchema.parse(toFormValues(item, item.kind));
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== initialFields[name]));
+  const initialFields: Record<string, unknown> = itemFormSchema.parse(
+    toFormValues(item, item.kind),
+  );
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
+  );
 }

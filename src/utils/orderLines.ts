@@ -19,7 +19,9 @@ export function toOrderLine(item: CatalogItem, qty: number): OrderLine {
 
 /** Returns the sum of qty × unitPrice, plus fare. */
 export function sumLines(lines: Pick<OrderLine, 'qty' | 'unitPrice'>[], fare = '0'): string {
-  return fromCents(lines.reduce((sum, line) => sum + line.qty * toCents(line.unitPrice), toCents(fare)));
+  return fromCents(
+    lines.reduce((sum, line) => sum + line.qty * toCents(line.unitPrice), toCents(fare)),
+  );
 }
 
 export function toLineInputs(lines: OrderLineInput[]): OrderLineInput[] {

@@ -17,7 +17,11 @@ interface CatalogActionsSheetProps {
   onClose(): void;
 }
 
-export function CatalogActionsSheet({ onImport, onSelect, onClose }: CatalogActionsSheetProps): ReactElement {
+export function CatalogActionsSheet({
+  onImport,
+  onSelect,
+  onClose,
+}: CatalogActionsSheetProps): ReactElement {
   const { t } = useTranslation();
 
   function closeAndRun(action: () => void): void {
@@ -27,9 +31,19 @@ export function CatalogActionsSheet({ onImport, onSelect, onClose }: CatalogActi
 
   return (
     <Sheet title={t('catalog.actions')} onClose={onClose}>
-      <MenuRow icon={FileUp} title={t('catalog.import.title')} subtitle={t('catalog.import.subtitle')} onPress={() => closeAndRun(onImport)} />
+      <MenuRow
+        icon={FileUp}
+        title={t('catalog.import.title')}
+        subtitle={t('catalog.import.subtitle')}
+        onPress={() => closeAndRun(onImport)}
+      />
       <ExportRow onExported={onClose} />
-      <MenuRow icon={ListChecks} title={t('catalog.selection.start')} subtitle={t('catalog.selection.startHint')} onPress={() => closeAndRun(onSelect)} />
+      <MenuRow
+        icon={ListChecks}
+        title={t('catalog.selection.start')}
+        subtitle={t('catalog.selection.startHint')}
+        onPress={() => closeAndRun(onSelect)}
+      />
     </Sheet>
   );
 }
@@ -40,7 +54,9 @@ function ExportRow({ onExported }: { onExported(): void }): ReactElement {
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const fileName = `wanza-catalog-${getToday()}.xlsx`;
-      await services.files.open(await fileTransfer.download('/me/provider/catalog/export', fileName));
+      await services.files.open(
+        await fileTransfer.download('/me/provider/catalog/export', fileName),
+      );
     },
     onSuccess: () => onExported(),
   });
@@ -50,7 +66,9 @@ function ExportRow({ onExported }: { onExported(): void }): ReactElement {
         icon={FileDown}
         title={t('catalog.export.title')}
         subtitle={t('catalog.export.subtitle')}
-        trailing={isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+        trailing={
+          isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+        }
         onPress={() => isPending || mutate()}
       />
       {error instanceof ApiError ? (

@@ -20,14 +20,20 @@ export function CatalogFilterBar({ filter, onChange }: CatalogFilterBarProps): R
   const { t } = useTranslation();
   return (
     <CatalogSearchBar text={filter.q ?? ''} onChangeText={q => onChange({ ...filter, q })}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <Row $gap={8}>
           {chips.map(({ labelKey, name, value }) => (
             <Chip
               key={labelKey}
               label={t(labelKey)}
               isSelected={filter[name] === value}
-              onPress={() => onChange({ ...filter, [name]: filter[name] === value ? undefined : value })}
+              onPress={() =>
+                onChange({ ...filter, [name]: filter[name] === value ? undefined : value })
+              }
             />
           ))}
         </Row>

@@ -9,7 +9,13 @@ import { ItemPrice } from '../order/ItemPrice';
 import { PrescriptionFlag } from '../order/PrescriptionFlag';
 
 /** An item as its provider sees it. */
-export function CatalogItemCard({ item, onPress }: { item: CatalogItem; onPress(): void }): ReactElement {
+export function CatalogItemCard({
+  item,
+  onPress,
+}: {
+  item: CatalogItem;
+  onPress(): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
@@ -18,7 +24,11 @@ export function CatalogItemCard({ item, onPress }: { item: CatalogItem; onPress(
           <AppText preset="label">{formatItemName(item)}</AppText>
           <Row $spread $wrap $gap={4}>
             <ItemPrice item={item} />
-            {item.active ? <StockTag stock={item.stock} /> : <Tag tone="neutral" label={t('catalog.hidden')} />}
+            {item.active ? (
+              <StockTag stock={item.stock} />
+            ) : (
+              <Tag tone="neutral" label={t('catalog.hidden')} />
+            )}
           </Row>
           {item.prescriptionOnly && <PrescriptionFlag />}
         </Stack>

@@ -19,11 +19,20 @@ interface CatalogSearchBarProps {
 }
 
 /** The search field in a catalog's Header. */
-export function CatalogSearchBar({ text, onChangeText, children }: CatalogSearchBarProps): ReactElement {
+export function CatalogSearchBar({
+  text,
+  onChangeText,
+  children,
+}: CatalogSearchBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Container>
-      <SearchField fill="background" placeholder={t('order.searchCatalog')} value={text} onChangeText={onChangeText} />
+      <SearchField
+        fill="background"
+        placeholder={t('order.searchCatalog')}
+        value={text}
+        onChangeText={onChangeText}
+      />
       {children}
     </Container>
   );

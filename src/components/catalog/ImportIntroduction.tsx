@@ -18,9 +18,16 @@ export function ImportIntroduction(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <StateView icon={FileSpreadsheet} title={t('catalog.import.introTitle')} message={t('catalog.import.introMessage')} />
+      <StateView
+        icon={FileSpreadsheet}
+        title={t('catalog.import.introTitle')}
+        message={t('catalog.import.introMessage')}
+      />
       <Card>
-        <TableRow isHeader cells={[t('catalog.fields.name'), t('catalog.fields.price'), t('catalog.fields.stock')]} />
+        <TableRow
+          isHeader
+          cells={[t('catalog.fields.name'), t('catalog.fields.price'), t('catalog.fields.stock')]}
+        />
         <Divider />
         {EXAMPLE_ROWS.map(cells => (
           <TableRow key={cells[0]} cells={cells} />
@@ -35,7 +42,11 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
     <Row accessible $gap={4}>
       {cells.map((cell, index) => (
         <Cell key={cell} $flex={index === 0 ? 2 : 1}>
-          <AppText preset={isHeader ? 'label' : 'body'} color={isHeader ? 'primary' : 'textSecondary'} align={index === 0 ? undefined : 'right'}>
+          <AppText
+            preset={isHeader ? 'label' : 'body'}
+            color={isHeader ? 'primary' : 'textSecondary'}
+            align={index === 0 ? undefined : 'right'}
+          >
             {cell}
           </AppText>
         </Cell>

@@ -5,7 +5,14 @@ import type { ImportProgress } from '../../hooks/useCatalogImport';
 import type { ColumnMapping, ImportColumn } from '../../services/api';
 import { Button, Card, IconTile, OptionRow, PickerField, Row, Sheet, TitleBlock } from '../common';
 
-const SINGLE_COLUMN_FIELDS = ['price', 'stock', 'genericName', 'packSize', 'unit', 'prescriptionOnly'] as const;
+const SINGLE_COLUMN_FIELDS = [
+  'price',
+  'stock',
+  'genericName',
+  'packSize',
+  'unit',
+  'prescriptionOnly',
+] as const;
 
 interface ImportMappingFormProps {
   progress: ImportProgress;
@@ -13,7 +20,10 @@ interface ImportMappingFormProps {
 }
 
 /** Lets the user say which of the file's columns holds each field. */
-export function ImportMappingForm({ progress: { file, mapping, result }, onChange }: ImportMappingFormProps): ReactElement {
+export function ImportMappingForm({
+  progress: { file, mapping, result },
+  onChange,
+}: ImportMappingFormProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -52,10 +62,17 @@ interface ColumnFieldProps {
   onChange(indexes: number[]): void;
 }
 
-function ColumnField({ label, columns, indexes, isMultiple, onChange }: ColumnFieldProps): ReactElement {
+function ColumnField({
+  label,
+  columns,
+  indexes,
+  isMultiple,
+  onChange,
+}: ColumnFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const getTitle = (index: number): string => columns[index].header || t('catalog.import.column', { number: index + 1 });
+  const getTitle = (index: number): string =>
+    columns[index].header || t('catalog.import.column', { number: index + 1 });
 
   function chooseAndClose(chosenIndexes: number[]): void {
     onChange(chosenIndexes);
@@ -63,7 +80,9 @@ function ColumnField({ label, columns, indexes, isMultiple, onChange }: ColumnFi
   }
 
   function toggleColumn(index: number): void {
-    onChange(indexes.includes(index) ? indexes.filter(other => other !== index) : [...indexes, index]);
+    onChange(
+      indexes.includes(index) ? indexes.filter(other => other !== index) : [...indexes, index],
+    );
   }
 
   return (
@@ -91,7 +110,11 @@ function ColumnField({ label, columns, indexes, isMultiple, onChange }: ColumnFi
           {isMultiple ? (
             <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
           ) : (
-            <OptionRow title={t('catalog.import.noColumn')} isSelected={indexes.length === 0} onPress={() => chooseAndClose([])} />
+            <OptionRow
+              title={t('catalog.import.noColumn')}
+              isSelected={indexes.length === 0}
+              onPress={() => chooseAndClose([])}
+            />
           )}
         </Sheet>
       )}

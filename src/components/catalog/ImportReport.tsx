@@ -20,7 +20,14 @@ export function ImportReport({ result }: { result: ImportResult }): ReactElement
   const statuses = STATUSES.filter(status => getCount(status) > 0);
   const [selectedStatus, setSelectedStatus] = useState(statuses[0]);
   if (statuses.length === 0) {
-    return <StateView icon={Columns3} tone="waiting" title={t('catalog.import.nothingTitle')} message={t('catalog.errors.import_columns_missing')} />;
+    return (
+      <StateView
+        icon={Columns3}
+        tone="waiting"
+        title={t('catalog.import.nothingTitle')}
+        message={t('catalog.errors.import_columns_missing')}
+      />
+    );
   }
   const rows = result.rows.filter(row => row.status === selectedStatus);
   const unlistedCount = getCount(selectedStatus) - rows.length;

@@ -14,7 +14,10 @@ export function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
           <Stack $fill>
             <AppText preset="label">{row.name || t('catalog.import.noName')}</AppText>
           </Stack>
-          <Tag tone={row.rejection ? 'failed' : 'neutral'} label={t('catalog.import.row', { number: row.rowNumber })} />
+          <Tag
+            tone={row.rejection ? 'failed' : 'neutral'}
+            label={t('catalog.import.row', { number: row.rowNumber })}
+          />
         </Row>
         <RowOutcome row={row} />
       </Stack>
@@ -27,7 +30,11 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
   const { formatMoney } = useFormatter();
   const { price, previousPrice, stock, previousStock, relatedRowNumber: number } = row;
   if (row.rejection) {
-    return <AppText color="danger">{t(`catalog.import.rejection.${row.rejection}`, { value: row.value, number })}</AppText>;
+    return (
+      <AppText color="danger">
+        {t(`catalog.import.rejection.${row.rejection}`, { value: row.value, number })}
+      </AppText>
+    );
   }
   if (row.status === 'merged') {
     return <AppText color="textSecondary">{t('catalog.import.mergedInto', { number })}</AppText>;
@@ -37,10 +44,16 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
   return (
     <>
       {price !== undefined && (
-        <DetailRow label={t('catalog.import.price')} value={describeChange(formatMoney(price), previousPrice && formatMoney(previousPrice))} />
+        <DetailRow
+          label={t('catalog.import.price')}
+          value={describeChange(formatMoney(price), previousPrice && formatMoney(previousPrice))}
+        />
       )}
       {stock !== undefined && (
-        <DetailRow label={t('catalog.fields.stock')} value={describeChange(String(stock), previousStock?.toString())} />
+        <DetailRow
+          label={t('catalog.fields.stock')}
+          value={describeChange(String(stock), previousStock?.toString())}
+        />
       )}
     </>
   );

@@ -26,7 +26,12 @@ interface SelectionFooterProps {
 }
 
 /** Sets prescriptionOnly on the selected items. "Select all" includes the pages that are not loaded yet. */
-export function SelectionFooter({ filter, selectedIds, onChange, onDone }: SelectionFooterProps): ReactElement {
+export function SelectionFooter({
+  filter,
+  selectedIds,
+  onChange,
+  onDone,
+}: SelectionFooterProps): ReactElement {
   const { t } = useTranslation();
   const reportChange = useReportCatalogChange();
   const listing = useMutation({ mutationFn: listAllItemIds });
@@ -46,7 +51,11 @@ export function SelectionFooter({ filter, selectedIds, onChange, onDone }: Selec
         variant="text"
         label={t('catalog.selection.selectAll')}
         isBusy={listing.isPending}
-        onPress={() => listing.mutate(filter, { onSuccess: itemIds => onChange(new Set([...selectedIds, ...itemIds])) })}
+        onPress={() =>
+          listing.mutate(filter, {
+            onSuccess: itemIds => onChange(new Set([...selectedIds, ...itemIds])),
+          })
+        }
       />
       <Row $gap={8}>
         {[false, true].map(prescriptionOnly => (

@@ -24,8 +24,13 @@ export function ServiceEditor({ onAdd, onEdit }: EditorProps): ReactElement {
   const [text, setText] = useState<string>();
   const q = useDebouncedValue(text?.trim() || undefined);
   const query = useOwnCatalog({ q });
-  const hasSearch = text !== undefined || (query.data?.pages[0].items.length ?? 0) >= MIN_SEARCHABLE_COUNT;
-  const noServices = { icon: Stethoscope, title: t('catalog.service.emptyTitle'), message: t('catalog.service.emptyMessage') };
+  const hasSearch =
+    text !== undefined || (query.data?.pages[0].items.length ?? 0) >= MIN_SEARCHABLE_COUNT;
+  const noServices = {
+    icon: Stethoscope,
+    title: t('catalog.service.emptyTitle'),
+    message: t('catalog.service.emptyMessage'),
+  };
   return (
     <Screen
       isScrollable={false}

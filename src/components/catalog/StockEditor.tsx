@@ -33,16 +33,33 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
 
   const header = (
     <Header
-      title={selectedIds ? t('catalog.selection.count', { total: selectedIds.size }) : t('common.tabs.catalog')}
+      title={
+        selectedIds
+          ? t('catalog.selection.count', { total: selectedIds.size })
+          : t('common.tabs.catalog')
+      }
       hasBack={selectedIds !== null}
       onBack={endSelection}
-      action={!selectedIds && <IconButton icon={EllipsisVertical} label={t('catalog.actions')} onPress={() => setIsMenuOpen(true)} />}
+      action={
+        !selectedIds && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('catalog.actions')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
     >
       <CatalogFilterBar filter={typedFilter} onChange={setTypedFilter} />
     </Header>
   );
   const footer = selectedIds ? (
-    <SelectionFooter filter={filter} selectedIds={selectedIds} onChange={setSelectedIds} onDone={endSelection} />
+    <SelectionFooter
+      filter={filter}
+      selectedIds={selectedIds}
+      onChange={setSelectedIds}
+      onDone={endSelection}
+    />
   ) : (
     <Button icon={Plus} label={t('catalog.item.add')} onPress={onAdd} />
   );
@@ -68,7 +85,11 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
         }
       />
       {isMenuOpen && (
-        <CatalogActionsSheet onImport={openImport} onSelect={() => setSelectedIds(new Set())} onClose={() => setIsMenuOpen(false)} />
+        <CatalogActionsSheet
+          onImport={openImport}
+          onSelect={() => setSelectedIds(new Set())}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </Screen>
   );

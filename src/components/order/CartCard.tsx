@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { BookingPreview } from '../../services/api';
 import { useAppDispatch } from '../../store';
-import { type CartLine, cartLineRemoved, cartLinesSet, type CartSeller } from '../../store/cartSlice';
+import {
+  type CartLine,
+  cartLineRemoved,
+  cartLinesSet,
+  type CartSeller,
+} from '../../store/cartSlice';
 import { colors, sizes } from '../../styles/theme';
 import { AppText, Band, Card, Divider, Notice, Stack, Touchable } from '../common';
 import { OrderLineRow } from './OrderLineRow';
@@ -57,7 +62,9 @@ function CartLineRow({
   const dispatch = useAppDispatch();
 
   function changeQuantity(qty: number): void {
-    dispatch(qty > 0 ? cartLinesSet({ seller, lines: [{ ...line, qty }] }) : cartLineRemoved(line.itemId));
+    dispatch(
+      qty > 0 ? cartLinesSet({ seller, lines: [{ ...line, qty }] }) : cartLineRemoved(line.itemId),
+    );
   }
 
   if (preview?.unavailableItemIds.includes(line.itemId)) {
@@ -69,7 +76,9 @@ function CartLineRow({
       />
     );
   }
-  const availableStock = preview?.lines.find(({ itemId }) => itemId === line.itemId)?.availableStock;
+  const availableStock = preview?.lines.find(
+    ({ itemId }) => itemId === line.itemId,
+  )?.availableStock;
   return (
     <OrderLineRow line={{ ...line, availableStock }}>
       <QuantityStepper itemName={line.name} quantity={line.qty} onChange={changeQuantity} />

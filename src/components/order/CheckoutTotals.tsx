@@ -5,7 +5,11 @@ import { ErrorNotice, Pulse, Skeleton, SkeletonBlock } from '../common';
 import { OrderTotals } from './OrderTotals';
 
 /** The server's totals. Outdated ones pulse until the new ones arrive. */
-export function CheckoutTotals({ checkout: { preview, values } }: { checkout: Checkout }): ReactElement {
+export function CheckoutTotals({
+  checkout: { preview, values },
+}: {
+  checkout: Checkout;
+}): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch } = preview.query;
   if (error) {

@@ -8,7 +8,17 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { createBookingBodyNotesMax } from '../../services/api/generated/validation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { cartCleared, type CartSeller } from '../../store/cartSlice';
-import { Button, Card, ErrorNotice, Header, IconButton, Notice, Screen, StateView, TextField } from '../common';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Header,
+  IconButton,
+  Notice,
+  Screen,
+  StateView,
+  TextField,
+} from '../common';
 import { AttachmentField } from '../photo/AttachmentField';
 import { CartCard } from './CartCard';
 import { CheckoutTotals } from './CheckoutTotals';
@@ -43,7 +53,11 @@ export function CheckoutView(props: CheckoutViewProps): ReactElement {
   );
 }
 
-function CheckoutForm({ title, seller, onPlaced }: CheckoutViewProps & { seller: CartSeller }): ReactElement {
+function CheckoutForm({
+  title,
+  seller,
+  onPlaced,
+}: CheckoutViewProps & { seller: CartSeller }): ReactElement {
   const { t } = useTranslation();
   const lines = useAppSelector(state => state.cart.lines);
   const checkout = useCheckout(seller.id, onPlaced);
@@ -87,7 +101,9 @@ function ClearCartButton(): ReactElement {
   const label = t('order.clearCart.confirm');
 
   async function clearCart(): Promise<void> {
-    if (await confirm({ title: t('order.clearCart.title'), confirmLabel: label, isDestructive: true })) {
+    if (
+      await confirm({ title: t('order.clearCart.title'), confirmLabel: label, isDestructive: true })
+    ) {
       dispatch(cartCleared());
     }
   }

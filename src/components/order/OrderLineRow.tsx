@@ -35,7 +35,10 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactElemen
         {children}
       </Row>
       {stock < line.qty && (
-        <Notice tone="failed" message={stock > 0 ? t('order.onlyInStock', { stock }) : t('order.outOfStock')} />
+        <Notice
+          tone="failed"
+          message={stock > 0 ? t('order.onlyInStock', { stock }) : t('order.outOfStock')}
+        />
       )}
     </Stack>
   );

@@ -50,7 +50,12 @@ export function OrderSection({ booking }: { booking: Booking }): ReactElement | 
         total={booking.total}
       />
       {canOrderAgain && provider && (
-        <Button variant="outline" icon={Repeat} label={t('order.orderAgain')} onPress={() => orderAgain(provider)} />
+        <Button
+          variant="outline"
+          icon={Repeat}
+          label={t('order.orderAgain')}
+          onPress={() => orderAgain(provider)}
+        />
       )}
     </Card>
   );

@@ -26,7 +26,13 @@ interface OrderTotalsProps {
   note?: string;
 }
 
-export function OrderTotals({ subtotal, fare, distanceKm, total, note }: OrderTotalsProps): ReactElement {
+export function OrderTotals({
+  subtotal,
+  fare,
+  distanceKm,
+  total,
+  note,
+}: OrderTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDistance } = useFormatter();
   return (

@@ -23,9 +23,15 @@ export function CatalogImportScreen({ navigation }: ScreenProps<'CatalogImport'>
     <Screen
       isScrollable={!hasReport}
       header={
-        <Header title={t('catalog.import.title')} onBack={hasPreviousStep ? flow.goToPreviousStep : undefined}>
+        <Header
+          title={t('catalog.import.title')}
+          onBack={hasPreviousStep ? flow.goToPreviousStep : undefined}
+        >
           {step !== 'result' && (
-            <Stepper labels={STEPS.map(name => t(`catalog.import.steps.${name}`))} currentIndex={STEPS.indexOf(step)} />
+            <Stepper
+              labels={STEPS.map(name => t(`catalog.import.steps.${name}`))}
+              currentIndex={STEPS.indexOf(step)}
+            />
           )}
         </Header>
       }
@@ -37,7 +43,9 @@ export function CatalogImportScreen({ navigation }: ScreenProps<'CatalogImport'>
       }
     >
       {!progress && <ImportIntroduction />}
-      {progress?.step === 'columns' && <ImportMappingForm progress={progress} onChange={flow.changeMapping} />}
+      {progress?.step === 'columns' && (
+        <ImportMappingForm progress={progress} onChange={flow.changeMapping} />
+      )}
       {progress && hasReport && <ImportReport key={step} result={progress.result} />}
     </Screen>
   );
@@ -52,7 +60,14 @@ function StepButton({
 }): ReactElement {
   const { t } = useTranslation();
   if (!progress) {
-    return <Button icon={FileUp} label={t('catalog.import.chooseFile')} isBusy={isBusy} onPress={pickFile} />;
+    return (
+      <Button
+        icon={FileUp}
+        label={t('catalog.import.chooseFile')}
+        isBusy={isBusy}
+        onPress={pickFile}
+      />
+    );
   }
   if (progress.step === 'columns') {
     return <Button label={t('common.next')} isBusy={isBusy} onPress={goToNextStep} />;
@@ -62,5 +77,12 @@ function StepButton({
   }
   const { newCount, changedCount, unchangedCount } = progress.result;
   const count = newCount + changedCount + unchangedCount;
-  return <Button label={t('catalog.import.apply', { count })} isBusy={isBusy} isDisabled={count === 0} onPress={goToNextStep} />;
+  return (
+    <Button
+      label={t('catalog.import.apply', { count })}
+      isBusy={isBusy}
+      isDisabled={count === 0}
+      onPress={goToNextStep}
+    />
+  );
 }

@@ -13,7 +13,13 @@ export function CatalogScreen(): ReactElement {
   return (
     <>
       <Editor onAdd={() => setSheet({})} onEdit={item => setSheet({ item })} />
-      {sheet && <ItemSheet item={sheet.item} kind={sheet.item?.kind ?? kind} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <ItemSheet
+          item={sheet.item}
+          kind={sheet.item?.kind ?? kind}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </>
   );
 }

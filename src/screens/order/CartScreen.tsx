@@ -6,5 +6,10 @@ import { CheckoutView } from '../../components/order/CheckoutView';
 export function CartScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <CheckoutView title={t('common.tabs.cart')} onPlaced={bookingId => navigation.navigate('BookingSuccess', { bookingId })} />;
+  return (
+    <CheckoutView
+      title={t('common.tabs.cart')}
+      onPlaced={bookingId => navigation.navigate('BookingSuccess', { bookingId })}
+    />
+  );
 }

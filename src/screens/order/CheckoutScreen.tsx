@@ -5,5 +5,10 @@ import type { ScreenProps } from '../../routes/types';
 
 export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactElement {
   const { t } = useTranslation();
-  return <CheckoutView title={t('order.checkout')} onPlaced={bookingId => navigation.replace('BookingSuccess', { bookingId })} />;
+  return (
+    <CheckoutView
+      title={t('order.checkout')}
+      onPlaced={bookingId => navigation.replace('BookingSuccess', { bookingId })}
+    />
+  );
 }

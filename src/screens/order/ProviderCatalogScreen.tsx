@@ -3,13 +3,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { CatalogSearchBar, describeNoMatch } from '../../components/catalog/CatalogSearchBar';
-import { Card, CardSkeleton, Header, PagedList, QueryContent, Screen } from '../../components/common';
+import {
+  Card,
+  CardSkeleton,
+  Header,
+  PagedList,
+  QueryContent,
+  Screen,
+} from '../../components/common';
 import { CartButton } from '../../components/order/CartButton';
 import { CatalogItemRow } from '../../components/order/CatalogItemRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
-import { getListProviderCatalogQueryKey, listProviderCatalog, useGetProvider } from '../../services/api';
+import {
+  getListProviderCatalogQueryKey,
+  listProviderCatalog,
+  useGetProvider,
+} from '../../services/api';
 import { useAppSelector } from '../../store';
 import { selectCartLineCount } from '../../store/cartSlice';
 import { spacing } from '../../styles/theme';
@@ -27,10 +38,15 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
   const sellerQuery = useGetProvider(providerId);
   const itemsQuery = usePagedQuery({
     queryKey: getListProviderCatalogQueryKey(providerId, { q }),
-    fetchPage: (cursor, signal) => listProviderCatalog(providerId, { q, cursor }, undefined, signal),
+    fetchPage: (cursor, signal) =>
+      listProviderCatalog(providerId, { q, cursor }, undefined, signal),
   });
   const skeleton = <CardSkeleton cardCount={5} bodyHeight={0} />;
-  const noItems = { icon: PackageOpen, title: t('order.noItems.title'), message: t('order.noItems.message') };
+  const noItems = {
+    icon: PackageOpen,
+    title: t('order.noItems.title'),
+    message: t('order.noItems.message'),
+  };
   return (
     <Screen
       isScrollable={false}

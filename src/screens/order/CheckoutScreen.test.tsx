@@ -1,0 +1,130 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildOrder } from '../../../dev/fake-api/fixtures/bookings';
+import { buildCart, setPharmacyItems } from '../../../dev/fake-api/fixtures/catalog';
+import { buildDrug } from '../../../dev/fake-api/fixtures/providers';
+import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from '../../../test/renderApp';
+
+async function renderCheckout(cart = buildCart()) {
+  const app = await renderApp({
+    user: buildUser('client'),
+    route: ['Checkout'],
+    storedState: { cart },
+  });
+  await screen.findByText('Items');
+  return app;
+}
+
+async function addPrescription() {
+  await pressButton('Add a photo');
+  await pressButton(/Choose from gallery/);
+}
+
+function waitForSuccess() {
+  return waitFor(() => expect(getCurrentRoute().name).toBe('BookingSuccess'));
+}
+
+it('submits the lines, the prescription and the shown total', async () => {
+  const { api } = await renderCheckout();
+  await addPrescription();
+  await screen.findByText('Attached');
+
+  await pressButton('Place order');
+
+  await waitForSuccess();
+  expect(api.listRequests('POST /bookings')[0].body).toMatchObject({
+    fulfilment: 'pickup',
+    lines: [{ itemId: 'amoxicillin', qty: 2 }],
+    attachmentUrls: [expect.stringContaining('/uploads/')],
+    expectedTotal: '200.00',
+  });
+});
+
+it('empties the cart after an order', async () => {
+  await renderCheckout();
+  await pressButton('Place order');
+  await waitForSuccess();
+
+  await navigateTo('Checkout');
+
+  expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
+});
+
+it('asks for the address of a delivery', async () => {
+  const { api } = await renderCheckout();
+
+  await pressByRole('radio', 'Delivery');
+  await pressButton('Place order');
+
+  expect(screen.getByText('Choose where to deliver the order')).toBeOnTheScreen();
+  expect(api.listRequests('POST /bookings')).toEqual([]);
+});
+
+it('does not submit without a photo whose upload failed', async () => {
+  const { api } = await renderCheckout();
+  api.failOnce('POST /uploads', 500, 'internal');
+  await addPrescription();
+
+  await pressButton('Place order');
+
+  expect(screen.getByText(/The photo is not uploaded yet/)).toBeOnTheScreen();
+  expect(api.listRequests('POST /bookings')).toEqual([]);
+});
+
+it('submits a changed total once the client confirms it', async () => {
+  const { api } = await renderCheckout();
+  api.failOnce('POST /bookings', 409, 'price_changed', { total: '240' });
+
+  await pressButton('Place order');
+  await pressButton('Order for ETB 240');
+
+  await waitForSuccess();
+  expect(api.listRequests('POST /bookings').map(({ body }) => body.expectedTotal)).toEqual([
+    '200.00',
+    '240',
+  ]);
+});
+
+it('retries with the same Idempotency-Key', async () => {
+  const { api } = await renderCheckout();
+  api.failOnce('POST /bookings', 500, 'internal');
+
+  await pressButton('Place order');
+  await pressButton('Retry');
+
+  await waitForSuccess();
+  const [firstKey, secondKey] = api
+    .listRequests('POST /bookings')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+});
+
+it('offers to remove an item that is no longer sold', async () => {
+  await renderCheckout(buildCart([buildDrug({ id: 'deleted' })]));
+
+  await pressButton('Remove');
+
+  expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
+});
+
+it('repeats a completed order at the current price', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    route: ['BookingDetail', { bookingId: 'order' }],
+    prepare(api) {
+      api.state.bookings = [buildOrder({ state: 'completed' })];
+      setPharmacyItems(api.state, [buildDrug({ price: '120' })]);
+    },
+  });
+
+  await pressButton('Order again');
+
+  expect(await screen.findByText('ETB 120 per strip')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Quantity of Amoxicillin/)).toHaveDisplayValue('2');
+});
