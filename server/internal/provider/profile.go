@@ -94,6 +94,8 @@ func (s *Service) updateProfile(ctx context.Context, tx *postgres.Tx, current db
 		if row, err = tx.ResubmitProvider(ctx, db.ResubmitProviderParams{ID: row.ID, SubmittedAt: s.Clock.Now()}); err != nil {
 			return db.Provider{}, fmt.Errorf("resubmit provider: %w", err)
 		}
+	}
+	if row.Status != current.Status {
 		if err := s.notifyAdmins(ctx, tx, row); err != nil {
 			return db.Provider{}, err
 		}
@@ -101,12 +103,12 @@ func (s *Service) updateProfile(ctx context.Context, tx *postgres.Tx, current db
 	return row, searchindex.RefreshProvider(ctx, tx.Queries, row.ID)
 }
 
-// needsApproval reports whether an edit from before to after returns the provider to the admins' queue.
+// needsApproval reports whether an edit from before to after is a new submission. That includes a pending
+// provider's new license: it moves submitted_at, so that an admin cannot approve a license without seeing it.
 func needsApproval(before, after db.Provider) bool {
 	hasNewCredentials := before.Category != after.Category || before.LicenseNo != after.LicenseNo ||
 		lo.FromPtr(before.LicenseUploadID) != lo.FromPtr(after.LicenseUploadID)
-	return before.Status == api.VerificationStatusRejected ||
-		(before.Status == api.VerificationStatusVerified && hasNewCredentials)
+	return before.Status == api.VerificationStatusRejected || hasNewCredentials
 }
 
 func (s *Service) notifyAdmins(ctx context.Context, tx *postgres.Tx, row db.Provider) error {
