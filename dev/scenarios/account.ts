@@ -1,4 +1,119 @@
-// PLACEHOLDER(accounts)
-import type { Scenario } from './types';
+import type { Application } from '../../src/components/application/applicationSchema';
+import {
+  buildApplicant,
+  buildDriverApplication,
+  buildPendingRegistration,
+  buildProviderApplication,
+} from '../fake-api/fixtures/applications';
+import { buildUser } from '../fake-api/fixtures/users';
+import type { AppSetup, Scenario } from './types';
 
-export const accountScenarios: Scenario[] = [];
+function setUpFailedSubmission(application: Application): AppSetup {
+  return {
+    user: buildApplicant(application.role),
+    storedState: { registration: { unsentApplication: application } },
+    prepare: api => api.failOnce('POST /uploads', 500, 'internal'),
+  };
+}
+
+const withoutBookings: AppSetup = { prepare: api => Object.assign(api.state, { bookings: [] }) };
+const providerSteps: AppSetup = {
+  ...setUpFailedSubmission(buildProviderApplication()),
+  route: ['ApplicationForm'],
+};
+const driverSteps: AppSetup = {
+  ...setUpFailedSubmission(buildDriverApplication()),
+  route: ['ApplicationForm'],
+};
+const emptySteps: AppSetup = { user: buildApplicant('provider'), route: ['ApplicationForm'] };
+const providerEditor: AppSetup = { user: buildUser('provider'), route: ['EditProvider'] };
+
+export const accountScenarios: Scenario[] = [
+  { name: 'account/welcome' },
+  { name: 'account/welcome-emergency', listPresses: t => [t('common.emergency.title')] },
+  {
+    name: 'account/welcome-awaiting-code',
+    storedState: { registration: { pending: buildPendingRegistration() } },
+  },
+  { name: 'account/sign-in', route: ['SignIn'] },
+  { name: 'account/reset-request', route: ['RequestReset', { phone: '0911234567' }] },
+  { name: 'account/reset-confirm', route: ['ConfirmReset', { phone: '0911234567' }] },
+  { name: 'account/register', route: ['Register'] },
+  {
+    name: 'account/register-errors',
+    route: ['Register'],
+    listPresses: t => [t('auth.register.submit')],
+  },
+  {
+    name: 'account/register-provider',
+    route: ['Register'],
+    listPresses: t => [t('auth.role.provider')],
+  },
+  { name: 'account/verify', route: ['VerifyRegistration', buildPendingRegistration()] },
+  { name: 'account/step-business', ...providerSteps },
+  { name: 'account/step-category', ...emptySteps, listPresses: t => [t('common.choose')] },
+  { name: 'account/step-location', ...providerSteps, listPresses: t => [t('common.next')] },
+  {
+    name: 'account/step-license',
+    ...providerSteps,
+    listPresses: t => [t('common.next'), t('common.next')],
+  },
+  {
+    name: 'account/step-license-camera-denied',
+    ...providerSteps,
+    permissions: { camera: 'denied' },
+    listPresses: t => [
+      t('common.next'),
+      t('common.next'),
+      t('auth.field.changePhoto'),
+      t('photo.take'),
+    ],
+  },
+  { name: 'account/step-vehicle', ...driverSteps },
+  { name: 'account/step-work', ...driverSteps, listPresses: t => [t('common.next')] },
+  { name: 'account/application-missing', user: buildApplicant('provider') },
+  {
+    name: 'account/application-sending',
+    user: buildApplicant('provider'),
+    storedState: { registration: { unsentApplication: buildProviderApplication() } },
+    prepare(api) {
+      api.routes['POST /uploads'] = () => new Promise(() => {});
+    },
+  },
+  { name: 'account/application-failed', ...setUpFailedSubmission(buildProviderApplication()) },
+  {
+    name: 'account/application-pending',
+    user: buildApplicant('provider', 'pending'),
+    ...withoutBookings,
+    hasNetworkStates: true,
+  },
+  { name: 'account/application-pending-bookings', user: buildApplicant('provider', 'pending') },
+  { name: 'account/application-pending-driver', user: buildApplicant('driver', 'pending') },
+  {
+    name: 'account/application-rejected',
+    user: buildApplicant('provider', 'rejected'),
+    ...withoutBookings,
+  },
+  { name: 'account/edit-provider', ...providerEditor, hasNetworkStates: true },
+  {
+    name: 'account/edit-provider-specialties',
+    ...providerEditor,
+    listPresses: t => [`${t('auth.field.specialties')}: ${t('category.specialty.pediatrics')}`],
+  },
+  {
+    name: 'account/edit-provider-approval',
+    ...providerEditor,
+    listPresses: t => [t('auth.field.changePhoto'), t('photo.choose'), t('common.save')],
+  },
+  {
+    name: 'account/edit-provider-rejected',
+    user: buildApplicant('provider', 'rejected'),
+    route: ['EditProvider'],
+  },
+  {
+    name: 'account/edit-driver',
+    user: buildUser('driver'),
+    route: ['EditDriver'],
+    hasNetworkStates: true,
+  },
+];

@@ -6,8 +6,9 @@ import type { KeyValueStorage } from '../services/platform/types';
 import { authSlice } from './authSlice';
 import { cartSlice } from './cartSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { registrationSlice } from './registrationSlice';
 
-const rootReducer = combineSlices(authSlice, cartSlice, preferencesSlice);
+const rootReducer = combineSlices(authSlice, cartSlice, preferencesSlice, registrationSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;

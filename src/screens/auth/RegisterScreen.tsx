@@ -1,7 +1,50 @@
-// PLACEHOLDER(accounts)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { emptyDraft } from '../../components/application/applicationSchema';
+import { RegistrationStepper } from '../../components/application/applicationSteps';
+import { ApplicationWizard } from '../../components/application/ApplicationWizard';
+import { AccountFields } from '../../components/auth/AccountFields';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { useRegistration } from '../../components/auth/useRegistration';
+import { Button, ErrorNotice } from '../../components/common';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
+/** One form for a client; for a provider or a driver, the first step before the application. */
 export function RegisterScreen(): ReactElement {
-  return <Screen header={<Header title="Register" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { accountForm, stage, setStage, registerAccount, isSubmitting, error } = useRegistration();
+  const [draft, setDraft] = useState(emptyDraft);
+  const role = accountForm.watch('role');
+  const hasTypedText = Object.keys(accountForm.formState.dirtyFields).some(name => name !== 'role');
+  useDiscardConfirmation(hasTypedText && stage === 'account');
+
+  if (role !== 'client' && stage === 'application') {
+    return (
+      <ApplicationWizard
+        hasUnsavedChanges
+        role={role}
+        draft={{ phone: accountForm.getValues('phone'), ...draft }}
+        submitLabel={t('auth.register.submit')}
+        isSubmitting={isSubmitting}
+        error={error}
+        onDraftChange={setDraft}
+        onExit={() => setStage('account')}
+        onSubmit={registerAccount}
+      />
+    );
+  }
+  return (
+    <AuthLayout title={t('auth.register.title')} subtitle={t('auth.register.subtitle')}>
+      {role !== 'client' && <RegistrationStepper role={role} currentIndex={0} />}
+      <AccountFields form={accountForm} />
+      <ErrorNotice error={error} />
+      <Button
+        label={t(role === 'client' ? 'auth.register.submit' : 'common.next')}
+        isBusy={isSubmitting}
+        onPress={accountForm.handleSubmit(() =>
+          role === 'client' ? registerAccount(null) : setStage('application'),
+        )}
+      />
+    </AuthLayout>
+  );
 }

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Header,
+  Notice,
+  QueryContent,
+  type QueryState,
+  Screen,
+  SectionHeader,
+} from '../common';
+import type { Application } from './applicationSchema';
+import { LicenseFields } from './LicenseFields';
+import { RejectionNotice } from './RejectionNotice';
+import { useApplicationEditor } from './useApplicationEditor';
+
+export function FormSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card>{children}</Card>
+    </>
+  );
+}
+
+interface ApplicationEditorProps {
+  title: string;
+  query: QueryState<Application>;
+  /** The role's own FormSections. The license section follows them. */
+  children: ReactNode;
+}
+
+/** The screen that edits a provider's or a driver's saved application. */
+export function ApplicationEditor(props: ApplicationEditorProps): ReactElement {
+  const { title, query } = props;
+  if (query.data) {
+    return <EditorForm {...props} saved={query.data} />;
+  }
+  return (
+    <Screen header={<Header title={title} />} query={query}>
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Screen>
+  );
+}
+
+function EditorForm({
+  title,
+  query,
+  saved,
+  children,
+}: ApplicationEditorProps & { saved: Application }): ReactElement {
+  const { t } = useTranslation();
+  const { form, status, submitForm, isSaving, error } = useApplicationEditor(saved);
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t(status === 'rejected' ? 'auth.application.resubmit' : 'common.save')}
+        isBusy={isSaving}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header title={title} />} query={query} footer={footer}>
+      <RejectionNotice />
+      <FormProvider {...form}>
+        {children}
+        <FormSection title={t('auth.step.license')}>
+          {status === 'verified' && (
+            <Notice tone="waiting" message={t(`auth.edit.approvalNotice.${saved.role}`)} />
+          )}
+          <LicenseFields />
+        </FormSection>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import type { Upload, UploadPurpose } from '../../services/api';
+import type { Photo } from './applicationSchema';
+
+interface PhotoUpload {
+  /** Of the running upload, from 0 to 1. */
+  progress: number;
+  /** Resolves with the photo's URL. A retry does not upload a file again that has already arrived. */
+  uploadPhoto(photo: Photo, purpose: UploadPurpose): Promise<string>;
+}
+
+export function usePhotoUpload(): PhotoUpload {
+  const { fileTransfer } = useRuntime();
+  const [progress, setProgress] = useState(0);
+  const [finishedUploads] = useState(() => new Map<string, Upload>());
+
+  async function uploadPhoto(photo: Photo, purpose: UploadPurpose): Promise<string> {
+    if ('url' in photo) {
+      return photo.url;
+    }
+    const key = `${purpose} ${photo.file.uri}`;
+    const upload =
+      finishedUploads.get(key) ??
+      (await fileTransfer.upload<Upload>('/uploads', {
+        file: photo.file,
+        fields: { purpose },
+        onProgress: setProgress,
+      }));
+    finishedUploads.set(key, upload);
+    return upload.url;
+  }
+
+  return { progress, uploadPhoto };
+}

@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useUser } from '../../contexts/UserContext';
+import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
+import {
+  getGetMeQueryKey,
+  requestFleetLink,
+  saveMyDriver,
+  saveMyProvider,
+  type User,
+} from '../../services/api';
+import { userLoaded } from '../../store/authSlice';
+import { registrationEnded } from '../../store/registrationSlice';
+import { toDriverInput, toProviderInput } from './applicationMapping';
+import type { Application, DriverApplication, ProviderApplication } from './applicationSchema';
+import { usePhotoUpload } from './usePhotoUpload';
+
+type SaveApplication = UseMutationResult<User, unknown, Application> & { uploadProgress: number };
+
+/** Uploads an application's new photos, saves it and updates the stored user, whose status selects the gate. */
+export function useSaveApplication(): SaveApplication {
+  const { store } = useRuntime();
+  const user = useUser();
+  const queryClient = useQueryClient();
+  const invalidatePaths = useInvalidatePaths();
+  const { progress, uploadPhoto } = usePhotoUpload();
+
+  async function saveProvider(application: ProviderApplication): Promise<User> {
+    const licensePhotoUrl = await uploadPhoto(application.licensePhoto, 'license');
+    const photoUrl = application.photo ? await uploadPhoto(application.photo, 'profile') : '';
+    const { id, name, category, status } = await saveMyProvider(
+      toProviderInput(application, licensePhotoUrl, photoUrl),
+    );
+    return { ...user, provider: { id, name, category, status } };
+  }
+
+  async function saveDriver(application: DriverApplication): Promise<User> {
+    const licensePhotoUrl = await uploadPhoto(application.licensePhoto, 'license');
+    const { id, type, status } = await saveMyDriver(toDriverInput(application, licensePhotoUrl));
+    if (application.fleetOperator) {
+      await requestFleetLink({ providerId: application.fleetOperator.id });
+    }
+    return { ...user, driver: { id, type, status } };
+  }
+
+  const mutation = useMutation<User, unknown, Application>({
+    mutationFn: application =>
+      application.role === 'provider' ? saveProvider(application) : saveDriver(application),
+    async onSuccess(savedUser) {
+      // A slower GET /me from before the save would restore the previous status.
+      await queryClient.cancelQueries({ queryKey: getGetMeQueryKey() });
+      const isStillSignedIn = store.getState().auth.user?.id === savedUser.id;
+      if (isStillSignedIn) {
+        store.dispatch(userLoaded(savedUser));
+        store.dispatch(registrationEnded());
+        void invalidatePaths(['/me', '/providers']);
+      }
+    },
+  });
+  return { ...mutation, uploadProgress: progress };
+}

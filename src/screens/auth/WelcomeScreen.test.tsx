@@ -1,0 +1,22 @@
+import { act, screen } from '@testing-library/react-native';
+import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+
+it('keeps the chosen language after a restart', async () => {
+  const { restartApp } = await renderApp();
+  await pressByRole('radio', 'አማርኛ');
+  await act(() => jest.runOnlyPendingTimersAsync());
+
+  await restartApp();
+
+  expect(await screen.findByRole('radio', { name: 'አማርኛ' })).toBeChecked();
+});
+
+it('calls an emergency number while signed out and offline', async () => {
+  const { services, setNetworkMode } = await renderApp();
+  await setNetworkMode('offline');
+
+  await pressButton('Emergency call');
+  await pressButton(/907/);
+
+  expect(services.externalApps.callPhone).toHaveBeenCalledWith('907');
+});
