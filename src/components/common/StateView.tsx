@@ -12,7 +12,7 @@ import { Button } from './Button';
 import type { Icon } from './Icon';
 import { Illustration } from './Illustration';
 import { Stack } from './layout';
-import { PopIn } from './motion';
+import { PopIn, Pulse } from './motion';
 import type { LabeledAction } from './SectionHeader';
 
 const Container = styled.View`
@@ -23,22 +23,36 @@ const Container = styled.View`
   padding: 24px 16px;
 `;
 
+const ActionSlot = styled.View`
+  min-width: 180px;
+`;
+
 export interface StateViewProps {
   icon: Icon;
   title: string;
   message?: string;
   tone?: Tone;
   action?: LabeledAction;
+  /** Pulses the illustration. */
+  isInProgress?: boolean;
 }
 
 /** An empty, pending, success or failed state, centred in the free space. */
-export function StateView({ icon, title, message, tone, action }: StateViewProps): ReactElement {
+export function StateView({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  isInProgress,
+}: StateViewProps): ReactElement {
   useAnnouncement(title);
+  const Motion = isInProgress ? Pulse : PopIn;
   return (
     <Container>
-      <PopIn>
+      <Motion>
         <Illustration icon={icon} tone={tone} />
-      </PopIn>
+      </Motion>
       <Stack $gap={4}>
         <AppText role="heading" preset="title" align="center">
           {title}
@@ -57,10 +71,6 @@ export function StateView({ icon, title, message, tone, action }: StateViewProps
     </Container>
   );
 }
-
-const ActionSlot = styled.View`
-  min-width: 180px;
-`;
 
 /** A read that failed and has no cached result. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {

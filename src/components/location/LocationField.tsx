@@ -66,14 +66,11 @@ export function LocationField({
         onPress={() => setIsSheetOpen(true)}
       />
       {showsTextField && (
-        <TextField
+        <LocationTextField
           label={t('location.text')}
-          placeholder={t('location.textExample')}
-          autoComplete="street-address"
-          maxLength={createAddressBodyTextMax}
-          value={value.place.text}
+          value={value}
           error={error}
-          onChangeText={text => onChange({ source: value.source, place: { ...value.place, text } })}
+          onChange={onChange}
         />
       )}
       {isSheetOpen && (
@@ -86,5 +83,30 @@ export function LocationField({
         />
       )}
     </Stack>
+  );
+}
+
+type LocationTextFieldProps = Pick<LocationFieldProps, 'label' | 'error' | 'onChange'> & {
+  value: LocationChoice;
+};
+
+/** Editing the text detaches the choice from its saved address. */
+export function LocationTextField({
+  label,
+  value,
+  error,
+  onChange,
+}: LocationTextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      placeholder={t('location.textExample')}
+      autoComplete="street-address"
+      maxLength={createAddressBodyTextMax}
+      value={value.place.text}
+      error={error}
+      onChangeText={text => onChange({ source: value.source, place: { ...value.place, text } })}
+    />
   );
 }

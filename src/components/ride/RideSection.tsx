@@ -1,6 +1,69 @@
-// PLACEHOLDER(rides)
-import type { Booking } from '../../services/api';
+import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Hospital from 'lucide-react-native/icons/hospital';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { AmbulanceDetails, Booking } from '../../services/api';
+import { translateAreaName } from '../../utils/areas';
+import { formatPhone } from '../../utils/phone';
+import { type BookingWithRide, canRetryRide, hasRide, isRideOpen } from '../../utils/rideStatus';
+import { Card, DetailRow, MenuRow } from '../common';
+import { RideRecovery } from './RideRecovery';
+import { RideStatusCard } from './RideStatusCard';
 
-export function RideSection(_props: { booking: Booking }): null {
-  return null;
+/** A delivery ride that ended stops mattering once the order is collected or the seller brings it. */
+function isRideRelevant(booking: BookingWithRide): boolean {
+  return booking.ride.purpose !== 'delivery' || isRideOpen(booking.ride) || canRetryRide(booking);
+}
+
+/** The part of a booking's detail that concerns its ride. */
+export function RideSection({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {hasRide(booking) && isRideRelevant(booking) && <RideStatusCard booking={booking} />}
+      {hasRide(booking) && canRetryRide(booking) && <RideRecovery booking={booking} />}
+      {booking.allowedActions.includes('request_return_ride') && (
+        <MenuRow
+          icon={CarTaxiFront}
+          title={t('ride.request.return')}
+          onPress={() =>
+            navigation.navigate('RequestRide', { bookingId: booking.id, purpose: 'return' })
+          }
+        />
+      )}
+      {booking.ambulance && <AmbulanceCard details={booking.ambulance} />}
+    </>
+  );
+}
+
+function AmbulanceCard({ details }: { details: AmbulanceDetails }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { pickup, destination, patientCondition, contactPhone } = details;
+  const pickupText =
+    pickup.text || translateAreaName(pickup.area ?? '', language) || t('location.pin');
+  return (
+    <Card>
+      <DetailRow icon={MapPin} label={t('ride.pickup')} value={pickupText} />
+      <DetailRow
+        icon={Hospital}
+        label={t('ride.destination')}
+        value={destination?.text || t('ride.ambulance.nearestHospital')}
+      />
+      {patientCondition ? (
+        <DetailRow icon={Activity} label={t('ride.ambulance.condition')} value={patientCondition} />
+      ) : null}
+      <DetailRow
+        icon={Phone}
+        label={t('ride.ambulance.contactPhone')}
+        value={formatPhone(contactPhone)}
+      />
+    </Card>
+  );
 }

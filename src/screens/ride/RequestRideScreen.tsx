@@ -1,7 +1,147 @@
-// PLACEHOLDER(rides)
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Band,
+  Button,
+  Card,
+  CardSkeleton,
+  CategoryTile,
+  ErrorNotice,
+  Header,
+  Notice,
+  QueryContent,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  TitleBlock,
+} from '../../components/common';
+import type { LocationChoice } from '../../components/location/locationChoice';
+import { LocationField } from '../../components/location/LocationField';
+import { useBooking, useStoreBooking } from '../../hooks/useBooking';
+import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ScreenProps } from '../../routes/types';
+import {
+  type Booking,
+  createRide,
+  previewRide,
+  type RideEstimate,
+  type RideInput,
+} from '../../services/api';
+import { PickupTimeField } from './PickupTimeField';
 
-export function RequestRideScreen(): ReactElement {
-  return <Screen header={<Header title="RequestRide" />}>{null}</Screen>;
+export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRide'>): ReactElement {
+  const { bookingId, purpose } = route.params;
+  const { t } = useTranslation();
+  const query = useBooking(bookingId);
+  const storeBooking = useStoreBooking();
+  const [location, setLocation] = useState<LocationChoice>();
+  const [scheduledAt, setScheduledAt] = useState<string>();
+  const place = location?.place;
+
+  const estimate = useQuery({
+    queryKey: ['rideEstimate', bookingId, place?.lat, place?.lng],
+    queryFn: place ? () => previewRide(bookingId, { purpose, place }) : skipToken,
+    gcTime: 0,
+  });
+  const request = useCreateMutation(
+    (input: RideInput, options) => createRide(bookingId, input, options),
+    {
+      onSuccess: ride => {
+        if (query.data) {
+          storeBooking({ ...query.data, ride, allowedActions: [] });
+        }
+        navigation.replace('RideTracking', { bookingId });
+      },
+    },
+  );
+  const submit = (): void => place && request.mutate({ purpose, place, scheduledAt });
+
+  return (
+    <Screen
+      header={<Header title={t(`ride.request.${purpose}`)} />}
+      footer={
+        <>
+          <ErrorNotice error={request.error} onRetry={submit} />
+          <Button
+            label={t('ride.request.submit')}
+            isDisabled={!estimate.data}
+            isBusy={request.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} />}>
+        {booking => (
+          <>
+            <VisitCard booking={booking} />
+            <LocationField
+              label={t(purpose === 'outbound' ? 'ride.pickup' : 'ride.destination')}
+              value={location}
+              onChange={setLocation}
+            />
+            <PickupTimeField
+              slotStart={purpose === 'outbound' ? booking.slotStart : null}
+              value={scheduledAt}
+              onChange={setScheduledAt}
+            />
+            {!place && <Notice message={t('ride.request.choosePlace')} />}
+            {estimate.isLoading && (
+              <Skeleton>
+                <SkeletonBlock $height={50} />
+              </Skeleton>
+            )}
+            <ErrorNotice error={estimate.error} onRetry={estimate.refetch} />
+            {estimate.data && <Fare estimate={estimate.data} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function VisitCard({
+  booking: { provider, slotStart },
+}: {
+  booking: Booking;
+}): ReactElement | null {
+  const { formatDateTime } = useFormatter();
+  if (!provider) {
+    return null;
+  }
+  return (
+    <Card>
+      <Row>
+        <CategoryTile category={provider.category} photoUrl={provider.photoUrl} />
+        <TitleBlock
+          title={provider.name}
+          subtitle={slotStart ? formatDateTime(slotStart) : provider.addressText}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Fare({ estimate }: { estimate: RideEstimate }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatMoney } = useFormatter();
+  return (
+    <>
+      <Band accessible $spread>
+        <AppText preset="label">
+          {t('ride.fareWithDistance', { distance: formatDistance(estimate.distanceKm) })}
+        </AppText>
+        <AppText preset="title" color="primary">
+          {formatMoney(estimate.fare)}
+        </AppText>
+      </Band>
+      <AppText preset="caption" color="textSecondary">
+        {t('ride.request.payment')}
+      </AppText>
+    </>
+  );
 }

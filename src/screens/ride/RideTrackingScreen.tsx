@@ -1,7 +1,37 @@
-// PLACEHOLDER(rides)
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../components/common';
+import { useTranslation } from 'react-i18next';
+import {
+  CardSkeleton,
+  EmergencyCallButton,
+  ErrorState,
+  Header,
+  Screen,
+} from '../../components/common';
+import { useBooking } from '../../hooks/useBooking';
+import type { ScreenProps } from '../../routes/types';
+import { hasDriver, hasRide } from '../../utils/rideStatus';
+import { RideStatusView } from './RideStatusView';
+import { TrackingView } from './TrackingView';
 
-export function RideTrackingScreen(): ReactElement {
-  return <Screen header={<Header title="RideTracking" />}>{null}</Screen>;
+export function RideTrackingScreen({ route }: ScreenProps<'RideTracking'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useBooking(route.params.bookingId);
+  const booking = query.data;
+  if (booking && hasRide(booking)) {
+    const RideView = hasDriver(booking.ride) ? TrackingView : RideStatusView;
+    return <RideView booking={booking} query={query} />;
+  }
+  // A cached copy from before the ride was requested counts as not loaded.
+  return (
+    <Screen
+      header={<Header title={t('ride.purpose.outbound')} />}
+      footer={query.isError && <EmergencyCallButton />}
+    >
+      {query.isError ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <CardSkeleton cardCount={1} bodyHeight={320} />
+      )}
+    </Screen>
+  );
 }

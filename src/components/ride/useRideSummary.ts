@@ -1,0 +1,54 @@
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Tone } from '../../styles/theme';
+import {
+  type BookingWithRide,
+  canRetryRide,
+  getRideStatus,
+  type RideStatus,
+} from '../../utils/rideStatus';
+import type { Icon } from '../common';
+
+const toneByStatus: Partial<Record<RideStatus, Tone>> = {
+  delivered: 'done',
+  cancelled: 'neutral',
+  failed: 'failed',
+};
+
+interface RideSummary {
+  icon: Icon;
+  tone: Tone;
+  title: string;
+  message?: string;
+}
+
+/** Describes the state of a booking's latest ride. */
+export function useRideSummary(booking: BookingWithRide): RideSummary {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const { purpose, type, failure, scheduledAt } = booking.ride;
+  const status = getRideStatus(booking.ride, Date.now());
+  const subject = purpose === 'outbound' || purpose === 'return' ? 'passenger' : purpose;
+  const appearance = {
+    icon: type === 'ambulance' ? Ambulance : CarTaxiFront,
+    tone: canRetryRide(booking) ? 'failed' : (toneByStatus[status] ?? 'primary'),
+  };
+
+  if (status === 'scheduled') {
+    const title = t('ride.status.scheduled', { time: formatDateTime(scheduledAt ?? '') });
+    return { ...appearance, title, message: t('ride.status.scheduledHint') };
+  }
+  const isInterrupted = failure === 'driver_reported' || failure === 'driver_unavailable';
+  const sentences = [
+    status === 'searching' && t('ride.status.searchingHint'),
+    failure && t(`ride.failure.${failure}`),
+    canRetryRide(booking) && purpose === 'ambulance' && t('ride.failure.nextStep'),
+  ];
+  return {
+    ...appearance,
+    title: isInterrupted ? t('ride.status.interrupted') : t(`ride.status.${subject}.${status}`),
+    message: sentences.filter(Boolean).join(' '),
+  };
+}

@@ -1,0 +1,53 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Card,
+  CardSkeleton,
+  CategoryTile,
+  Divider,
+  ErrorNotice,
+  Field,
+  Notice,
+  type QueryState,
+  Row,
+  TitleBlock,
+} from '../../components/common';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { AmbulanceAvailability } from '../../services/api';
+
+/** Informs only: a request is sent whatever this list holds, and also when it fails to load. */
+export function NearbyAmbulances({
+  query,
+}: {
+  query: QueryState<AmbulanceAvailability>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  if (!query.data) {
+    return query.isError ? (
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+    ) : (
+      <CardSkeleton cardCount={1} bodyHeight={0} />
+    );
+  }
+  if (query.data.items.length === 0) {
+    return <Notice tone="waiting" message={t('ride.ambulance.noneAvailable')} />;
+  }
+  return (
+    <Field label={t('ride.ambulance.available')}>
+      <Card>
+        {query.data.items.map(({ providerId, name, distanceKm }, index) => (
+          <Fragment key={providerId}>
+            {index > 0 && <Divider />}
+            <Row accessible>
+              <CategoryTile category="ambulance" size={40} />
+              <TitleBlock preset="label" title={name} />
+              <AppText color="textSecondary">{formatDistance(distanceKm)}</AppText>
+            </Row>
+          </Fragment>
+        ))}
+      </Card>
+    </Field>
+  );
+}

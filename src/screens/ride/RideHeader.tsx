@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, IconButton, type QueryState } from '../../components/common';
+import type { BookingWithRide } from '../../utils/rideStatus';
+
+export interface RideViewProps {
+  booking: BookingWithRide;
+  query: QueryState;
+}
+
+export function RideHeader({ booking }: { booking: BookingWithRide }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDetail = (): void =>
+    navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true });
+  return (
+    <Header
+      title={t(`ride.purpose.${booking.ride.purpose}`)}
+      action={<IconButton icon={ReceiptText} label={t('ride.viewBooking')} onPress={openDetail} />}
+    />
+  );
+}

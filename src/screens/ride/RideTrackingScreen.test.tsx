@@ -1,0 +1,121 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
+import {
+  buildAmbulanceRequest,
+  buildAssignedRide,
+  buildFailedRide,
+} from '../../../dev/fake-api/fixtures/rides';
+import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
+import { addRecord } from '../../../dev/fake-api/records';
+import { createRideSetup } from '../../../dev/scenarios/ride';
+import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
+import * as bookingHooks from '../../hooks/useBooking';
+import * as bookingListHooks from '../../hooks/useBookingList';
+
+const failedAmbulance = buildAmbulanceRequest({
+  ride: buildFailedRide('ambulance'),
+  allowedActions: ['retry_ride'],
+});
+
+async function renderDelivery(setup = {}) {
+  const app = await renderApp({
+    ...createRideSetup(buildOrder({ state: 'in_progress', ride: buildRide() })),
+    ...setup,
+  });
+  await screen.findByText('Dawit');
+  return app;
+}
+
+async function emitPosition(emitter, driverDistanceKm) {
+  await emitter.emit('ride:updated', {
+    rideId: 'ride',
+    bookingId: 'order',
+    state: 'picked_up',
+    driverLat: 8.99,
+    driverLng: 38.82,
+    driverPositionAt: getInstantFromNow(0.1),
+    driverDistanceKm,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+it("shows the driver's new distance", async () => {
+  const { emitter } = await renderDelivery();
+
+  await emitPosition(emitter, 0.4);
+
+  expect(screen.getByText('0.4 km away · updated just now')).toBeOnTheScreen();
+});
+
+it('renders no view but the tracking view for a position', async () => {
+  const { emitter } = await renderDelivery();
+  await emitPosition(emitter, 0.9);
+  const hookSpies = [
+    jest.spyOn(bookingHooks, 'useBooking'),
+    jest.spyOn(bookingListHooks, 'useBookingList'),
+  ];
+
+  await emitPosition(emitter, 0.4);
+
+  expect(hookSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
+
+it('names the stops on a phone without a map', async () => {
+  await renderDelivery({ hasMap: false });
+
+  expect(screen.getByText('Gerji, behind the school')).toBeOnTheScreen();
+});
+
+it('offers another driver once positions have stopped', async () => {
+  const { api } = await renderDelivery();
+
+  api.state.bookings[0].ride = buildRide({ allowedActions: ['replace_driver'] });
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await pressButton('Ask for another driver');
+
+  expect(api.listRequests('PATCH /rides/{id}/state')[0].body).toEqual({ state: 'searching' });
+});
+
+it('calls the operator when no ambulance is found', async () => {
+  const { services } = await renderApp(createRideSetup(failedAmbulance));
+
+  await pressButton('Call Fetan Ambulance');
+
+  expect(services.externalApps.callPhone).toHaveBeenCalledWith('+251111234567');
+});
+
+it('follows the new booking when an expired request is retried', async () => {
+  const { api } = await renderApp(createRideSetup(failedAmbulance));
+  api.routes['POST /bookings/{id}/retry'] = () =>
+    addRecord(api.state.bookings, buildAmbulanceRequest({ id: 'successor' }));
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(getCurrentRoute().params).toEqual({ bookingId: 'successor' }));
+});
+
+it('names the total without the fare before switching to pickup', async () => {
+  await renderApp(
+    createRideSetup(
+      buildOrder({
+        ride: buildFailedRide('delivery'),
+        allowedActions: ['retry_ride', 'switch_to_pickup'],
+      }),
+    ),
+  );
+
+  await pressButton('Collect it myself');
+
+  expect(screen.getByText(/The new total is ETB 200/)).toBeOnTheScreen();
+});
+
+it('cancels a passenger ride and not its booking', async () => {
+  const { api } = await renderApp(
+    createRideSetup(buildAppointment({ ride: buildAssignedRide('outbound') })),
+  );
+
+  await pressButton('Cancel ride');
+  await pressButton('Cancel ride');
+
+  expect(api.state.bookings[0]).toMatchObject({ state: 'accepted', ride: { state: 'cancelled' } });
+});
