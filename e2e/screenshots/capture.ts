@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { scenarios } from '../../dev/scenarios';
-import { openScenario, saveScreenshot } from './scenarioPage';
+import { openScenario, saveScreenshot, test } from './scenarioPage';
 
 for (const scenario of scenarios) {
   test(scenario.name, async ({ page }, { project }) => {

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { scenarios } from '../../dev/scenarios';
-import { openScenario, saveScreenshot } from './scenarioPage';
+import { openScenario, saveScreenshot, test } from './scenarioPage';
 
 for (const scenario of scenarios.filter(({ hasNetworkStates }) => hasNetworkStates)) {
   test(`${scenario.name} shows a skeleton while loading`, async ({ page }) => {
@@ -15,9 +15,9 @@ for (const scenario of scenarios.filter(({ hasNetworkStates }) => hasNetworkStat
     await saveScreenshot(page, scenario, 'error');
   });
 
-  test(`${scenario.name} shows the banner offline`, async ({ page, context }) => {
+  test(`${scenario.name} shows the banner offline`, async ({ page }) => {
     await openScenario(page, scenario);
-    await context.setOffline(true);
+    await page.context().setOffline(true);
     await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toBeVisible();
     await saveScreenshot(page, scenario, 'offline');
   });

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { scenarios } from '../../dev/scenarios';
-import { openScenario } from './scenarioPage';
+import { openScenario, test } from './scenarioPage';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =

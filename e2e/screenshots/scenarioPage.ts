@@ -1,9 +1,27 @@
-import { expect, type Page } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import type { Scenario } from '../../dev/scenarios/types';
 import { i18n } from '../../src/translations';
 
 /** Time for a sheet to measure its content and settle. */
 const LAYOUT_DELAY_MS = 300;
+
+/** The fake preview stores nothing, so one page serves all scenarios of a worker, which is much faster. */
+export const test = base.extend({
+  workerPage: [
+    async ({ browser }, provide, { project: { use } }) => {
+      const context = await browser.newContext({ ...use.contextOptions, viewport: use.viewport });
+      context.setDefaultTimeout(use.actionTimeout);
+      await provide(await context.newPage());
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+  page: async ({ workerPage }, provide) => {
+    await provide(workerPage);
+    workerPage.removeAllListeners('console').removeAllListeners('pageerror');
+    await workerPage.context().setOffline(false);
+  },
+});
 
 async function pressByLabelOrText(page: Page, label: string) {
   const labelMatches = page.getByLabel(label, { exact: true }).filter({ visible: true });
