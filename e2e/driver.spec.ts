@@ -91,7 +91,7 @@ test('a driver joins a fleet, whose owner confirms the link and follows a ride',
   const driverPage = await openApp(driver);
 
   await driverPage.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(driverPage, /fleet/i);
+  await pressButton(driverPage, /Work with a provider/);
   await pressButton(driverPage, 'Join a provider');
   await driverPage.getByRole('searchbox').fill(name);
   await pressButton(driverPage, new RegExp(name));

@@ -11,12 +11,12 @@ const offeredEvent = { rideId: 'ride', expiresAt: buildOffer().expiresAt };
 /** Goes online on a phone whose location service reports every second. */
 async function goOnlineWithLocationUpdates() {
   const app = await renderApp({ user: buildUser('driver') });
-  app.services.location.watchPosition = onPosition => {
+  app.services.location.watchPosition = jest.fn(onPosition => {
     const timer = setInterval(() => onPosition({ lat: 9, lng: 38.8 }), 1_000);
     return () => clearInterval(timer);
-  };
+  });
   await pressButton('Go online');
-  await screen.findByText('You are online');
+  await waitFor(() => expect(app.services.location.watchPosition).toHaveBeenCalled());
   return app;
 }
 

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     ...shadows.card,
     overflow: 'hidden',
     marginHorizontal: spacing.gutter,
+    marginBottom: spacing.gap,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -35,22 +35,28 @@ export function VehicleMap({
 }: VehicleMapProps): ReactElement {
   const { MapView } = useServices();
   const focusPoints = pins.length === 0 && defaultCenter ? [defaultCenter] : pins;
-  const hasMap = MapView !== null && focusPoints.length > 0;
+  const map = MapView && focusPoints.length > 0 && (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        pins={pins}
+        focusPoints={focusPoints.map(snapToFocusStep)}
+        bottomInset={radii.sheet}
+      />
+    </View>
+  );
+  // Several pins spread to the map's edges, where the overlay would cover one.
+  const isMapBehindOverlay = pins.length <= 1;
   return (
     <View style={styles.area}>
-      {hasMap && (
-        <View style={StyleSheet.absoluteFill}>
-          <MapView
-            pins={pins}
-            focusPoints={focusPoints.map(snapToFocusStep)}
-            bottomInset={radii.sheet}
-          />
+      {isMapBehindOverlay && map}
+      <View style={styles.overlay}>{children}</View>
+      {map ? (
+        <View style={styles.mapWindow}>{!isMapBehindOverlay && map}</View>
+      ) : (
+        <View aria-hidden style={styles.drawing}>
+          <VehicleRings vehicleType={vehicleType} />
         </View>
       )}
-      <View style={styles.overlay}>{children}</View>
-      <View aria-hidden style={hasMap ? styles.mapWindow : styles.drawing}>
-        {!hasMap && <VehicleRings vehicleType={vehicleType} />}
-      </View>
     </View>
   );
 }
@@ -70,14 +76,15 @@ function VehicleRings({ vehicleType }: { vehicleType: VehicleType }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  area: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    paddingBottom: radii.sheet,
-    backgroundColor: colors.primaryTint,
-  },
+  area: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.primaryTint },
   overlay: { zIndex: 1 },
-  mapWindow: { minHeight: 110, pointerEvents: 'none' },
-  drawing: { flexGrow: 1, minHeight: 68, alignItems: 'center', justifyContent: 'center' },
+  mapWindow: { flexGrow: 1, minHeight: 120, pointerEvents: 'box-none' },
+  drawing: {
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: radii.sheet,
+  },
   rings: { position: 'absolute' },
 });

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlerts } from '../../contexts/AlertContext';
-import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
+import { useCardAction } from '../../hooks/useCardAction';
 import { confirmFleetDriver, type FleetDriver, removeFleetDriver } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
 import {
@@ -13,7 +11,6 @@ import {
   Button,
   Card,
   CategoryTile,
-  ErrorNotice,
   IconButton,
   Row,
   Tag,
@@ -21,6 +18,8 @@ import {
 } from '../common';
 import { CallButton } from '../driver/CallButton';
 import { getFleetStatus, toneByFleetStatus } from './fleetStatus';
+
+const FLEET_PATHS = ['/me/provider/drivers'];
 
 /** The vehicle's tile, the name and the plate, for a Row. */
 export function DriverIdentity({ driver }: { driver: FleetDriver }): ReactElement {
@@ -38,28 +37,25 @@ export function DriverIdentity({ driver }: { driver: FleetDriver }): ReactElemen
 export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useAlerts();
-  const invalidatePaths = useInvalidatePaths();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (decision: 'confirm' | 'remove') =>
-      decision === 'confirm' ? confirmFleetDriver(driver.id) : removeFleetDriver(driver.id),
-    onSuccess: () => invalidatePaths(['/me/provider/drivers']),
-  });
   const { fullName: name, phone, job } = driver;
   const status = getFleetStatus(driver);
-  const removal = status === 'requested' ? 'refuse' : 'remove';
-
-  async function removeDriver(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t(`driver.fleet.${removal}.title`, { name }),
-      message: t(`driver.fleet.${removal}.message`),
-      confirmLabel: t(`driver.fleet.${removal}.action`),
+  const removalKind = status === 'requested' ? 'refuse' : 'remove';
+  const approval = useCardAction({
+    sendRequest: () => confirmFleetDriver(driver.id),
+    successMessage: t('driver.fleet.joined', { name }),
+    stalePaths: FLEET_PATHS,
+  });
+  const removal = useCardAction({
+    sendRequest: () => removeFleetDriver(driver.id),
+    confirmation: {
+      title: t(`driver.fleet.${removalKind}.title`, { name }),
+      message: t(`driver.fleet.${removalKind}.message`),
+      confirmLabel: t(`driver.fleet.${removalKind}.action`),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutate('remove');
-    }
-  }
+    },
+    successMessage: t(`driver.fleet.${removalKind}.done`),
+    stalePaths: FLEET_PATHS,
+  });
 
   return (
     <Card>
@@ -67,15 +63,14 @@ export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactEleme
         <DriverIdentity driver={driver} />
         <Tag label={t(`driver.fleet.status.${status}`)} tone={toneByFleetStatus[status]} />
       </Row>
-      <ErrorNotice error={error} />
       <Row $gap={8}>
         {status === 'requested' && (
           <Button
             isCompact
             flex={1}
             label={t('common.confirm')}
-            isBusy={isPending}
-            onPress={() => mutate('confirm')}
+            isBusy={approval.isPending}
+            onPress={approval.run}
           />
         )}
         {job && (
@@ -97,9 +92,9 @@ export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactEleme
           icon={UserRoundX}
           color="danger"
           fill="dangerTint"
-          label={t(`driver.fleet.${removal}.label`, { name })}
-          isDisabled={isPending}
-          onPress={removeDriver}
+          label={t(`driver.fleet.${removalKind}.label`, { name })}
+          isDisabled={removal.isPending}
+          onPress={removal.run}
         />
       </Row>
     </Card>
