@@ -39,6 +39,9 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
   if (row.status === 'merged') {
     return <AppText color="textSecondary">{t('catalog.import.mergedInto', { number })}</AppText>;
   }
+  if (row.status === 'changed' && price === previousPrice && stock === previousStock) {
+    return <AppText color="textSecondary">{t('catalog.import.otherChange')}</AppText>;
+  }
   const describeChange = (value: string, previous = value): string =>
     previous === value ? value : t('catalog.import.changedValue', { value, previous });
   return (

@@ -22,12 +22,8 @@ const maxLineBytes = 64 << 10
 var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 func readCSV(content []byte) (Sheet, error) {
-	// UTF-16 with a byte order mark is text/plain too, and fails the next check.
-	if !strings.HasPrefix(http.DetectContentType(content), "text/plain") {
-		return Sheet{}, errUnsupportedFormat
-	}
-	if !utf8.Valid(content) || bytes.IndexByte(content, 0) >= 0 {
-		return Sheet{}, errUnsupportedEncoding
+	if err := checkPlainUTF8(content); err != nil {
+		return Sheet{}, err
 	}
 	text := lineEndingReplacer.Replace(strings.TrimPrefix(string(content), "\ufeff"))
 	for line := range strings.Lines(text) {
@@ -40,6 +36,20 @@ func readCSV(content []byte) (Sheet, error) {
 		return Sheet{}, err
 	}
 	return parseCSV(text, delimiter, math.MaxInt)
+}
+
+// checkPlainUTF8 trusts few signatures in valid UTF-8, because a title such as "BM Pharmacy" has that of a bitmap.
+func checkPlainUTF8(content []byte) error {
+	mediaType, _, _ := strings.Cut(http.DetectContentType(content), ";")
+	isDocument := slices.Contains([]string{"application/pdf", "text/html", "text/xml"}, mediaType)
+	switch {
+	case !isDocument && utf8.Valid(content) && bytes.IndexByte(content, 0) < 0:
+		return nil
+	case mediaType == "text/plain":
+		return errUnsupportedEncoding
+	default:
+		return errUnsupportedFormat
+	}
 }
 
 // detectDelimiter returns the delimiter that reveals the most known headers, or else the most cells.

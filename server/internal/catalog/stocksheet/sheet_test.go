@@ -21,7 +21,7 @@ import (
 // equivalentFiles all list 7 of "Zinc 20 mg" at ETB 1200.50.
 var equivalentFiles = map[string]string{
 	"plain":                 "Name,Price,Qty\nZinc 20 mg,1200.5,7\n",
-	"title rows":            "Abay Pharmacy, Bole\nDrug price list,Stock of January\n\nName,Price,Qty\nZinc 20 mg,1200.5,7",
+	"title rows":            "BM Pharmacy, Bole\nDrug price list,Stock of January\n\nName,Price,Qty\nZinc 20 mg,1200.5,7",
 	"BOM and CRLF":          "\ufeff\"Name\",Price,Qty\r\nZinc 20 mg,1200.5,7\r\n",
 	"CR":                    "Name,Price,Qty\rZinc 20 mg,1200.5,7\r",
 	"semicolons":            "sep=;\nName;Price;Qty\nZinc 20 mg;1.200,50;7",
