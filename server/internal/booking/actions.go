@@ -6,6 +6,7 @@ import (
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/dispatch"
 )
 
 var transitionActions = []struct {
@@ -32,8 +33,9 @@ func listAllowedActions(booking view, now time.Time) []api.BookingAction {
 		allowIf(checkTransition(booking, transition.target, now) == nil, transition.action)
 	}
 	if booking.Viewer == api.PartyClient {
+		hasOpenRide := booking.Ride != nil && dispatch.IsOpen(booking.Ride.State)
 		allowIf(booking.State == api.BookingStateRequested, api.BookingActionEdit)
-		allowIf(isFinished(booking.State), api.BookingActionRemove)
+		allowIf(isFinished(booking.State) && !hasOpenRide, api.BookingActionRemove)
 		allowIf(booking.State == api.BookingStateCompleted && booking.Review == nil, api.BookingActionReview)
 	}
 	allowIf(booking.AcceptsMessages, api.BookingActionMessage)

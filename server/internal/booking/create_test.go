@@ -1,0 +1,112 @@
+package booking_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+
+	"wanza.et/server/api"
+	"wanza.et/server/internal/apitest"
+)
+
+func TestCreateBooking_AssignsUnambiguousReference(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+
+	booking := f.client.CreateBooking(f.clinic.NewAppointmentInput(1, "10:00"))
+
+	assert.Regexp(t, `^W-[2-9A-HJKMNP-Z]{6}$`, booking.Reference)
+}
+
+func TestCreateBooking_AddsEntryToProvidersInbox(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+
+	id := f.createAppointment(1, "10:00")
+
+	entry := apitest.Decode[api.NotificationPage](f.clinic.Get("/me/notifications")).Items[0]
+	assert.Equal(t, api.NotificationTypeBookingRequested, entry.Type)
+	assert.Equal(t, &id, entry.BookingID)
+}
+
+func TestCreateBooking_ConcurrentRetriesReturnOneBooking(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	client := f.client.WithHeader("Idempotency-Key", uuid.NewString())
+	responses := make([]*apitest.Response, 10)
+
+	var requests sync.WaitGroup
+	for index := range responses {
+		requests.Go(func() { responses[index] = client.Post("/bookings", f.clinic.NewAppointmentInput(1, "10:00")) })
+	}
+	requests.Wait()
+
+	storedIDs := listBookingIDs(f.client, "")
+	for _, response := range responses {
+		assert.Equal(t, storedIDs, []uuid.UUID{apitest.Decode[api.Booking](response).ID})
+	}
+}
+
+func TestCreateBooking_RetrySucceedsAfterInputBecameInvalid(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	client := f.client.WithHeader("Idempotency-Key", uuid.NewString())
+	first := client.CreateBooking(f.clinic.NewAppointmentInput(1, "10:00"))
+	f.clinic.SetHours()
+
+	retried := client.CreateBooking(f.clinic.NewAppointmentInput(1, "10:00"))
+
+	assert.Equal(t, first.ID, retried.ID)
+}
+
+func TestCreateBooking_RefusesOutdatedExpectedTotal(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	input := f.clinic.NewAppointmentInput(1, "10:00")
+	input.ExpectedTotal = new(decimal.NewFromInt(500))
+
+	body := f.client.Post("/bookings", input).RequireError(http.StatusConflict, "price_changed")
+
+	assert.Equal(t, "600", (*body.Details)["total"])
+}
+
+func TestCreateBooking_RefusesUnverifiedProvider(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t, apitest.WithStatus(api.VerificationStatusPending))
+
+	f.client.Post("/bookings", f.clinic.NewAppointmentInput(1, "10:00")).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestCreateBooking_RefusesCallersOwnProvider(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+
+	f.clinic.Post("/bookings", f.clinic.NewAppointmentInput(1, "10:00")).RequireError(http.StatusForbidden, "own_provider")
+}
+
+func TestCreateBooking_NamesTheInvalidField(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t, apitest.WithHomeService())
+	testCases := []struct {
+		edit                        func(input *api.BookingInput)
+		expectedCode, expectedField string
+	}{
+		{func(input *api.BookingInput) { input.ProviderID = nil }, "required", "providerId"},
+		{func(input *api.BookingInput) { input.Kind = api.BookingKindOrder }, "kind_not_offered", "kind"},
+		{func(input *api.BookingInput) { input.Fulfilment = nil }, "required", "fulfilment"},
+		{func(input *api.BookingInput) { input.Fulfilment = new(api.FulfilmentDelivery) }, "fulfilment_not_offered", "fulfilment"},
+		{func(input *api.BookingInput) { input.Fulfilment = new(api.FulfilmentHome) }, "required", "address"},
+	}
+	for _, testCase := range testCases {
+		input := f.clinic.NewAppointmentInput(1, "10:00")
+		testCase.edit(&input)
+
+		body := f.client.Post("/bookings", input).RequireError(http.StatusBadRequest, testCase.expectedCode)
+
+		assert.Equal(t, testCase.expectedField, (*body.Details)["field"])
+	}
+}

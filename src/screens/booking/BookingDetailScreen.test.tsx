@@ -1,0 +1,207 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
+import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
+import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
+import { renderBookingDetail } from '../../../test/renderBookingDetail';
+import { fillField, getCurrentRoute, pressButton } from '../../../test/renderApp';
+
+const STATE_ROUTE = 'PATCH /bookings/{id}/state';
+
+async function pressAndConfirm(label: string) {
+  await pressButton(label);
+  await pressButton(label);
+}
+
+describe('for the client', () => {
+  it('shows the slot in Ethiopian time too', async () => {
+    await renderBookingDetail(buildAppointment());
+
+    expect(screen.getByText('Tir 6, 4:00 in the morning, Ethiopian time')).toBeOnTheScreen();
+  });
+
+  it('cancels after a confirmation', async () => {
+    await renderBookingDetail(buildAppointment());
+
+    await pressAndConfirm('Cancel booking');
+
+    expect(await screen.findByText('Cancelled by you')).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the confirmation is declined', async () => {
+    const { api } = await renderBookingDetail(buildAppointment());
+
+    await pressButton('Cancel booking');
+    await pressButton('Keep it');
+
+    expect(api.listRequests(STATE_ROUTE)).toEqual([]);
+  });
+
+  it('warns that cancelling also cancels the ride', async () => {
+    await renderBookingDetail(
+      buildAppointment({ ride: buildRide({ purpose: 'outbound', state: 'assigned' }) }),
+    );
+
+    await pressButton('Cancel booking');
+
+    expect(screen.getByText(/Its ride is cancelled too/)).toBeOnTheScreen();
+  });
+
+  it('disables Cancel when the deadline passes with the screen open', async () => {
+    const { api } = await renderBookingDetail(buildAppointment());
+
+    api.state.bookings[0].allowedActions = ['message'];
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled(),
+    );
+  });
+
+  it('offers the provider’s phone after the deadline', async () => {
+    const { services } = await renderBookingDetail(buildAppointment({ allowedActions: [] }));
+
+    await pressButton('Call 011 661 2345');
+
+    expect(services.externalApps.callPhone).toHaveBeenCalledWith('+251116612345');
+  });
+
+  it('refuses to cancel offline', async () => {
+    const { setNetworkMode } = await renderBookingDetail(buildAppointment());
+    await setNetworkMode('offline');
+
+    await pressAndConfirm('Cancel booking');
+
+    expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
+  });
+
+  it('saves edited notes', async () => {
+    await renderBookingDetail(buildAppointment(buildRequestFields('client')));
+
+    await pressButton('Edit');
+    await fillField('Notes', 'Fever since Thursday');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Fever since Thursday')).toBeOnTheScreen();
+  });
+
+  it('keeps typed notes when the provider accepts meanwhile', async () => {
+    const { api, emitter } = await renderBookingDetail(
+      buildAppointment(buildRequestFields('client')),
+    );
+    await pressButton('Edit');
+    await fillField('Notes', 'Fever since Thursday');
+
+    api.state.bookings = [buildAppointment()];
+    await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'accepted' });
+    await screen.findByText('Get a ride');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fever since Thursday');
+  });
+
+  it('removes a finished booking and leaves its detail', async () => {
+    const { api } = await renderBookingDetail(
+      buildAppointment({ state: 'completed', allowedActions: ['remove'] }),
+    );
+
+    await pressButton('Remove from my list');
+    await pressButton('Remove');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+    expect(api.state.bookings).toEqual([]);
+  });
+
+  it('shares tomorrow’s slot by its date', async () => {
+    const { services } = await renderBookingDetail(
+      buildAppointment({ slotStart: getInstantOnDay(1, '10:00') }),
+    );
+
+    await pressButton('Share');
+
+    expect(services.externalApps.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('Dr. Selam Bekele\nPediatric visit\nTue, 12 Jan · 10:00'),
+    );
+  });
+
+  it('opens the ride form from Get a ride', async () => {
+    await renderBookingDetail(buildAppointment());
+
+    await pressButton('Get a ride');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'RequestRide',
+      params: { bookingId: 'appointment', purpose: 'outbound' },
+    });
+  });
+
+  it('books the same service again', async () => {
+    await renderBookingDetail(buildAppointment({ state: 'completed', allowedActions: [] }));
+
+    await pressButton('Book again');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'BookAppointment',
+      params: { providerId: 'doctor', serviceId: 'visit' },
+    });
+  });
+});
+
+describe('for the provider', () => {
+  it('shows only the allowed transitions', async () => {
+    await renderBookingDetail(buildAppointment({ viewer: 'provider', allowedActions: ['start'] }));
+
+    expect(screen.getByRole('button', { name: 'Start visit' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /No-show|Complete|Cancel|Accept/ })).toBeNull();
+  });
+
+  it('marks a pickup order as ready in one press', async () => {
+    const { api } = await renderBookingDetail(
+      buildOrder({ viewer: 'provider', fulfilment: 'pickup', allowedActions: ['start'] }),
+    );
+
+    await pressButton('Ready for pickup');
+
+    expect(api.state.bookings[0].state).toBe('in_progress');
+  });
+
+  it('warns that its own delivery cancels the ride', async () => {
+    await renderBookingDetail(
+      buildOrder({
+        viewer: 'provider',
+        ride: buildRide({ state: 'assigned' }),
+        allowedActions: ['start'],
+      }),
+    );
+
+    await pressButton('Deliver it ourselves');
+
+    expect(screen.getByText('The Wanza ride for this order is cancelled.')).toBeOnTheScreen();
+  });
+
+  it('asks before starting a visit of a later day', async () => {
+    await renderBookingDetail(buildAppointment({ viewer: 'provider', allowedActions: ['start'] }));
+
+    await pressButton('Start visit');
+
+    expect(screen.getByText('It is booked for Thu, 14 Jan · 10:00.')).toBeOnTheScreen();
+  });
+
+  it('marks a no-show after a confirmation', async () => {
+    const { api } = await renderBookingDetail(
+      buildAppointment({ viewer: 'provider', allowedActions: ['no_show'] }),
+    );
+
+    await pressAndConfirm('No-show');
+
+    expect(api.state.bookings[0].state).toBe('no_show');
+  });
+
+  it('puts the reason for a cancellation in the timeline', async () => {
+    await renderBookingDetail(buildAppointment({ viewer: 'provider', allowedActions: ['cancel'] }));
+
+    await pressButton('Cancel booking');
+    await fillField('Reason', 'The doctor is ill');
+    await pressButton('Cancel booking');
+
+    expect(await screen.findByText('The doctor is ill')).toBeOnTheScreen();
+  });
+});

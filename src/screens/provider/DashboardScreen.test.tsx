@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
+import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
+import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import { getCurrentRoute, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import type { Booking, ProviderDashboard } from '../../services/api';
+
+const STATE_ROUTE = 'PATCH /bookings/{id}/state';
+
+function buildRequest() {
+  return buildAppointment(buildRequestFields('provider', 200));
+}
+
+async function renderDashboard(bookings: Booking[], dashboard: Partial<ProviderDashboard> = {}) {
+  const app = await renderApp({
+    user: buildUser('provider'),
+    prepare: ({ state }) =>
+      Object.assign(state, { bookings, dashboard: { ...state.dashboard, ...dashboard } }),
+  });
+  await screen.findByText('Waiting for your answer');
+  return app;
+}
+
+it('shows the time left to answer', async () => {
+  await renderDashboard([buildRequest()]);
+
+  expect(screen.getByText('3 h left')).toBeOnTheScreen();
+});
+
+it('shows a new request without a refresh', async () => {
+  const { api, emitter } = await renderDashboard([]);
+
+  api.state.bookings.push(buildRequest());
+  await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'requested' });
+
+  expect(await screen.findByText('Naol, 6 years')).toBeOnTheScreen();
+});
+
+it('accepts a request on its card', async () => {
+  const { api } = await renderDashboard([buildRequest()]);
+
+  await pressButton('Accept');
+
+  await screen.findByText('No requests are waiting');
+  expect(api.state.bookings[0].state).toBe('accepted');
+});
+
+it('rejects a request with a suggested reason', async () => {
+  const { api } = await renderDashboard([buildRequest()]);
+
+  await pressButton('Reject');
+  await pressByRole('radio', 'A referral is needed');
+  await pressButton('Reject request');
+
+  expect(api.listRequests(STATE_ROUTE)[0].body).toEqual({
+    state: 'rejected',
+    reason: 'A referral is needed',
+  });
+});
+
+it('shows the shortage on an order after its accept is refused', async () => {
+  const { api } = await renderDashboard([buildOrder(buildRequestFields('provider'))]);
+  api.state.bookings[0].lines[0].availableStock = 1;
+  api.failOnce(STATE_ROUTE, 409, 'insufficient_stock');
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('Your stock does not cover this order')).toBeOnTheScreen();
+});
+
+it('opens a request’s detail before any response', async () => {
+  const { setNetworkMode } = await renderDashboard([buildRequest()]);
+  await setNetworkMode('loading');
+
+  await pressButton(/Naol, 6 years/);
+
+  expect(screen.getByText('Booking W-7K4Q2M')).toBeOnTheScreen();
+});
+
+it('leads a provider without hours to the slot editor', async () => {
+  await renderDashboard([], { hasHours: false });
+
+  await pressButton(/Set your opening hours/);
+
+  expect(getCurrentRoute()?.name).toBe('SlotEditor');
+});
+
+it('shows an unrated provider as New', async () => {
+  await renderDashboard([], { ratingAvg: 0, ratingCount: 0 });
+
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
