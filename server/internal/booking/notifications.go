@@ -3,6 +3,7 @@ package booking
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"wanza.et/server/api"
@@ -57,7 +58,7 @@ func (s *Service) notifyParties(ctx context.Context, tx *postgres.Tx, booking *r
 		switch {
 		case recipient == api.PartyClient:
 			entry.UserID, entry.SubjectName = booking.ClientID, lo.FromPtr(booking.Provider).Name
-		case booking.Provider != nil:
+		case booking.ProviderUserID != uuid.Nil:
 			entry.UserID, entry.SubjectName = booking.ProviderUserID, booking.Client.Name
 		default:
 			continue
