@@ -8,6 +8,7 @@ import {
   formatSubject,
 } from '../utils/bookingText';
 import { useFormatter } from './useFormatter';
+import { useLanguage } from './useLanguage';
 
 interface BookingText {
   /** The provider for a client, and the patient for a provider. */
@@ -24,6 +25,7 @@ interface BookingText {
 export function useBookingText(booking: Booking): BookingText {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const language = useLanguage();
   const patient = formatPatient(t, formatter, booking);
   const providerName = booking.provider?.name ?? t('category.name.ambulance');
   return {
@@ -31,7 +33,7 @@ export function useBookingText(booking: Booking): BookingText {
     subject: formatSubject(t, booking),
     patient,
     ...formatSchedule(formatter, booking),
-    address: formatAddress(booking),
+    address: formatAddress(booking, language),
     price: formatPrice(t, formatter.formatMoney, booking),
   };
 }

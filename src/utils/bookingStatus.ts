@@ -1,5 +1,6 @@
 import type { Booking, BookingState } from '../services/api';
 import type { Tone } from '../styles/theme';
+import { canRetryRide, isRideOpen } from './rideStatus';
 
 export const toneByStatus = {
   requested: 'waiting',
@@ -30,9 +31,13 @@ export function isFinished(booking: Booking): boolean {
   return !isUpcoming(booking) && booking.state !== 'in_progress';
 }
 
-/** True when the booking has a ride that is neither delivered, cancelled nor failed. */
+/** True when the client goes to the provider, and false when the provider comes or delivers. */
+export function isAtProvider({ fulfilment }: Booking): boolean {
+  return fulfilment === 'visit' || fulfilment === 'pickup';
+}
+
 export function hasOpenRide({ ride }: Booking): boolean {
-  return ride !== undefined && !['delivered', 'cancelled', 'failed'].includes(ride.state);
+  return ride !== undefined && isRideOpen(ride);
 }
 
 /** Returns the status of one step in booking's timeline. */
@@ -53,7 +58,7 @@ export function getBookingStatus(booking: Booking): BookingStatus {
     return 'expired';
   }
   const dependsOnRide = kind === 'ambulance' || fulfilment === 'delivery';
-  if (dependsOnRide && !isFinished(booking) && allowedActions.includes('retry_ride')) {
+  if (dependsOnRide && !isFinished(booking) && canRetryRide(booking)) {
     return 'needsDriver';
   }
   if (state === 'requested' && kind === 'ambulance') {

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
-import type { Booking } from '../services/api';
-import { getBookingStatus, isFinished } from './bookingStatus';
+import type { Booking, Language } from '../services/api';
+import { translateAreaName } from './areas';
+import { getBookingStatus, isAtProvider, isFinished } from './bookingStatus';
 import type { DateFormatter } from './dateFormatter';
 import { toCents } from './money';
 
@@ -61,14 +62,14 @@ export function formatSchedule(
 }
 
 /** Returns the address of a visit, pickup or delivery. The other kinds show their own places. */
-export function formatAddress({ kind, fulfilment, address, provider }: Booking): string {
+export function formatAddress(booking: Booking, language: Language): string {
+  const { kind, address, provider } = booking;
   if (kind === 'ambulance' || kind === 'tourism') {
     return '';
   }
-  const isAtProvider = fulfilment === 'visit' || fulfilment === 'pickup';
-  const parts = isAtProvider
+  const parts = isAtProvider(booking)
     ? [provider?.addressText, provider?.city]
-    : [address?.text, address?.area];
+    : [address?.text, translateAreaName(address?.area ?? '', language)];
   return parts.filter(Boolean).join(', ');
 }
 

@@ -9,7 +9,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Booking } from '../../services/api';
 import type { Coordinates } from '../../services/platform/types';
-import { isFinished } from '../../utils/bookingStatus';
+import { isAtProvider, isFinished } from '../../utils/bookingStatus';
 import type { Icon, LabeledAction } from '../common';
 
 interface Shortcut extends LabeledAction {
@@ -18,14 +18,13 @@ interface Shortcut extends LabeledAction {
 
 /** Returns where booking's viewer has to go, if anywhere. */
 function getTravelTarget(booking: Booking): Coordinates | undefined {
-  const isAtProvider = booking.fulfilment === 'visit' || booking.fulfilment === 'pickup';
   if (isFinished(booking)) {
     return undefined;
   }
   if (booking.viewer === 'client') {
-    return isAtProvider ? booking.provider : undefined;
+    return isAtProvider(booking) ? booking.provider : undefined;
   }
-  return isAtProvider ? undefined : booking.address;
+  return isAtProvider(booking) ? undefined : booking.address;
 }
 
 function getOtherPartyPhone({ viewer, provider, ambulance, client }: Booking): string | undefined {
@@ -50,11 +49,6 @@ export function useShortcuts(booking: Booking): Shortcut[] {
   if (allowedActions.includes('request_ride')) {
     addShortcut(CarTaxiFront, t('booking.shortcut.ride'), () =>
       navigation.navigate('RequestRide', { bookingId, purpose: 'outbound' }),
-    );
-  }
-  if (allowedActions.includes('request_return_ride')) {
-    addShortcut(CarTaxiFront, t('booking.shortcut.returnRide'), () =>
-      navigation.navigate('RequestRide', { bookingId, purpose: 'return' }),
     );
   }
   if (phone) {

@@ -58,7 +58,7 @@ function BookingSections({ booking }: { booking: Booking }): ReactElement {
       <RideSection booking={booking} />
       <ShortcutTiles booking={booking} />
       <ReviewSection booking={booking} />
-      {booking.kind === 'order' && <OrderSection booking={booking} />}
+      <OrderSection booking={booking} />
       <NotesCard booking={booking} />
       <Timeline booking={booking} />
       <MessagesRow booking={booking} />
