@@ -13,6 +13,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	redislogging "github.com/redis/go-redis/v9/logging"
 
+	"wanza.et/server/dev/sample"
 	"wanza.et/server/internal/app"
 	"wanza.et/server/internal/config"
 	"wanza.et/server/internal/mail"
@@ -40,7 +41,8 @@ func run() error {
 	if err := createDatabaseIfAbsent(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
-	instance, err := app.New(ctx, app.Options{Config: settings, Mailer: loggingMailer{}, Clock: clockwork.NewRealClock()})
+	options := app.Options{Config: settings, Mailer: loggingMailer{}, Clock: clockwork.NewRealClock()}
+	instance, err := app.New(ctx, options)
 	if err != nil {
 		return err
 	}
@@ -51,6 +53,10 @@ func run() error {
 	if err := instance.Services.DB.Migrate(); err != nil {
 		return err
 	}
+	if err := sample.SeedIfEmpty(ctx, options); err != nil {
+		return err
+	}
+	sample.StartSimulatedDrivers(ctx, instance.Services)
 	return instance.Serve(ctx)
 }
 
