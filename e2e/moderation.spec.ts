@@ -1,8 +1,15 @@
 import { createVerifiedProvider, registerAccount, signInAsAdmin } from './support/accounts';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 
-test('a reported provider is suspended, sees why, and is reinstated', async ({ openApp, position }) => {
-  const clinic = await createVerifiedProvider({ ...position, category: 'clinic', name: 'Entoto Clinic' });
+test('a reported provider is suspended, sees why, and is reinstated', async ({
+  openApp,
+  position,
+}) => {
+  const clinic = await createVerifiedProvider({
+    ...position,
+    category: 'clinic',
+    name: 'Entoto Clinic',
+  });
   const client = await registerAccount();
   await client.api.put(`/me/favorites/${clinic.provider.id}`);
   const clinicPage = await openApp(clinic);
@@ -22,7 +29,9 @@ test('a reported provider is suspended, sees why, and is reinstated', async ({ o
     await pressButton(adminPage, 'Suspend');
     await adminPage.getByRole('radio', { name: 'Overcharging' }).click();
     await pressButton(adminPage, 'Suspend');
-    await expect(clinicPage.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+    await expect(
+      clinicPage.getByRole('heading', { name: 'Your account is suspended' }),
+    ).toBeVisible();
     await expect(getVisibleText(clinicPage, 'Overcharging')).toBeVisible();
   });
 

@@ -15,7 +15,10 @@ async function signIn(page, account) {
   await pressButton(page, 'Sign in');
 }
 
-test('deleting the account signs out and cancels a booking inside the 2 h cutoff', async ({ openApp, position }) => {
+test('deleting the account signs out and cancels a booking inside the 2 h cutoff', async ({
+  openApp,
+  position,
+}) => {
   const { client, clinic, booking } = await createAcceptedAppointment(position, 1);
   const page = await openApp(client);
   await pressProfileRow(page, 'Account');
@@ -32,7 +35,10 @@ test('deleting the account signs out and cancels a booking inside the 2 h cutoff
   });
 });
 
-test('the next user of a phone finds none of the previous user’s data offline', async ({ openApp, position }) => {
+test('the next user of a phone finds none of the previous user’s data offline', async ({
+  openApp,
+  position,
+}) => {
   const { client } = await createAcceptedAppointment(position, 5);
   const page = await openApp(client);
   const readStorage = () => page.evaluate('JSON.stringify(localStorage)');
@@ -66,7 +72,9 @@ test('a new email address takes effect with its code', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: email })).toBeVisible();
 });
 
-test('a family member’s birth date can be entered in the Ethiopian calendar', async ({ openApp }) => {
+test('a family member’s birth date can be entered in the Ethiopian calendar', async ({
+  openApp,
+}) => {
   const page = await openApp(await registerAccount());
   await pressProfileRow(page, 'Family members');
 

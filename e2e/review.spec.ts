@@ -1,7 +1,10 @@
 import { createAcceptedAppointment } from './support/bookings';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 
-test('acceptance 12: the Review button is hidden once a completed booking is reviewed', async ({ openApp, position }) => {
+test('acceptance 12: the Review button is hidden once a completed booking is reviewed', async ({
+  openApp,
+  position,
+}) => {
   const { client, clinic, booking } = await createAcceptedAppointment(position, 1);
   for (const state of ['in_progress', 'completed']) {
     await clinic.api.patch(`/bookings/${booking.id}/state`, { state });

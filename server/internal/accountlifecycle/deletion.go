@@ -27,12 +27,12 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, password string)
 		if err := s.deactivateAccount(ctx, tx, userID, account, api.TimelineReasonAccountDeleted); err != nil {
 			return err
 		}
-		return s.erasePersonalData(ctx, tx, userID, account.ProviderID)
+		return s.erasePersonalData(ctx, tx, userID, account)
 	})
 }
 
 // erasePersonalData erases the account last, because the inbox entries are found by its name.
-func (s *Service) erasePersonalData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, providerID *uuid.UUID) error {
+func (s *Service) erasePersonalData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, account db.LockAccountRow) error {
 	messageParams := db.EraseClientMessagesParams{ClientID: userID, Now: s.Clock.Now()}
 	steps := []struct {
 		name  string
@@ -43,7 +43,7 @@ func (s *Service) erasePersonalData(ctx context.Context, tx *postgres.Tx, userID
 		{"messages", func() error { return tx.EraseClientMessages(ctx, messageParams) }},
 		{"rides and driver", func() error { return s.Dispatch.EraseUser(ctx, tx, userID) }},
 		{"inbox entries", func() error { return notification.EraseUser(ctx, tx.Queries, userID) }},
-		{"provider", func() error { return eraseProvider(ctx, tx, providerID) }},
+		{"provider", func() error { return eraseProvider(ctx, tx, account) }},
 		{"favorites", func() error { return tx.EraseFavorites(ctx, userID) }},
 		{"reports and audit reasons", func() error { return tx.EraseModerationRecords(ctx, userID) }},
 		{"uploads", func() error { return s.Uploads.DeleteUserUploads(ctx, tx, userID) }},
@@ -57,12 +57,19 @@ func (s *Service) erasePersonalData(ctx context.Context, tx *postgres.Tx, userID
 	return nil
 }
 
-func eraseProvider(ctx context.Context, tx *postgres.Tx, providerID *uuid.UUID) error {
-	if providerID == nil {
+func eraseProvider(ctx context.Context, tx *postgres.Tx, account db.LockAccountRow) error {
+	if account.ProviderID == nil {
 		return nil
 	}
-	if err := tx.EraseProvider(ctx, *providerID); err != nil {
+	providerID := *account.ProviderID
+	// An independent ambulance is named after its driver.
+	if account.DriverID != nil {
+		if err := tx.EraseProviderName(ctx, providerID); err != nil {
+			return err
+		}
+	}
+	if err := tx.EraseProvider(ctx, providerID); err != nil {
 		return err
 	}
-	return searchindex.RefreshProvider(ctx, tx.Queries, *providerID)
+	return searchindex.RefreshProvider(ctx, tx.Queries, providerID)
 }

@@ -26,12 +26,26 @@ WITH deleted_reports AS (DELETE FROM reports WHERE reporter_id = @user_id::uuid)
 UPDATE audit_entries SET reason = NULL WHERE audit_entries.subject_user_id = @user_id::uuid;
 
 -- name: EraseProvider :exec
--- A business keeps its name, which its patients' records need. An independent ambulance is named after its driver.
+-- A business keeps its name, which its patients' records need.
 WITH deleted_items AS (DELETE FROM catalog_items WHERE catalog_items.provider_id = @provider_id),
      deleted_schedules AS (DELETE FROM schedules WHERE schedules.provider_id = @provider_id)
 UPDATE providers
-SET name = CASE WHEN users.role = 'driver' THEN '' ELSE providers.name END,
-    license_no = '', license_upload_id = NULL, photo_upload_id = NULL, lat = 0, lng = 0, address_text = '', phone = '',
+SET license_no = '', license_upload_id = NULL, photo_upload_id = NULL, lat = 0, lng = 0, address_text = '', phone = '',
     description = '', specialties = '{}', status = 'suspended', status_reason = NULL
-FROM users
-WHERE providers.id = @provider_id AND users.id = providers.owner_user_id;
+WHERE providers.id = @provider_id;
+
+-- name: EraseProviderName :exec
+-- Inbox entries are matched by name, because a withdrawal clears the booking's provider_id.
+WITH erased_entries AS (
+    UPDATE notifications SET subject_name = NULL
+    WHERE subject_name = (SELECT erased.name FROM providers AS erased WHERE erased.id = @provider_id)
+      AND booking_id IN (SELECT bookings.id FROM bookings WHERE kind = 'ambulance')
+), deleted_words AS (
+    DELETE FROM search_vocabulary
+    WHERE word IN (SELECT unnest(tsvector_to_array(erased.search_words)) FROM providers AS erased WHERE erased.id = @provider_id)
+      AND NOT EXISTS (
+          SELECT FROM providers AS others
+          WHERE others.id <> @provider_id AND search_vocabulary.word = ANY(tsvector_to_array(others.search_words))
+      )
+)
+UPDATE providers SET name = '' WHERE providers.id = @provider_id;
