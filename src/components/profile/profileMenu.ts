@@ -49,6 +49,13 @@ interface MenuSection {
   routes: MenuRoute[];
 }
 
+const clientRecordRoutes: MenuRoute[] = [
+  'FamilyMembers',
+  'FamilyRecords',
+  'Favorites',
+  'Addresses',
+];
+
 const activitySection: MenuSection = {
   name: 'activity',
   routes: ['Inbox', 'ReminderSettings', 'MyReviews', 'MyReports'],
@@ -64,14 +71,11 @@ export function listMenuSections(user: User): MenuSection[] {
 function listRoleSections({ role, provider }: User): MenuSection[] {
   switch (role) {
     case 'client':
-      return [
-        { name: 'health', routes: ['FamilyMembers', 'FamilyRecords', 'Favorites', 'Addresses'] },
-        activitySection,
-      ];
+      return [{ name: 'health', routes: clientRecordRoutes }, activitySection];
     case 'provider':
       return [
         { name: 'business', routes: provider ? listBusinessRoutes(provider.category) : [] },
-        { name: 'buying', routes: ['ClientTabs', 'Favorites', 'Addresses', 'FamilyMembers'] },
+        { name: 'buying', routes: ['ClientTabs', ...clientRecordRoutes] },
         activitySection,
       ];
     case 'driver':
