@@ -72,7 +72,12 @@ export const messagingScenarios: Scenario[] = [
     prepare: api => {
       const lastMessageText = api.state.messages[0].text;
       api.state.bookings = [
-        buildAppointment({ lastMessageText, unreadMessageCount: 2, allowedActions: ['message'] }),
+        buildAppointment({
+          lastMessageText,
+          unreadMessageCount: 2,
+          state: 'in_progress',
+          allowedActions: ['message'],
+        }),
       ];
     },
   },

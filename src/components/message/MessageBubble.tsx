@@ -7,9 +7,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Message } from '../../services/api';
 import { colors, radii, shadows } from '../../styles/theme';
 import { AppText, Row } from '../common';
-import { UploadList } from './UploadList';
+import { isPhoto, UploadList } from './UploadList';
 
-const SINGLE_PHOTO_SIZE = 168;
+const HORIZONTAL_PADDING = 12;
+/** As wide as two grouped photos and their gap. */
+const SINGLE_PHOTO_SIZE = 208;
 const GROUPED_PHOTO_SIZE = 100;
 
 interface MessageBubbleProps {
@@ -23,7 +25,13 @@ export function MessageBubble({ message, isOwn }: MessageBubbleProps): ReactElem
   const { text, attachments, createdAt, readAt } = message;
   const StatusIcon = readAt ? CheckCheck : Check;
   return (
-    <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+    <View
+      style={[
+        styles.bubble,
+        isOwn ? styles.own : styles.received,
+        attachments.some(isPhoto) && styles.withPhotos,
+      ]}
+    >
       <UploadList
         uploads={attachments}
         photoSize={attachments.length === 1 ? SINGLE_PHOTO_SIZE : GROUPED_PHOTO_SIZE}
@@ -52,12 +60,13 @@ const styles = StyleSheet.create({
     ...shadows.card,
     maxWidth: '84%',
     gap: 4,
-    paddingHorizontal: 12,
+    paddingHorizontal: HORIZONTAL_PADDING,
     paddingTop: 10,
     paddingBottom: 6,
     borderRadius: radii.dialog,
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: 4, backgroundColor: colors.primary },
   received: { alignSelf: 'flex-start', borderBottomLeftRadius: 4, backgroundColor: colors.surface },
+  withPhotos: { width: SINGLE_PHOTO_SIZE + 2 * HORIZONTAL_PADDING },
   status: { alignSelf: 'flex-end' },
 });

@@ -12,6 +12,10 @@ import { PhotoThumbnail } from '../photo/PhotoThumbnail';
 const BYTES_PER_KILOBYTE = 1_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
+export function isPhoto(upload: Upload): boolean {
+  return upload.contentType.startsWith('image/');
+}
+
 interface UploadListProps {
   uploads: Upload[];
   photoSize: number;
@@ -23,8 +27,8 @@ export function UploadList({ uploads, photoSize }: UploadListProps): ReactElemen
   if (uploads.length === 0) {
     return null;
   }
-  const documents = uploads.filter(upload => upload.contentType === 'application/pdf');
-  const photos = uploads.filter(upload => !documents.includes(upload));
+  const documents = uploads.filter(upload => !isPhoto(upload));
+  const photos = uploads.filter(isPhoto);
   return (
     <Stack $gap={6}>
       {photos.length > 0 && (
