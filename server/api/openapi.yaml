@@ -3597,7 +3597,7 @@ components:
         slotStart:
           type: string
           format: date-time
-          description: For earlier_slot, the freed slot.
+          description: The appointment's slot or, for earlier_slot, the freed one.
         createdAt: { type: string, format: date-time }
         readAt: { type: string, format: date-time }
     NotificationPage:
@@ -3612,7 +3612,10 @@ components:
       description: Selects every entry when empty.
       properties:
         notificationId: { type: string, format: uuid }
-        bookingId: { type: string, format: uuid }
+        bookingId:
+          type: string
+          format: uuid
+          description: The entries that the booking's detail shows, which are all but earlier_slot.
     RecordType: { type: string, enum: [ visit, prescription, result ] }
     PatientRecord:
       type: object
