@@ -10,7 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/UserContext';
 import type { AppointmentForm } from '../../hooks/useAppointmentForm';
 import { useFormatter } from '../../hooks/useFormatter';
-import { AppText, Card, DetailRow, Divider, Notice, Row } from '../common';
+import { ValueBand } from '../booking/ValueBand';
+import { Card, DetailRow, Notice } from '../common';
 import { SlotBand } from './SlotBand';
 
 export function ConfirmStep({ form }: { form: AppointmentForm }): ReactElement {
@@ -22,15 +23,7 @@ export function ConfirmStep({ form }: { form: AppointmentForm }): ReactElement {
       <Card>
         {slotStart ? <SlotBand slotStart={slotStart} /> : null}
         <DraftDetails form={form} />
-        <Divider />
-        {service && (
-          <Row accessible $spread>
-            <AppText preset="label">{t('appointment.payAtVisit')}</AppText>
-            <AppText preset="heading" color="primary">
-              {formatter.formatMoney(service.price)}
-            </AppText>
-          </Row>
-        )}
+        {service && <ValueBand label={t('booking.payAtVisit')} value={formatter.formatMoney(service.price)} />}
       </Card>
       {form.schedule?.instantConfirmation ? (
         <Notice tone="done" icon={Zap} message={t('appointment.instantNotice')} />
@@ -53,7 +46,7 @@ function DraftDetails({ form }: { form: AppointmentForm }): ReactElement {
   return (
     <>
       {schedule?.name ? (
-        <DetailRow icon={Stethoscope} label={t('appointment.with')} value={schedule.name} />
+        <DetailRow icon={Stethoscope} label={t('booking.field.schedule')} value={schedule.name} />
       ) : null}
       <DetailRow
         icon={User}

@@ -10,15 +10,13 @@ import { createBlockedTime, type Schedule } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 import { blockedTimeSchema } from '../../utils/scheduleForms';
 import {
-  Button,
   DateTimeField,
-  ErrorNotice,
   FormTextField,
   Row,
-  Sheet,
   Stack,
   SwitchRow,
 } from '../common';
+import { FormSheet } from '../profile/FormSheet';
 import { ConflictSheet } from './ConflictSheet';
 import { ScheduleField } from './ScheduleField';
 
@@ -68,7 +66,7 @@ export function BlockTimeSheet({
     return <ConflictSheet conflicts={mutation.data.conflicts} onClose={onClose} />;
   }
   return (
-    <Sheet
+    <FormSheet mutation={mutation} onSubmit={submit} submitLabel={t('schedule.blocks.submit')}
       title={t('schedule.blocks.add')}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
@@ -88,9 +86,7 @@ export function BlockTimeSheet({
         label={t('common.reason')}
         hint={t('schedule.blocks.reasonHint')}
       />
-      <ErrorNotice error={mutation.error} />
-      <Button label={t('schedule.blocks.submit')} isBusy={mutation.isPending} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAlerts } from '../../contexts/AlertContext';
+import { useCardAction } from '../../hooks/useCardAction';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { SCHEDULE_PATHS } from '../../hooks/useScheduleWrites';
 import { type BlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
 import { spacing } from '../../styles/theme';
@@ -22,23 +20,14 @@ interface BlockedTimeRowProps {
 export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { confirm, showError } = useAlerts();
-  const invalidatePaths = useInvalidatePaths();
-  const mutation = useMutation({
-    mutationFn: () => deleteBlockedTime(blockedTime.id),
-    onSuccess: () => invalidatePaths(SCHEDULE_PATHS),
-    onError: showError,
-  });
   const reason = blockedTime.reason || t('schedule.blocks.blocked');
   const range = formatBlockedRange(formatter, blockedTime);
-
-  async function confirmUnblocking(): Promise<void> {
-    const confirmLabel = t('schedule.blocks.unblock');
-    if (await confirm({ title: t('schedule.blocks.unblockTitle'), message: range, confirmLabel })) {
-      mutation.mutate();
-    }
-  }
-
+  const unblock = useCardAction({
+    sendRequest: () => deleteBlockedTime(blockedTime.id),
+    confirmation: { title: t('schedule.blocks.unblockTitle'), message: range, confirmLabel: t('schedule.blocks.unblock') },
+    successMessage: t('common.saved'),
+    stalePaths: SCHEDULE_PATHS,
+  });
   return (
     <Card style={styles.card}>
       <IconTile icon={CalendarOff} tone="neutral" size={36} />
@@ -51,8 +40,8 @@ export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): 
         icon={Trash}
         color="textSecondary"
         label={`${t('schedule.blocks.unblock')}: ${range}`}
-        isDisabled={mutation.isPending}
-        onPress={confirmUnblocking}
+        isDisabled={unblock.isPending}
+        onPress={unblock.run}
       />
     </Card>
   );

@@ -5,7 +5,8 @@ import { useHoursMutation } from '../../hooks/useScheduleWrites';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { Schedule } from '../../services/api';
 import { slotLengthSchema } from '../../utils/scheduleForms';
-import { AppText, Button, ErrorNotice, Sheet } from '../common';
+import { AppText } from '../common';
+import { FormSheet } from '../profile/FormSheet';
 import { SlotLengthField } from './SlotLengthField';
 
 /** Sets one slot length on every interval of a schedule that has hours. */
@@ -24,7 +25,7 @@ export function SlotLengthSheet({
     mutation.mutate(schedule.hours.map(entry => ({ ...entry, slotMinutes }))),
   );
   return (
-    <Sheet
+    <FormSheet mutation={mutation} onSubmit={submit} 
       title={t('schedule.slotLength.title')}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
@@ -35,8 +36,6 @@ export function SlotLengthSheet({
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
-      <ErrorNotice error={mutation.error} />
-      <Button label={t('common.save')} isBusy={mutation.isPending} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
