@@ -9,8 +9,14 @@ const dateLabel = toLocalMoment(date).format('ddd, D MMM');
 
 /** The provider has one service, and its first slots are on date from opens to midnight. */
 async function createBookableProvider(fields, opens = '10:00') {
-  const account = await createVerifiedProvider({ category: 'doctor', name: 'Dr. Selam Bekele', ...fields });
-  await account.api.put('/me/provider/hours', { hours: [{ weekday, opens, closes: '00:00', slotMinutes: 30 }] });
+  const account = await createVerifiedProvider({
+    category: 'doctor',
+    name: 'Dr. Selam Bekele',
+    ...fields,
+  });
+  await account.api.put('/me/provider/hours', {
+    hours: [{ weekday, opens, closes: '00:00', slotMinutes: 30 }],
+  });
   const service = await addService(account, 'Pediatric visit');
   return { ...account, service };
 }
@@ -64,7 +70,10 @@ async function attachPhoto(page) {
   await expect(getVisibleText(page, 'Attached')).toBeVisible();
 }
 
-test('a client books for a new family member, and the provider completes the visit', async ({ openApp, position }) => {
+test('a client books for a new family member, and the provider completes the visit', async ({
+  openApp,
+  position,
+}) => {
   const doctor = await createBookableProvider(position);
   await addService(doctor, 'Vaccination');
   const doctorPage = await openApp(doctor);
@@ -91,7 +100,11 @@ test('a client books for a new family member, and the provider completes the vis
 });
 
 test('a home-care booking carries the home address', async ({ openApp, position }) => {
-  const agency = await createBookableProvider({ ...position, category: 'homecare', name: 'Enat Home Care' });
+  const agency = await createBookableProvider({
+    ...position,
+    category: 'homecare',
+    name: 'Enat Home Care',
+  });
   const page = await openApp(await registerAccount());
 
   await pressSlotChip(page, 'Home care', '10:00');
@@ -106,7 +119,10 @@ test('a home-care booking carries the home address', async ({ openApp, position 
   ]);
 });
 
-test('acceptance 3: the second client to submit a slot sees "Slot just taken"', async ({ openApp, position }) => {
+test('acceptance 3: the second client to submit a slot sees "Slot just taken"', async ({
+  openApp,
+  position,
+}) => {
   await createBookableProvider(position);
   const firstPage = await openApp(await registerAccount());
   const secondPage = await openApp(await registerAccount());
@@ -145,10 +161,15 @@ test('a client moves into a cancelled slot from the inbox alert', async ({ openA
   await pressButton(waiterPage, 'Move to this time');
 
   await expect(getVisibleText(waiterPage, 'Moved to a new time')).toBeVisible();
-  expect((await waiter.api.get(`/bookings/${waiter.booking.id}`)).slotStart).toBe(holder.booking.slotStart);
+  expect((await waiter.api.get(`/bookings/${waiter.booking.id}`)).slotStart).toBe(
+    holder.booking.slotStart,
+  );
 });
 
-test('a phone on Dubai time shows a 23:00 slot on its Addis Ababa date', async ({ openApp, position }) => {
+test('a phone on Dubai time shows a 23:00 slot on its Addis Ababa date', async ({
+  openApp,
+  position,
+}) => {
   await createBookableProvider(position, '23:00');
   const page = await openApp(await registerAccount(), { timezoneId: 'Asia/Dubai' });
 
@@ -160,7 +181,10 @@ test('a phone on Dubai time shows a 23:00 slot on its Addis Ababa date', async (
   await expect(getOption(page, dateLabel)).toBeChecked();
 });
 
-test('hours and a blocked time from the editor decide the free slots', async ({ openApp, position }) => {
+test('hours and a blocked time from the editor decide the free slots', async ({
+  openApp,
+  position,
+}) => {
   const doctor = await createBookableProvider(position);
   await bookNewClient(doctor, '20:00');
   const page = await openApp(doctor);
@@ -181,6 +205,13 @@ test('hours and a blocked time from the editor decide the free slots', async ({ 
   await pressButton(page, 'Save hours');
 
   await expect(page.getByRole('dialog').getByText('Hana Tesfaye')).toBeVisible();
-  const slots = await doctor.api.get(`/providers/${doctor.provider.id}/slots?fromDate=${date}&toDate=${date}`);
-  expect(slots.items.map(({ start }) => toLocalMoment(start).format('HH:mm'))).toEqual(['08:30', '10:00', '14:30', '16:00']);
+  const slots = await doctor.api.get(
+    `/providers/${doctor.provider.id}/slots?fromDate=${date}&toDate=${date}`,
+  );
+  expect(slots.items.map(({ start }) => toLocalMoment(start).format('HH:mm'))).toEqual([
+    '08:30',
+    '10:00',
+    '14:30',
+    '16:00',
+  ]);
 });

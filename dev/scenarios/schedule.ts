@@ -82,11 +82,6 @@ export const scheduleScenarios: Scenario[] = [
     listPresses: t => [t('schedule.blocks.add'), t('schedule.blocks.submit')],
   },
   {
-    name: 'schedule/editor-blocked-time',
-    ...editor,
-    listPresses: t => [t('schedule.blocks.add'), t('schedule.blocks.submit')],
-  },
-  {
     name: 'schedule/pharmacy-hours',
     ...scheduleTab,
     user: buildPharmacist(),

@@ -23,7 +23,9 @@ export function ConfirmStep({ form }: { form: AppointmentForm }): ReactElement {
       <Card>
         {slotStart ? <SlotBand slotStart={slotStart} /> : null}
         <DraftDetails form={form} />
-        {service && <ValueBand label={t('booking.payAtVisit')} value={formatter.formatMoney(service.price)} />}
+        {service && (
+          <ValueBand label={t('booking.payAtVisit')} value={formatter.formatMoney(service.price)} />
+        )}
       </Card>
       {form.schedule?.instantConfirmation ? (
         <Notice tone="done" icon={Zap} message={t('appointment.instantNotice')} />

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../contexts/RuntimeContext';
@@ -54,7 +54,13 @@ export function DayStrip({
   const visibleDates = dates.slice(firstVisibleIndex, firstVisibleIndex + visibleCount);
 
   const list = useRef<FlatList<string>>(null);
-  useEffect(() => list.current?.scrollToIndex({ index: scrollIndex }), [scrollIndex, value]);
+  // A tapped date is visible already, and must stay under the finger.
+  const revealValue = useEffectEvent(() => {
+    if (!visibleDates.includes(value)) {
+      list.current?.scrollToIndex({ index: scrollIndex, animated: false });
+    }
+  });
+  useEffect(() => revealValue(), [value]);
 
   return (
     <View>
@@ -100,7 +106,7 @@ export function DayStrip({
 function MonthTitle({ date }: { date: string }): ReactElement {
   const formatter = useFormatter();
   return (
-    <Row accessible role="heading" $fill $wrap $gap={0} style={styles.monthTitle}>
+    <Row accessible role="heading" $fill $wrap $gap={4}>
       <AppText preset="heading">{formatter.formatMonthAndYear(date)}</AppText>
       <AppText color="textSecondary">
         · {formatter.formatMonthAndYear(date, formatter.otherCalendar)}
@@ -139,6 +145,5 @@ function DateJumpButton({ firstDate, lastDate, value, onChange }: DayStripProps)
 const styles = StyleSheet.create({
   // The negative margins keep the button's 44 dp target from widening the gaps around the title.
   titleRow: { marginTop: -8, marginRight: -10 },
-  monthTitle: { columnGap: 4 },
   list: { marginRight: -CELL_GAP },
 });

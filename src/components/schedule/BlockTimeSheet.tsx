@@ -9,13 +9,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { createBlockedTime, type Schedule } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 import { blockedTimeSchema } from '../../utils/scheduleForms';
-import {
-  DateTimeField,
-  FormTextField,
-  Row,
-  Stack,
-  SwitchRow,
-} from '../common';
+import { DateTimeField, FormTextField, Row, Stack, SwitchRow } from '../common';
 import { FormSheet } from '../profile/FormSheet';
 import { ConflictSheet } from './ConflictSheet';
 import { ScheduleField } from './ScheduleField';
@@ -66,7 +60,10 @@ export function BlockTimeSheet({
     return <ConflictSheet conflicts={mutation.data.conflicts} onClose={onClose} />;
   }
   return (
-    <FormSheet mutation={mutation} onSubmit={submit} submitLabel={t('schedule.blocks.submit')}
+    <FormSheet
+      mutation={mutation}
+      onSubmit={submit}
+      submitLabel={t('schedule.blocks.submit')}
       title={t('schedule.blocks.add')}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}

@@ -24,7 +24,11 @@ export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): 
   const range = formatBlockedRange(formatter, blockedTime);
   const unblock = useCardAction({
     sendRequest: () => deleteBlockedTime(blockedTime.id),
-    confirmation: { title: t('schedule.blocks.unblockTitle'), message: range, confirmLabel: t('schedule.blocks.unblock') },
+    confirmation: {
+      title: t('schedule.blocks.unblockTitle'),
+      message: range,
+      confirmLabel: t('schedule.blocks.unblock'),
+    },
     successMessage: t('common.saved'),
     stalePaths: SCHEDULE_PATHS,
   });

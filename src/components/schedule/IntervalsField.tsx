@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getToday, toInstant, toLocalMoment } from '../../utils/calendar';
 import { endsNextDay, type Interval, isAllDay, MIDNIGHT } from '../../utils/schedules';
-import { Button, Card, DateTimeField, Notice, Row, SegmentedControl, Stack } from '../common';
+import { Button, DateTimeField, Notice, Row, SegmentedControl, Stack } from '../common';
 
 const MAX_INTERVAL_COUNT = 10;
 const BREAK_HOURS = 1;
@@ -51,7 +51,7 @@ export function IntervalsField({ value, onChange }: IntervalsFieldProps): ReactE
       />
       {mode === 'open' &&
         value.map((interval, index) => (
-          <IntervalCard
+          <IntervalFields
             key={index}
             interval={interval}
             onChange={changed =>
@@ -77,16 +77,16 @@ export function IntervalsField({ value, onChange }: IntervalsFieldProps): ReactE
   );
 }
 
-interface IntervalCardProps {
+interface IntervalFieldsProps {
   interval: Interval;
   onChange(interval: Interval): void;
   onRemove?(): void;
 }
 
-function IntervalCard({ interval, onChange, onRemove }: IntervalCardProps): ReactElement {
+function IntervalFields({ interval, onChange, onRemove }: IntervalFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Stack $gap={4}>
       <Row $gap={8} $align="flex-start">
         {(['opens', 'closes'] as const).map(bound => (
           <Stack key={bound} $fill>
@@ -109,6 +109,6 @@ function IntervalCard({ interval, onChange, onRemove }: IntervalCardProps): Reac
           onPress={onRemove}
         />
       )}
-    </Card>
+    </Stack>
   );
 }

@@ -25,7 +25,9 @@ export function SlotLengthSheet({
     mutation.mutate(schedule.hours.map(entry => ({ ...entry, slotMinutes }))),
   );
   return (
-    <FormSheet mutation={mutation} onSubmit={submit} 
+    <FormSheet
+      mutation={mutation}
+      onSubmit={submit}
       title={t('schedule.slotLength.title')}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}

@@ -25,49 +25,49 @@ export function WeeklyHoursCard({ hours, onEditDay }: WeeklyHoursCardProps): Rea
   const weekdayNames = t('date.weekdays', { returnObjects: true });
   return (
     <Card style={styles.card}>
-      {WEEKDAYS.map((weekday, index) => {
-        const intervals = listDayIntervals(hours, weekday);
-        return (
-          <Fragment key={weekday}>
-            {index > 0 && <Divider />}
-            <Touchable onPress={() => onEditDay(weekday)} style={styles.row}>
-              <AppText preset="label">{weekdayNames[weekday]}</AppText>
-              <Stack $fill $gap={0} $align="flex-end">
-                {intervals.map(interval => (
-                  <IntervalText key={interval.opens} interval={interval} />
-                ))}
-                {intervals.length === 0 && (
-                  <AppText color="textSecondary">{t('schedule.hours.closed')}</AppText>
-                )}
-              </Stack>
-              <ChevronRight size={20} color={colors.textSecondary} />
-            </Touchable>
-          </Fragment>
-        );
-      })}
+      {WEEKDAYS.map((weekday, index) => (
+        <Fragment key={weekday}>
+          {index > 0 && <Divider />}
+          <Touchable onPress={() => onEditDay(weekday)} style={styles.row}>
+            <AppText preset="label">{weekdayNames[weekday]}</AppText>
+            <Stack $fill $gap={0} $align="flex-end">
+              <DayHours intervals={listDayIntervals(hours, weekday)} />
+            </Stack>
+            <ChevronRight size={20} color={colors.textSecondary} />
+          </Touchable>
+        </Fragment>
+      ))}
     </Card>
   );
 }
 
-function IntervalText({ interval }: { interval: Interval }): ReactElement {
+function DayHours({ intervals }: { intervals: Interval[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (isAllDay(interval)) {
+  if (intervals.length === 0) {
+    return <AppText color="textSecondary">{t('schedule.hours.closed')}</AppText>;
+  }
+  if (isAllDay(intervals[0])) {
     return <AppText>{t('schedule.hours.allDay')}</AppText>;
   }
-  const times = [interval.opens, interval.closes];
-  const range = times.join(' – ');
-  const text = endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
+  const ranges = intervals.map(interval => {
+    const range = `${interval.opens} – ${interval.closes}`;
+    return endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
+  });
   if (formatter.clock !== 'ethiopian') {
-    return <AppText align="right">{text}</AppText>;
+    return <AppText align="right">{ranges.join('\n')}</AppText>;
   }
+  const formatTime = (time: string): string =>
+    formatter.formatEthiopianTime(toInstant(getToday(), time));
   return (
     <>
       <AppText align="right">
-        {times.map(time => formatter.formatEthiopianTime(toInstant(getToday(), time))).join(' – ')}
+        {intervals
+          .map(({ opens, closes }) => `${formatTime(opens)} – ${formatTime(closes)}`)
+          .join('\n')}
       </AppText>
       <AppText preset="caption" color="textSecondary" align="right">
-        {text}
+        {ranges.join(', ')}
       </AppText>
     </>
   );
