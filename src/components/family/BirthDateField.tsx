@@ -17,13 +17,7 @@ export function BirthDateField({ value, onChange, error }: BirthDateFieldProps):
   const { calendar, otherCalendar, listMonthNames, formatFullDate, formatAge } = useFormatter();
   const { date } = parseBirthDate(value);
   const hintCalendar = value.calendar === calendar ? otherCalendar : calendar;
-  const hint =
-    date &&
-    t('profile.family.birthDateHint', {
-      calendar: t(`date.${hintCalendar}.name`),
-      date: formatFullDate(date, hintCalendar),
-      age: formatAge(date),
-    });
+  const hint = date && `${formatFullDate(date, hintCalendar)} · ${formatAge(date)}`;
   return (
     <Field label={t('profile.family.birthDate')} hint={hint} error={error}>
       <SegmentedControl
