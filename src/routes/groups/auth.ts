@@ -4,6 +4,7 @@ import { RequestResetScreen } from '../../screens/auth/RequestResetScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { VerifyRegistrationScreen } from '../../screens/auth/VerifyRegistrationScreen';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen';
+import { PrivacyScreen } from '../../screens/profile/PrivacyScreen';
 import type { PendingRegistration } from '../../store/registrationSlice';
 import type { ScreenGroup } from '../types';
 
@@ -14,6 +15,7 @@ export type AuthParams = {
   ConfirmReset: { phone: string };
   Register: undefined;
   VerifyRegistration: PendingRegistration;
+  Privacy: undefined;
 };
 
 export const authScreens: ScreenGroup<AuthParams> = {
@@ -23,4 +25,5 @@ export const authScreens: ScreenGroup<AuthParams> = {
   ConfirmReset: ConfirmResetScreen,
   Register: RegisterScreen,
   VerifyRegistration: VerifyRegistrationScreen,
+  Privacy: PrivacyScreen,
 };

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { emptyDraft } from '../../components/application/applicationSchema';
+import { type ApplicationDraft, emptyDraft } from '../../components/application/applicationSchema';
 import { RegistrationStepper } from '../../components/application/applicationSteps';
 import { ApplicationWizard } from '../../components/application/ApplicationWizard';
 import { AccountFields } from '../../components/auth/AccountFields';
@@ -8,12 +8,15 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { useRegistration } from '../../components/auth/useRegistration';
 import { Button, ErrorNotice } from '../../components/common';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import type { ScreenProps } from '../../routes/types';
+import { useAppSelector } from '../../store';
 
 /** One form for a client; for a provider or a driver, the first step before the application. */
-export function RegisterScreen(): ReactElement {
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
   const { accountForm, stage, setStage, registerAccount, isSubmitting, error } = useRegistration();
-  const [draft, setDraft] = useState(emptyDraft);
+  const unsentApplication = useAppSelector(state => state.registration.unsentApplication);
+  const [draft, setDraft] = useState<ApplicationDraft>(unsentApplication ?? emptyDraft);
   const role = accountForm.watch('role');
   const hasTypedText = Object.keys(accountForm.formState.dirtyFields).some(name => name !== 'role');
   useDiscardConfirmation(hasTypedText && stage === 'account');
@@ -34,7 +37,18 @@ export function RegisterScreen(): ReactElement {
     );
   }
   return (
-    <AuthLayout title={t('auth.register.title')} subtitle={t('auth.register.subtitle')}>
+    <AuthLayout
+      title={t('auth.register.title')}
+      subtitle={t('auth.register.subtitle')}
+      footer={
+        <Button
+          isCompact
+          variant="text"
+          label={t('profile.menu.Privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      }
+    >
       {role !== 'client' && <RegistrationStepper role={role} currentIndex={0} />}
       <AccountFields form={accountForm} />
       <ErrorNotice error={error} />
