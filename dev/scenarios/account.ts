@@ -5,6 +5,7 @@ import {
   buildPendingRegistration,
   buildProviderApplication,
 } from '../fake-api/fixtures/applications';
+import { buildAppointment } from '../fake-api/fixtures/bookings';
 import { buildUser } from '../fake-api/fixtures/users';
 import type { AppSetup, Scenario } from './types';
 
@@ -16,7 +17,6 @@ function setUpFailedSubmission(application: Application): AppSetup {
   };
 }
 
-const withoutBookings: AppSetup = { prepare: api => Object.assign(api.state, { bookings: [] }) };
 const providerSteps: AppSetup = {
   ...setUpFailedSubmission(buildProviderApplication()),
   route: ['ApplicationForm'],
@@ -84,15 +84,17 @@ export const accountScenarios: Scenario[] = [
   {
     name: 'account/application-pending',
     user: buildApplicant('provider', 'pending'),
-    ...withoutBookings,
     hasNetworkStates: true,
   },
-  { name: 'account/application-pending-bookings', user: buildApplicant('provider', 'pending') },
+  {
+    name: 'account/application-pending-bookings',
+    user: buildApplicant('provider', 'pending'),
+    prepare: api => api.state.bookings.push(buildAppointment({ id: 'open', viewer: 'provider' })),
+  },
   { name: 'account/application-pending-driver', user: buildApplicant('driver', 'pending') },
   {
     name: 'account/application-rejected',
     user: buildApplicant('provider', 'rejected'),
-    ...withoutBookings,
   },
   { name: 'account/edit-provider', ...providerEditor, hasNetworkStates: true },
   {

@@ -1,10 +1,13 @@
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { registerBody } from '../../services/api/generated/validation';
 import { phoneSchema, withTrim } from '../../utils/validation';
-import { Field, FormTextField, SegmentedControl } from '../common';
+import { Chip, Field, FormTextField, Row } from '../common';
 import { emailSchema, passwordSchema } from './credentialSchemas';
 
 export const accountSchema = z.object({
@@ -18,22 +21,38 @@ export const accountSchema = z.object({
 export type AccountValues = z.output<typeof accountSchema>;
 export type AccountForm = UseFormReturn<AccountValues, unknown, AccountValues>;
 
+const iconByRole = { client: UserRound, provider: Stethoscope, driver: CarTaxiFront };
+
+/** Chips wrap, where three equal segments would break the Afaan Oromo labels on a 320 dp screen. */
+export function RoleField({ form: { control } }: { form: AccountForm }): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'role' });
+  return (
+    <Field label={t('auth.register.role')} hint={t(`auth.roleHint.${field.value}`)}>
+      <Row role="radiogroup" $wrap $gap={8}>
+        {accountSchema.shape.role.options.map(role => (
+          <Chip
+            key={role}
+            role="radio"
+            label={t(`auth.role.${role}`)}
+            icon={iconByRole[role]}
+            isSelected={role === field.value}
+            onPress={() => field.onChange(role)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
 export function AccountFields({
   form: { control, setFocus },
 }: {
   form: AccountForm;
 }): ReactElement {
   const { t } = useTranslation();
-  const { field: role } = useController({ control, name: 'role' });
-  const roleOptions = accountSchema.shape.role.options.map(value => ({
-    value,
-    label: t(`auth.role.${value}`),
-  }));
   return (
     <>
-      <Field label={t('auth.register.role')} hint={t(`auth.roleHint.${role.value}`)}>
-        <SegmentedControl options={roleOptions} value={role.value} onChange={role.onChange} />
-      </Field>
       <FormTextField
         control={control}
         name="fullName"

@@ -4,6 +4,7 @@ import {
   buildProviderApplication,
   REJECTION_REASON,
 } from '../../../dev/fake-api/fixtures/applications';
+import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { completeProviderSteps, openProviderLicenseStep } from '../../../test/applicationSteps';
 import { fillField, getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
@@ -76,7 +77,10 @@ it('shows the reason of a rejection', async () => {
 });
 
 it('leads a pending provider to its open bookings', async () => {
-  await renderApp({ user: buildApplicant('provider', 'pending') });
+  await renderApp({
+    user: buildApplicant('provider', 'pending'),
+    prepare: api => api.state.bookings.push(buildAppointment({ id: 'open', viewer: 'provider' })),
+  });
 
   await pressButton(/Open bookings/);
 

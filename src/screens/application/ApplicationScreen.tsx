@@ -6,7 +6,7 @@ import { ApplicationStatus } from '../../components/application/ApplicationStatu
 import { ApplicationSubmission } from '../../components/application/ApplicationSubmission';
 import { OpenBookingsRow } from '../../components/application/OpenBookingsRow';
 import { LanguagePicker } from '../../components/auth/LanguagePicker';
-import { Button, Card, Header, MenuRow, Screen } from '../../components/common';
+import { AppText, Button, Card, Header, MenuRow, Screen } from '../../components/common';
 import { SignOutButton } from '../../components/profile/SignOutButton';
 import { useUser } from '../../contexts/UserContext';
 import type { ScreenProps } from '../../routes/types';
@@ -44,7 +44,12 @@ export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): R
         title={t('auth.menu.account')}
         onPress={() => navigation.navigate('Account')}
       />
-      <LanguagePicker />
+      <Card>
+        <AppText color="textSecondary" align="center">
+          {t('auth.welcome.language')}
+        </AppText>
+        <LanguagePicker />
+      </Card>
       <SignOutButton />
       <Button
         isCompact

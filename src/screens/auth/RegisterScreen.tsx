@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type ApplicationDraft, emptyDraft } from '../../components/application/applicationSchema';
 import { RegistrationStepper } from '../../components/application/applicationSteps';
 import { ApplicationWizard } from '../../components/application/ApplicationWizard';
-import { AccountFields } from '../../components/auth/AccountFields';
+import { AccountFields, RoleField } from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { useRegistration } from '../../components/auth/useRegistration';
 import { Button, ErrorNotice } from '../../components/common';
@@ -49,6 +49,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
         />
       }
     >
+      <RoleField form={accountForm} />
       {role !== 'client' && <RegistrationStepper role={role} currentIndex={0} />}
       <AccountFields form={accountForm} />
       <ErrorNotice error={error} />
