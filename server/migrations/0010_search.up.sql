@@ -10,27 +10,30 @@ ALTER TABLE providers
 
 -- One nearest-neighbour scan applies every filter without reading the rows that it rejects.
 CREATE INDEX providers_nearest ON providers
-    USING gist (location, category, home_service, search_words tsvector_ops (siglen = 64))
+    USING gist (location, category, home_service, search_words tsvector_ops (siglen = 256))
     WHERE status = 'verified';
--- A rare word is found here, where the nearest-neighbour scan would visit the whole radius.
+-- Signatures cannot match a prefix; this index can.
 CREATE INDEX providers_search_words ON providers USING gin (search_words) WITH (fastupdate = off)
     WHERE status = 'verified';
 CREATE INDEX providers_by_name ON providers (sort_name, id) WHERE status = 'verified';
 CREATE INDEX providers_by_city ON providers (city_key, sort_name, id) WHERE status = 'verified';
-CREATE INDEX providers_by_category ON providers (category, sort_name, id) WHERE status = 'verified';
+CREATE INDEX providers_by_category ON providers (category, sort_name, id) INCLUDE (location, city_key, home_service)
+    WHERE status = 'verified';
 
 -- Every word of providers.search_words. Prefixes and typos are resolved here, once per word and not per provider.
 CREATE TABLE search_vocabulary (
     word text COLLATE "C" PRIMARY KEY
 );
 CREATE INDEX search_vocabulary_trigrams ON search_vocabulary USING gin (word gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX search_vocabulary_consonants ON search_vocabulary (translate(word, 'aeiou', ''));
 
 -- Spaces surround every word, so that a LIKE pattern can anchor at the start or the end of one.
 ALTER TABLE item_names ADD COLUMN search_text text NOT NULL
     GENERATED ALWAYS AS (' ' || normalized_name || ' ' || normalized_generic_name || ' ') STORED;
 CREATE INDEX item_names_trigrams ON item_names USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 64);
 CREATE INDEX item_names_generic_name ON item_names (normalized_generic_name);
-CREATE INDEX catalog_items_cheapest ON catalog_items (name_id, price) WHERE active AND kind <> 'service';
+CREATE INDEX catalog_items_cheapest ON catalog_items (name_id, price) INCLUDE (provider_id, id)
+    WHERE active AND kind <> 'service' AND (stock IS NULL OR stock > 0);
 
 CREATE TABLE favorites (
     user_id uuid NOT NULL REFERENCES users,

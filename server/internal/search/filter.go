@@ -1,6 +1,7 @@
 package search
 
 import (
+	"fmt"
 	"strings"
 	"time"
 
@@ -20,9 +21,10 @@ const (
 )
 
 // openNowSQL is a scalar subquery, because the planner turns EXISTS into a join that reads every provider's hours.
+// %s is the column that holds the provider's id.
 const openNowSQL = `(
 	SELECT true FROM opening_hours h
-	WHERE h.provider_id = p.id AND (
+	WHERE h.provider_id = %s AND (
 		h.weekday = @weekday AND h.opens_minute <= @minute AND (@minute < h.closes_minute OR h.closes_minute <= h.opens_minute)
 		OR h.weekday = @previous_weekday AND h.closes_minute <= h.opens_minute AND @minute < h.closes_minute
 	) LIMIT 1
@@ -37,6 +39,7 @@ type providerFilter struct {
 	City        *string
 	OpenNow     *bool
 	HomeService *bool
+	Now         time.Time
 }
 
 func (f providerFilter) validate() error {
@@ -55,8 +58,8 @@ func (f providerFilter) hasOrigin() bool {
 }
 
 // buildConditions selects the verified providers p that pass the filter. It binds @lat, @lng and @radius,
-// but leaves the radius to the caller, since its best position in a statement depends on the order.
-func (f providerFilter) buildConditions(now time.Time) conditions {
+// but leaves the radius and the hours to the caller, since their best position in a statement depends on its order.
+func (f providerFilter) buildConditions() conditions {
 	result := conditions{}.addPredicate("p.status = 'verified'", pgx.NamedArgs{
 		"lat": f.Lat, "lng": f.Lng, "radius": lo.FromPtrOr(f.RadiusKm, defaultRadiusKm) * metresPerKm,
 	})
@@ -69,15 +72,20 @@ func (f providerFilter) buildConditions(now time.Time) conditions {
 	if lo.FromPtr(f.HomeService) {
 		result = result.addPredicate("p.home_service", nil)
 	}
-	if lo.FromPtr(f.OpenNow) {
-		local := now.In(localtime.Zone)
-		result = result.addPredicate(openNowSQL, pgx.NamedArgs{
-			"weekday":          int(local.Weekday()),
-			"previous_weekday": int(local.AddDate(0, 0, -1).Weekday()),
-			"minute":           int(now.Sub(localtime.StartOfDay(now)).Minutes()),
-		})
-	}
 	return result
+}
+
+// addOpenNow applies f.OpenNow to the provider in providerIDColumn. It costs one index lookup per row.
+func (f providerFilter) addOpenNow(where conditions, providerIDColumn string) conditions {
+	if !lo.FromPtr(f.OpenNow) {
+		return where
+	}
+	local := f.Now.In(localtime.Zone)
+	return where.addPredicate(fmt.Sprintf(openNowSQL, providerIDColumn), pgx.NamedArgs{
+		"weekday":          int(local.Weekday()),
+		"previous_weekday": int(local.AddDate(0, 0, -1).Weekday()),
+		"minute":           int(local.Sub(localtime.StartOfDay(local)).Minutes()),
+	})
 }
 
 // calculateDistanceKm returns nil when the filter has no origin.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -19,7 +20,7 @@ import (
 // SearchItems returns a page of the in-stock items of verified sellers whose names match params.Q by word prefix.
 // It never corrects the text: similar names are only suggested.
 func (s *Service) SearchItems(ctx context.Context, params api.SearchDrugsParams) (api.DrugResultPage, error) {
-	filter, err := parseSellerFilter(params)
+	filter, err := parseSellerFilter(params, s.Clock.Now())
 	if err != nil {
 		return api.DrugResultPage{}, err
 	}
@@ -46,7 +47,7 @@ func (s *Service) SearchItems(ctx context.Context, params api.SearchDrugsParams)
 	return api.DrugResultPage{Items: items, NextCursor: nextCursor, Suggestions: []string{}}, err
 }
 
-func parseSellerFilter(params api.SearchDrugsParams) (providerFilter, error) {
+func parseSellerFilter(params api.SearchDrugsParams, now time.Time) (providerFilter, error) {
 	if strings.TrimSpace(params.Q) == "" {
 		return providerFilter{}, apperror.Required("q")
 	}
@@ -56,7 +57,7 @@ func parseSellerFilter(params api.SearchDrugsParams) (providerFilter, error) {
 	}
 	filter := providerFilter{
 		Category: &category, Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm,
-		City: params.City, OpenNow: params.OpenNow, HomeService: params.HomeService,
+		City: params.City, OpenNow: params.OpenNow, HomeService: params.HomeService, Now: now,
 	}
 	return filter, filter.validate()
 }

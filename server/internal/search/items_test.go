@@ -90,6 +90,7 @@ func TestSearchDrugs_OrdersAndFiltersAcrossPages(t *testing.T) {
 		origin + "&sort=cheapest":              {"Entoto", "Tana", "Abay", "Tana"},
 		origin + "&sort=cheapest&radiusKm=25":  {"Entoto", "Tana", "Rift", "Abay", "Tana"},
 		origin + "&openNow=true":               {"Abay"},
+		origin + "&openNow=true&sort=cheapest": {"Abay"},
 		origin + "&homeService=true":           {"Entoto"},
 		origin + "&category=pharma_wholesaler": {"Wholesale"},
 		"city=Finfinnee":                       {"Abay", "Entoto", "Tana", "Tana"},

@@ -16,6 +16,7 @@ func TestSearchProviders_MatchesText(t *testing.T) {
 	server := apitest.NewServer(t)
 	createProvider(server, api.CategoryHospital, "Zewditu Memorial")
 	createProvider(server, api.CategoryHospital, "Tikur Anbessa")
+	createProvider(server, api.CategoryHospital, "ሚኒሊክ")
 	createProvider(server, api.CategoryPharmacy, "ወይንሸት መድኃኒት ቤት")
 	createProvider(server, api.CategoryDoctor, "Gemechu Tola", apitest.WithSpecialties(api.SpecialtyPediatrics))
 	createProvider(server, api.CategoryLab, "Awash").CreateItem(buildService("Complete blood count", 350))
@@ -25,6 +26,7 @@ func TestSearchProviders_MatchesText(t *testing.T) {
 		"Tikur Anbessa":    {"tikur anbesa", "ጥቁር አንበሳ"},
 		"ወይንሸት መድኃኒት ቤት":   {"መድኃኒት", "መድሃኒት", "መድሀኒት", "መድሐኒት", "ፋርማሲ", "pharmacy", "faarmaasii", "woinshet"},
 		"Gemechu Tola":     {"pediatric", "Dr. Gemechu", "የሕፃናት ሐኪም", "daa'immanii"},
+		"ሚኒሊክ":             {"menelik"},
 		"Awash":            {"blood count", "blood test"},
 	} {
 		for _, text := range texts {

@@ -35,7 +35,7 @@ type providerQuery struct {
 func (s *Service) SearchProviders(ctx context.Context, params api.SearchProvidersParams) (api.ProviderSummaryPage, error) {
 	filter := providerFilter{
 		Category: params.Category, Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm,
-		City: params.City, OpenNow: params.OpenNow, HomeService: params.HomeService,
+		City: params.City, OpenNow: params.OpenNow, HomeService: params.HomeService, Now: s.Clock.Now(),
 	}
 	if err := filter.validate(); err != nil {
 		return api.ProviderSummaryPage{}, err
@@ -87,7 +87,7 @@ func (s *Service) findProviders(ctx context.Context, text string, query provider
 }
 
 func (s *Service) queryProviders(ctx context.Context, query providerQuery) ([]providerRow, error) {
-	where := query.filter.buildConditions(s.Clock.Now())
+	where := query.filter.addOpenNow(query.filter.buildConditions(), "p.id")
 	if query.required.canMatch() {
 		where = where.addPredicate("p.search_words @@ @required::tsquery", pgx.NamedArgs{"required": query.required.formatQuery()})
 	}

@@ -8,10 +8,12 @@ SELECT ARRAY(
 FROM (SELECT unnest(@words::text[]) AS query_word) AS input;
 
 -- name: ListSearchSimilarWords :many
--- Returns one row per query word, in order: the vocabulary words within its max_edit_count.
+-- Returns one row per query word, in order: the vocabulary words within its max_edit_count. Candidates share
+-- trigrams or all consonants with it, since transliterations differ in their vowels (Menelik, Minilik).
 SELECT ARRAY(
     SELECT word FROM search_vocabulary
-    WHERE input.max_edit_count > 0 AND word % input.query_word AND NOT starts_with(word, input.query_word)
+    WHERE input.max_edit_count > 0 AND NOT starts_with(word, input.query_word)
+        AND (word % input.query_word OR translate(word, 'aeiou', '') = translate(input.query_word, 'aeiou', ''))
         AND levenshtein(word, input.query_word) <= input.max_edit_count
     ORDER BY similarity(word, input.query_word) DESC, word LIMIT @word_limit::integer
 )::text[]
@@ -34,13 +36,21 @@ SELECT EXISTS (
 );
 
 -- name: ListSearchSimilarItems :many
--- Returns one listed item for each dictionary name that resembles the text, most similar first.
+-- Returns one listed item for each dictionary name that has a word, or the start of one, within max_edit_count
+-- of keyword. The fewest edits come first, then the names most like the whole text.
 SELECT item.name, item.generic_name,
     (word_similarity(@text::text, candidate.normalized_generic_name) >= candidate.score)::boolean AS matches_generic_name
 FROM (
-    SELECT id, normalized_generic_name, word_similarity(@text::text, search_text) AS score, length(normalized_name) AS name_length
-    FROM item_names WHERE @text::text <% search_text
-    ORDER BY score DESC, name_length, id
+    SELECT id, normalized_generic_name, closest_word.edit_count, word_similarity(@text::text, search_text) AS score,
+        length(search_text) AS text_length
+    FROM item_names CROSS JOIN LATERAL (
+        SELECT min(least(
+            levenshtein(@keyword::text, left(word, 255)), levenshtein(@keyword::text, left(word, length(@keyword::text)))
+        )) AS edit_count
+        FROM string_to_table(search_text, ' ') AS word
+    ) AS closest_word
+    WHERE @keyword::text <% search_text AND closest_word.edit_count <= @max_edit_count::integer
+    ORDER BY closest_word.edit_count, score DESC, text_length, id
 ) AS candidate
 CROSS JOIN LATERAL (
     SELECT catalog_items.name, catalog_items.generic_name
@@ -48,7 +58,7 @@ CROSS JOIN LATERAL (
     WHERE name_id = candidate.id AND active AND kind <> 'service' AND status = 'verified' AND category = @category
     LIMIT 1
 ) AS item
-ORDER BY candidate.score DESC, candidate.name_length, candidate.id
+ORDER BY candidate.edit_count, candidate.score DESC, candidate.text_length, candidate.id
 LIMIT 100;
 
 -- name: GetSearchVerifiedProvider :one
