@@ -10,7 +10,7 @@ export interface SearchFilters {
   sort: DrugSort;
 }
 
-export const RADIUS_OPTIONS_KM = [1, 2, 5, 10, 25, 50];
+export const RADIUS_OPTIONS_KM = [1, 5, 10, 25, 50];
 
 export const DEFAULT_FILTERS: SearchFilters = {
   category: undefined,

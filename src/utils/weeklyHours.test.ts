@@ -5,8 +5,8 @@ it('groups consecutive weekdays with equal hours, from Monday', () => {
   const hours = [0, 1, 2, 3].map(weekday => ({ weekday, ...morning, slotMinutes: 30 }));
 
   expect(groupWeekdays(hours)).toEqual([
-    { firstWeekday: 1, lastWeekday: 3, ranges: [morning] },
-    { firstWeekday: 4, lastWeekday: 6, ranges: [] },
-    { firstWeekday: 0, lastWeekday: 0, ranges: [morning] },
+    { firstWeekday: 1, lastWeekday: 3, intervals: [morning] },
+    { firstWeekday: 4, lastWeekday: 6, intervals: [] },
+    { firstWeekday: 0, lastWeekday: 0, intervals: [morning] },
   ]);
 });

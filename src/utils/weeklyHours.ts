@@ -1,28 +1,22 @@
 import type { OpeningHours } from '../services/api';
+import { type Interval, listDayIntervals, WEEKDAYS } from './schedules';
 
-export type TimeRange = Pick<OpeningHours, 'opens' | 'closes'>;
-
-/** Consecutive weekdays that have the same hours. ranges is empty on closed days. */
+/** Consecutive weekdays that have the same hours. intervals is empty on closed days. */
 export interface WeekdayGroup {
   firstWeekday: number;
   lastWeekday: number;
-  ranges: TimeRange[];
+  intervals: Interval[];
 }
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function groupWeekdays(hours: OpeningHours[]): WeekdayGroup[] {
   const groups: WeekdayGroup[] = [];
-  for (const weekday of WEEKDAYS_FROM_MONDAY) {
-    const ranges = hours
-      .filter(interval => interval.weekday === weekday)
-      .map(({ opens, closes }) => ({ opens, closes }))
-      .sort((left, right) => left.opens.localeCompare(right.opens));
+  for (const weekday of WEEKDAYS) {
+    const intervals = listDayIntervals(hours, weekday);
     const lastGroup = groups.at(-1);
-    if (lastGroup && JSON.stringify(lastGroup.ranges) === JSON.stringify(ranges)) {
+    if (lastGroup && JSON.stringify(lastGroup.intervals) === JSON.stringify(intervals)) {
       lastGroup.lastWeekday = weekday;
     } else {
-      groups.push({ firstWeekday: weekday, lastWeekday: weekday, ranges });
+      groups.push({ firstWeekday: weekday, lastWeekday: weekday, intervals });
     }
   }
   return groups;

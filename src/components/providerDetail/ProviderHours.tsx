@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { Schedule } from '../../services/api';
+import type { ProviderDetail } from '../../services/api';
+import { listBookableSchedules } from '../../utils/appointmentDraft';
 import { getToday, toInstant } from '../../utils/calendar';
+import { isAllDay } from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
 import { AppText, Card, DetailRow, SectionHeader } from '../common';
 
 /** One card per schedule that has hours. */
-export function ProviderHours({ schedules }: { schedules: Schedule[] }): ReactElement | null {
+export function ProviderHours({ provider }: { provider: ProviderDetail }): ReactElement | null {
   const { t } = useTranslation();
-  const schedulesWithHours = schedules.filter(schedule => schedule.hours.length > 0);
+  const schedulesWithHours = listBookableSchedules(provider);
   if (schedulesWithHours.length === 0) {
     return null;
   }
@@ -32,19 +34,19 @@ export function ProviderHours({ schedules }: { schedules: Schedule[] }): ReactEl
   );
 }
 
-function HoursRow({ firstWeekday, lastWeekday, ranges }: WeekdayGroup): ReactElement {
+function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): ReactElement {
   const { t } = useTranslation();
   const { clock, format24HourTime, formatEthiopianTime } = useFormatter();
   const weekdayNames = t('date.weekdays', { returnObjects: true });
   const label = [...new Set([weekdayNames[firstWeekday], weekdayNames[lastWeekday]])].join(' – ');
-  if (ranges.length === 0) {
+  if (intervals.length === 0) {
     return <DetailRow label={label} value={t('search.openState.closed')} />;
   }
-  if (ranges[0].opens === '00:00' && ranges[0].closes === '00:00') {
+  if (intervals.some(isAllDay)) {
     return <DetailRow label={label} value={t('search.openState.always')} />;
   }
-  const formatRanges = (formatTime: (instant: string) => string): string =>
-    ranges
+  const formatIntervals = (formatTime: (instant: string) => string): string =>
+    intervals
       .map(({ opens, closes }) =>
         [opens, closes].map(time => formatTime(toInstant(getToday(), time))).join(' – '),
       )
@@ -52,10 +54,10 @@ function HoursRow({ firstWeekday, lastWeekday, ranges }: WeekdayGroup): ReactEle
   return clock === 'ethiopian' ? (
     <DetailRow
       label={label}
-      value={formatRanges(formatEthiopianTime)}
-      note={formatRanges(format24HourTime)}
+      value={formatIntervals(formatEthiopianTime)}
+      note={formatIntervals(format24HourTime)}
     />
   ) : (
-    <DetailRow label={label} value={formatRanges(format24HourTime)} />
+    <DetailRow label={label} value={formatIntervals(format24HourTime)} />
   );
 }

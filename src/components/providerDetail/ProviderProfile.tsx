@@ -7,6 +7,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { ProviderDetail } from '../../services/api';
 import { colors } from '../../styles/theme';
+import { listBookableSchedules } from '../../utils/appointmentDraft';
 import { AppText, Band, Button, Card, Row, Stack } from '../common';
 import { NextSlots } from '../search/NextSlots';
 import { ProviderOverview } from '../search/ProviderOverview';
@@ -16,7 +17,9 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
   const callPhone = useCallPhone();
   const openMap = useOpenMap();
   const { specialties } = provider;
-  const instantConfirmation = provider.schedules.some(schedule => schedule.instantConfirmation);
+  const instantConfirmation = listBookableSchedules(provider).some(
+    schedule => schedule.instantConfirmation,
+  );
   return (
     <Card>
       <ProviderOverview provider={{ ...provider, instantConfirmation }} />
@@ -30,9 +33,7 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
       <Band $gap={8}>
         <MapPin size={16} color={colors.primary} />
         <Stack $fill>
-          <AppText preset="label">
-            {[provider.addressText, provider.city].filter(Boolean).join(', ')}
-          </AppText>
+          <AppText preset="label">{provider.addressText || provider.city}</AppText>
         </Stack>
       </Band>
       <Row $gap={8}>

@@ -43,7 +43,7 @@ export function ProviderSections({ provider, isOwnBusiness }: ProviderSectionsPr
           <ServicePriceList provider={provider} isBookable={takesAppointments && !isOwnBusiness} />
         )
       )}
-      <ProviderHours schedules={provider.schedules} />
+      <ProviderHours provider={provider} />
       {MapView && (
         <MapFrame>
           <MapView

@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { ProviderSummary } from '../../services/api';
-import { Card, Row, Touchable } from '../common';
+import { Card, Touchable } from '../common';
 import { NextSlots } from './NextSlots';
 import { ProviderOverview } from './ProviderOverview';
 
-const OverviewButton = styled(Touchable)`
-  flex: 1;
-`;
-
 const ActionSlot = styled.View`
-  margin: -10px -10px 0px 0px;
+  position: absolute;
+  top: 4px;
+  right: 4px;
 `;
 
 interface ProviderCardProps {
@@ -25,14 +23,11 @@ export const ProviderCard = memo(({ provider, action }: ProviderCardProps): Reac
   const navigation = useNavigation();
   return (
     <Card>
-      <Row $align="flex-start" $gap={0}>
-        <OverviewButton
-          onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}
-        >
-          <ProviderOverview provider={provider} />
-        </OverviewButton>
-        {action ? <ActionSlot>{action}</ActionSlot> : null}
-      </Row>
+      <Touchable onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}>
+        <ProviderOverview provider={provider} hasCornerAction={Boolean(action)} />
+      </Touchable>
+      {action ? <ActionSlot>{action}</ActionSlot> : null}
+
       <NextSlots provider={provider} />
     </Card>
   );

@@ -13,8 +13,17 @@ import type { ProviderSummary } from '../../services/api';
 import { type ColorName, colors } from '../../styles/theme';
 import { AppText, CategoryTile, type Icon, Row, Stack, Tag } from '../common';
 
+interface ProviderOverviewProps {
+  provider: ProviderSummary;
+  /** Keeps the name clear of a button in the card's top corner. */
+  hasCornerAction?: boolean;
+}
+
 /** A provider's picture, name, rating, price and state, for its card and its page. */
-export function ProviderOverview({ provider }: { provider: ProviderSummary }): ReactElement {
+export function ProviderOverview({
+  provider,
+  hasCornerAction,
+}: ProviderOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatter();
   const details = [
@@ -27,12 +36,12 @@ export function ProviderOverview({ provider }: { provider: ProviderSummary }): R
       <Row $align="flex-start">
         <CategoryTile category={provider.category} photoUrl={provider.photoUrl} size={66} />
         <Stack $fill $gap={0}>
-          <Row $gap={4}>
+          <NameRow $gap={4} $hasCornerAction={hasCornerAction}>
             <AppText preset="heading">{provider.name}</AppText>
             <View>
               <BadgeCheck size={16} color={colors.primary} />
             </View>
-          </Row>
+          </NameRow>
           <AppText color="textSecondary">{details.join(' · ')}</AppText>
           <Row $spread $wrap $gap={2}>
             <Rating provider={provider} />
@@ -107,6 +116,10 @@ function Feature({
     </FeatureRow>
   );
 }
+
+const NameRow = styled(Row)<{ $hasCornerAction?: boolean }>`
+  padding-right: ${({ $hasCornerAction }) => ($hasCornerAction ? 28 : 0)}px;
+`;
 
 const FeatureList = styled.View`
   flex-flow: row wrap;

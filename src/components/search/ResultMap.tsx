@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: sizes.control + spacing.gutter,
-    maxHeight: '50%',
+    maxHeight: '58%',
   },
   card: { paddingHorizontal: spacing.gutter, paddingVertical: 8 },
 });

@@ -97,6 +97,11 @@ function FilterChips({ search }: { search: Search }): ReactElement {
           onPress={() => openSheet('radius')}
         />
       )}
+      <Chip
+        label={t('search.filters.openNow')}
+        isSelected={filters.openNow}
+        onPress={() => changeFilters({ openNow: !filters.openNow })}
+      />
       {search.kind === 'items' && (
         <Chip
           {...sheetChipProps}
@@ -105,11 +110,6 @@ function FilterChips({ search }: { search: Search }): ReactElement {
           onPress={() => openSheet('sort')}
         />
       )}
-      <Chip
-        label={t('search.filters.openNow')}
-        isSelected={filters.openNow}
-        onPress={() => changeFilters({ openNow: !filters.openNow })}
-      />
       <Chip
         label={t('search.filters.homeService')}
         isSelected={filters.homeService}
