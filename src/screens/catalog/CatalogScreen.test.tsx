@@ -93,16 +93,16 @@ it('includes unloaded pages in Select all', async () => {
   await pressButton('Catalog tools');
   await pressButton(/Set prescription rules/);
   api.routes['GET /me/provider/catalog'] = ({ query: { cursor } }) => ({
-    items: [buildDrug({ id: cursor ?? 'first' })],
-    nextCursor: cursor ? null : 'second',
+    items: [buildDrug({ id: cursor ?? 'amoxicillin' })],
+    nextCursor: cursor ? null : 'paracetamol',
   });
 
   await pressButton('Select all in this list');
   await screen.findByText('2 selected');
-  await pressButton('Sell without one');
+  await pressButton('Over the counter');
 
   expect(await findSavedBody(api, 'PATCH /me/provider/catalog')).toEqual({
-    itemIds: ['first', 'second'],
+    itemIds: ['amoxicillin', 'paracetamol'],
     prescriptionOnly: false,
   });
 });
