@@ -20,6 +20,8 @@ export interface Checkout {
   changeValues(change: Partial<CheckoutValues>): void;
   prescriptions: Attachments;
   preview: OrderPreview;
+  /** The current quantities at the last preview's prices and fare. The server refuses any other total. */
+  expectedTotal: string;
   /** What stopped the last submit before it reached the server, while that still applies. */
   problem?: 'address' | 'upload';
   /** The failure of the last submit, until the order changes. */
@@ -49,6 +51,7 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     notes: values.notes.trim(),
     attachmentUrls: prescriptions.urls,
   };
+  const expectedTotal = sumLines(lines, location && preview.query.data?.fare);
 
   function findProblem(): Checkout['problem'] {
     if (values.fulfilment === 'delivery' && !location) {
@@ -60,8 +63,6 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
   function submit(): void {
     setSubmittedInputHash(hashKey([input]));
     if (!findProblem()) {
-      // The cart holds the preview's prices, so this is the shown total, also just after a change of quantity.
-      const expectedTotal = sumLines(lines, location && preview.query.data?.fare);
       placement.mutate({ ...input, expectedTotal });
     }
   }
@@ -71,6 +72,7 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     changeValues: change => setValues(current => ({ ...current, ...change })),
     prescriptions,
     preview,
+    expectedTotal,
     problem: submittedInputHash ? findProblem() : undefined,
     error: submittedInputHash === hashKey([input]) && !findProblem() ? placement.error : null,
     isSubmitting: placement.isPending,

@@ -8,21 +8,12 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { createBookingBodyNotesMax } from '../../services/api/generated/validation';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { cartCleared, type CartSeller } from '../../store/cartSlice';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  Header,
-  IconButton,
-  Notice,
-  Screen,
-  StateView,
-  TextField,
-} from '../common';
-import { AttachmentField } from '../photo/AttachmentField';
+import { Header, IconButton, Screen, StateView, TextField } from '../common';
 import { CartCard } from './CartCard';
+import { CheckoutFooter } from './CheckoutFooter';
 import { CheckoutTotals } from './CheckoutTotals';
 import { FulfilmentCard } from './FulfilmentCard';
+import { PrescriptionCard } from './PrescriptionCard';
 
 interface CheckoutViewProps {
   title: string;
@@ -61,25 +52,15 @@ function CheckoutForm({
   const { t } = useTranslation();
   const lines = useAppSelector(state => state.cart.lines);
   const checkout = useCheckout(seller.id, onPlaced);
-  const { prescriptions, problem, submit } = checkout;
-  const footer = (
-    <>
-      {problem && <Notice tone="failed" message={t(`order.problems.${problem}`)} />}
-      <ErrorNotice error={checkout.error} onRetry={submit} />
-      <Button label={t('order.placeOrder')} isBusy={checkout.isSubmitting} onPress={submit} />
-    </>
-  );
+  const { prescriptions } = checkout;
   return (
-    <Screen header={<Header title={title} action={<ClearCartButton />} />} footer={footer}>
+    <Screen
+      header={<Header title={title} action={<ClearCartButton />} />}
+      footer={<CheckoutFooter checkout={checkout} />}
+    >
       <CartCard seller={seller} lines={lines} preview={checkout.preview.query.data} />
       {(lines.some(line => line.prescriptionOnly) || prescriptions.items.length > 0) && (
-        <Card>
-          <AttachmentField
-            label={t('order.prescription.title')}
-            hint={t('order.prescription.hint', { name: seller.name })}
-            attachments={prescriptions}
-          />
-        </Card>
+        <PrescriptionCard sellerName={seller.name} photos={prescriptions} />
       )}
       <FulfilmentCard sellerName={seller.name} checkout={checkout} />
       <CheckoutTotals checkout={checkout} />
