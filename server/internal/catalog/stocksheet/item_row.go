@@ -76,7 +76,8 @@ func cleanPackSize(packSize string) string {
 }
 
 func (s Sheet) parseItemRows(mapping api.ColumnMapping) []itemRow {
-	style := s.detectNumberStyle(mapping.Price, mapping.Stock)
+	priceStyle := s.detectNumberStyle(mapping.Price, mapping.Stock)
+	stockStyle := s.detectNumberStyle(mapping.Stock, mapping.Price)
 	identifyingColumns := s.listIdentifyingColumns(mapping.Name)
 	return lo.Map(s.rows, func(r row, _ int) itemRow {
 		item := itemRow{
@@ -91,10 +92,10 @@ func (s Sheet) parseItemRows(mapping api.ColumnMapping) []itemRow {
 		item.key = newItemKey(item.name, item.packSize)
 		var priceRejection, stockRejection, prescriptionRejection *rejection
 		if mapping.Price != nil {
-			item.price, priceRejection = parsePrice(r.getNumberText(mapping.Price), style)
+			item.price, priceRejection = parsePrice(r.getNumberText(mapping.Price), priceStyle)
 		}
 		if mapping.Stock != nil {
-			item.stock, stockRejection = parseStock(r.getNumberText(mapping.Stock), style)
+			item.stock, stockRejection = parseStock(r.getNumberText(mapping.Stock), stockStyle)
 		}
 		item.prescriptionOnly, prescriptionRejection = parsePrescription(r.getText(mapping.PrescriptionOnly))
 		item.rejection = cmp.Or(s.checkCellCount(r), item.checkTexts(), priceRejection, stockRejection, prescriptionRejection)

@@ -24,31 +24,42 @@ var (
 	decimalCommaReplacer = strings.NewReplacer(",", ".", ".", "", " ", "", "'", "", "’", "")
 )
 
-// numberStyle is how a file writes numbers. It decides only those, such as "1,200", that are valid with both marks.
+// numberStyle is how a column writes numbers. It decides only those, such as "1,200", that are valid with both marks.
 type numberStyle struct {
 	hasDecimalPoint bool
 	hasDecimalComma bool
-	// hasPaddedDecimals is true when the file pads fractions to three digits, as in "0.500".
+	// hasPaddedDecimals is true when the column pads fractions to three digits, as in "0.500".
 	hasPaddedDecimals bool
 }
 
-// detectNumberStyle learns the style from the cells of columns that are valid with only one decimal mark.
-func (s Sheet) detectNumberStyle(columns ...*int) numberStyle {
-	// A workbook stores its numeric cells with a point, whatever its text cells use.
-	style := numberStyle{hasDecimalPoint: s.delimiter == 0}
-	for _, r := range s.rows {
-		for _, column := range columns {
-			text, fitsPoint, fitsComma := matchNumber(r.getNumberText(column))
-			if fitsPoint != fitsComma {
-				style.hasDecimalPoint = style.hasDecimalPoint || fitsPoint
-				style.hasDecimalComma = style.hasDecimalComma || fitsComma
-				style.hasPaddedDecimals = style.hasPaddedDecimals || paddedPattern.MatchString(text)
-			}
-		}
+// detectNumberStyle returns the style of column, or that of fallbackColumn when no cell of column shows one.
+func (s Sheet) detectNumberStyle(column, fallbackColumn *int) numberStyle {
+	style := s.scanNumberStyle(column)
+	if style == (numberStyle{}) {
+		style = s.scanNumberStyle(fallbackColumn)
 	}
+	// A workbook stores its numeric cells with a point, whatever its text cells use.
+	isWorkbook := s.delimiter == 0
 	// Ethiopia writes a decimal point. Only semicolons suggest a computer that is set to another region.
-	if !style.hasDecimalComma && s.delimiter != ';' {
+	if isWorkbook || (!style.hasDecimalComma && s.delimiter != ';') {
 		style.hasDecimalPoint = true
+	}
+	return style
+}
+
+// scanNumberStyle learns from the cells of column that are valid with only one decimal mark.
+func (s Sheet) scanNumberStyle(column *int) numberStyle {
+	var style numberStyle
+	for _, r := range s.rows {
+		cell := r.getNumberText(column)
+		if !strings.ContainsAny(cell, ".,") {
+			continue
+		}
+		if text, fitsPoint, fitsComma := matchNumber(cell); fitsPoint != fitsComma {
+			style.hasDecimalPoint = style.hasDecimalPoint || fitsPoint
+			style.hasDecimalComma = style.hasDecimalComma || fitsComma
+			style.hasPaddedDecimals = style.hasPaddedDecimals || paddedPattern.MatchString(text)
+		}
 	}
 	return style
 }
@@ -84,8 +95,8 @@ func (style numberStyle) parseNumber(cell string) (decimal.Decimal, error) {
 	return decimal.NewFromString(decimalCommaReplacer.Replace(text))
 }
 
-// isAmbiguous takes a text with one separator before three digits. The file must show exactly one decimal mark.
-// Even then, "1.200" in a file that pads no other fraction is as likely a typed 1200 as 1.2.
+// isAmbiguous takes a text with one separator before three digits. The column must show exactly one decimal mark.
+// Even then, "1.200" in a column that pads no other fraction is as likely a typed 1200 as 1.2.
 func (style numberStyle) isAmbiguous(text string) bool {
 	if style.hasDecimalPoint == style.hasDecimalComma {
 		return true
