@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '../services/api';
 import {
-  formatAddress,
   formatPatient,
   formatPrice,
   formatSchedule,
   formatSubject,
+  listAddressLines,
 } from '../utils/bookingText';
 import { useFormatter } from './useFormatter';
 import { useLanguage } from './useLanguage';
@@ -17,7 +17,7 @@ interface BookingText {
   patient: string;
   when: string;
   alternateWhen?: string;
-  address: string;
+  addressLines: string[];
   price: string;
 }
 
@@ -33,7 +33,7 @@ export function useBookingText(booking: Booking): BookingText {
     subject: formatSubject(t, booking),
     patient,
     ...formatSchedule(formatter, booking),
-    address: formatAddress(booking, language),
+    addressLines: listAddressLines(booking, language),
     price: formatPrice(t, formatter.formatMoney, booking),
   };
 }

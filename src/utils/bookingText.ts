@@ -61,16 +61,16 @@ export function formatSchedule(
     : { when: formatter.formatDateTime(createdAt) };
 }
 
-/** Returns the address of a visit, pickup or delivery. The other kinds show their own places. */
-export function formatAddress(booking: Booking, language: Language): string {
+/** Returns the address of a visit, pickup or delivery, then its area. The other kinds show their own places. */
+export function listAddressLines(booking: Booking, language: Language): string[] {
   const { kind, address, provider } = booking;
   if (kind === 'ambulance' || kind === 'tourism') {
-    return '';
+    return [];
   }
-  const parts = isAtProvider(booking)
+  const lines = isAtProvider(booking)
     ? [provider?.addressText, provider?.city]
     : [address?.text, translateAreaName(address?.area ?? '', language)];
-  return parts.filter(Boolean).join(', ');
+  return lines.flatMap(line => line || []);
 }
 
 /** Returns the total, or the quote for tourism. It is empty while a booking has no price. */

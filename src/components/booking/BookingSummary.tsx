@@ -9,17 +9,20 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
 import type { Booking } from '../../services/api';
-import { isFinished } from '../../utils/bookingStatus';
+import { isAtProvider, isFinished } from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
-import { Card, DetailRow, Divider } from '../common';
+import { Card, DetailRow, Divider, Notice } from '../common';
 import { BookingHeading } from './BookingHeading';
 import { ValueBand } from './ValueBand';
 
 /** Returns the rows that have a value for booking's kind and viewer. */
 function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
   const { t } = useTranslation();
-  const { when, alternateWhen, patient, address } = useBookingText(booking);
+  const { when, alternateWhen, patient, addressLines } = useBookingText(booking);
   const { kind, viewer, client, tourism } = booking;
+  const isOwnAddress = viewer === 'provider' && isAtProvider(booking);
+  const [address = '', area] = isOwnAddress ? [] : addressLines;
+  const isApproximate = viewer === 'provider' && booking.address?.isApproximate;
   return [
     {
       icon: CalendarDays,
@@ -39,7 +42,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
       icon: MapPin,
       label: t(`booking.location.${booking.fulfilment}`),
       value: address,
-      note: viewer === 'provider' && booking.address?.isApproximate ? t('booking.approximate') : '',
+      note: [area, isApproximate && t('booking.approximate')].filter(Boolean).join(' · '),
     },
     {
       icon: Phone,
@@ -60,12 +63,17 @@ export function BookingSummary({ booking, hasPrice = true }: BookingSummaryProps
   const { t } = useTranslation();
   const { price } = useBookingText(booking);
   const rows = useSummaryRows(booking);
+  const endReason = isFinished(booking) && booking.timeline.at(-1)?.reason;
   const isDueAtVisit =
     booking.kind === 'appointment' && booking.viewer === 'client' && !isFinished(booking);
   return (
     <Card>
       <BookingHeading booking={booking} isExpanded={booking.kind !== 'order'} />
-      <Divider />
+      {endReason ? (
+        <Notice tone="waiting" message={t('booking.reason.given', { reason: endReason })} />
+      ) : (
+        <Divider />
+      )}
       {rows.map(row => (
         <DetailRow key={row.label} {...row} />
       ))}

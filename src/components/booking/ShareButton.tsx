@@ -16,7 +16,7 @@ export function ShareButton({ booking }: { booking: Booking }): ReactElement {
   const { externalApps } = useServices();
   const { showError } = useAlerts();
   const { formatDate, formatTime } = useFormatter();
-  const { subject, when, alternateWhen, address, price } = useBookingText(booking);
+  const { subject, when, alternateWhen, addressLines, price } = useBookingText(booking);
   const start = booking.slotStart ?? booking.createdAt;
   const lines = [
     `${t('common.appName')} · ${formatReference(t, booking)}`,
@@ -26,7 +26,7 @@ export function ShareButton({ booking }: { booking: Booking }): ReactElement {
     // "Tomorrow" would be wrong by the time that the message is read.
     booking.tourism ? when : `${formatDate(start)} · ${formatTime(start)}`,
     alternateWhen,
-    address,
+    addressLines.join(', '),
     price,
     booking.provider && formatPhone(booking.provider.phone),
   ];

@@ -18,7 +18,7 @@ interface Shortcut extends LabeledAction {
 
 /** Returns where booking's viewer has to go, if anywhere. */
 function getTravelTarget(booking: Booking): Coordinates | undefined {
-  if (isFinished(booking)) {
+  if (isFinished(booking) || booking.kind === 'tourism') {
     return undefined;
   }
   if (booking.viewer === 'client') {
@@ -52,7 +52,11 @@ export function useShortcuts(booking: Booking): Shortcut[] {
     );
   }
   if (phone) {
-    addShortcut(Phone, t('common.call'), () => callPhone(phone));
+    addShortcut(
+      Phone,
+      t(booking.viewer === 'client' ? 'common.call' : 'booking.shortcut.callClient'),
+      () => callPhone(phone),
+    );
   }
   if (target) {
     addShortcut(Navigation, t('booking.shortcut.map'), () => openMap(target));

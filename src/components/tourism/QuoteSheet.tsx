@@ -5,7 +5,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { type Booking, type QuoteInput, sendQuote } from '../../services/api';
 import { addDays, getToday } from '../../utils/calendar';
 import { formatAmount } from '../../utils/money';
-import { FormTextField, Notice } from '../common';
+import { Band, FormTextField, Notice, TitleBlock } from '../common';
 import { FormSheet } from '../profile/FormSheet';
 import { FormDateField } from './FormDateField';
 import { quoteSchema } from './schemas';
@@ -20,7 +20,8 @@ interface QuoteSheetProps {
 
 export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactElement {
   const { t } = useTranslation();
-  const quote = booking.tourism?.quote;
+  const { tourism } = booking;
+  const quote = tourism?.quote;
   const today = getToday();
   const { control, formState, handleSubmit } = useZodForm(quoteSchema, {
     amount: quote ? formatAmount(quote.amount) : '',
@@ -38,6 +39,14 @@ export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactE
       onSubmit={handleSubmit(input => mutation.mutate(input, { onSuccess: onClose }))}
       onClose={onClose}
     >
+      {tourism && (
+        <Band>
+          <TitleBlock
+            title={tourism.treatment}
+            subtitle={`${tourism.destinationFacility} · ${t('tourism.partySize')} ${tourism.partySize}`}
+          />
+        </Band>
+      )}
       {quote?.isConfirmed && <Notice tone="waiting" message={t('tourism.quote.reconfirm')} />}
       <FormTextField
         control={control}

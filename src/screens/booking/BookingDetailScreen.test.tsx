@@ -19,6 +19,20 @@ describe('for the client', () => {
     expect(screen.getByText('Tir 6, 4:00 in the morning, Ethiopian time')).toBeOnTheScreen();
   });
 
+  it('shows the reason for a rejection in the summary', async () => {
+    const booking = buildOrder({ state: 'rejected', allowedActions: [] });
+    booking.timeline.push({
+      state: 'rejected',
+      actor: 'provider',
+      reason: 'Out of stock',
+      createdAt: booking.updatedAt,
+    });
+
+    await renderBookingDetail(booking);
+
+    expect(screen.getByText('Reason: Out of stock')).toBeOnTheScreen();
+  });
+
   it('cancels after a confirmation', async () => {
     await renderBookingDetail(buildAppointment());
 

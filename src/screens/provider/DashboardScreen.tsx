@@ -24,8 +24,8 @@ export function DashboardScreen(): ReactElement {
           <>
             <SetupPrompts kind={kind} dashboard={dashboard} />
             <RequestSection dashboard={dashboard} />
-            <OnDutySwitch />
             <TodaySection kind={kind} dashboard={dashboard} />
+            <OnDutySwitch />
             <MenuRow
               icon={ClipboardList}
               title={t('booking.allBookings')}
