@@ -51,7 +51,9 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     notes: values.notes.trim(),
     attachmentUrls: prescriptions.urls,
   };
-  const expectedTotal = sumLines(lines, location && preview.query.data?.fare);
+  const { fare, unavailableItemIds } = preview.query.data ?? {};
+  const availableLines = lines.filter(line => !unavailableItemIds?.includes(line.itemId));
+  const expectedTotal = sumLines(availableLines, location && fare);
 
   function findProblem(): Checkout['problem'] {
     if (values.fulfilment === 'delivery' && !location) {

@@ -113,6 +113,14 @@ it('offers to remove an item that is no longer sold', async () => {
   expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
 });
 
+it('leaves an item that is no longer sold out of every total', async () => {
+  await renderCheckout(buildCart([buildDrug(), buildDrug({ id: 'deleted' })]));
+
+  const amounts = screen.getAllByText(/^ETB \d+$/);
+
+  amounts.forEach(amount => expect(amount).toHaveTextContent('ETB 200'));
+});
+
 it('repeats a completed order at the current price', async () => {
   await renderApp({
     user: buildUser('client'),
