@@ -3249,6 +3249,10 @@ components:
           format: double
           description: To the pickup, and to the drop-off after picked_up.
         scheduledAt: { type: string, format: date-time }
+        searchStartsAt:
+          type: string
+          format: date-time
+          description: Only until the search of a scheduled ride starts.
         failure: { $ref: '#/components/schemas/RideFailure' }
         providerName: { type: string, description: Whom to call when the ride fails. }
         providerPhone: { type: string }
