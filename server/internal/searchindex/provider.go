@@ -29,15 +29,20 @@ func RefreshProvider(ctx context.Context, q *db.Queries, providerID uuid.UUID) e
 	if err != nil {
 		return fmt.Errorf("list services of provider %s: %w", providerID, err)
 	}
+	return q.UpdateSearchIndexProvider(ctx, db.UpdateSearchIndexProviderParams{
+		ID:       providerID,
+		Words:    ListProviderWords(provider, serviceNames),
+		SortName: searchtext.Normalize(provider.Name),
+		CityKey:  searchtext.ResolveCityKey(provider.City),
+	})
+}
+
+// ListProviderWords returns the distinct words by which a search finds provider.
+func ListProviderWords(provider db.LockSearchIndexProviderRow, serviceNames []string) []string {
 	texts := []string{provider.Name, categoryKeywords[provider.Category]}
 	for _, specialty := range provider.Specialties {
 		texts = append(texts, specialtyKeywords[api.Specialty(specialty)])
 	}
 	words := lo.Uniq(searchtext.SplitNameWords(strings.Join(append(texts, serviceNames...), " ")))
-	return q.UpdateSearchIndexProvider(ctx, db.UpdateSearchIndexProviderParams{
-		ID:       providerID,
-		Words:    lo.Slice(words, 0, maxProviderWords),
-		SortName: searchtext.Normalize(provider.Name),
-		CityKey:  searchtext.ResolveCityKey(provider.City),
-	})
+	return lo.Slice(words, 0, maxProviderWords)
 }
