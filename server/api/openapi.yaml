@@ -2915,6 +2915,10 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Booking' }
           description: Up to 20 of the bookings that todayCount counts.
+        overdue:
+          type: array
+          items: { $ref: '#/components/schemas/Booking' }
+          description: Up to 5 appointments of earlier days that are still accepted or in progress, newest first.
     ReviewInput:
       type: object
       required: [ stars ]
