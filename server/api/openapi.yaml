@@ -3086,8 +3086,10 @@ components:
         name: { type: string }
         price: { $ref: '#/components/schemas/Money' }
         stock: { type: integer }
+        prescriptionOnly: { type: boolean }
         previousPrice: { $ref: '#/components/schemas/Money' }
         previousStock: { type: integer }
+        previousPrescriptionOnly: { type: boolean }
         rejection: { $ref: '#/components/schemas/ImportRejection' }
         value: { type: string, description: The rejected cell. }
         relatedRowNumber:
@@ -3108,6 +3110,9 @@ components:
         - rows
       properties:
         isApplied: { type: boolean }
+        worksheetName:
+          type: string
+          description: The worksheet that was read, when the workbook shows several.
         headerRowNumber: { type: integer, description: 0 when the file has no header row. }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         columnMapping: { $ref: '#/components/schemas/ColumnMapping' }
@@ -3119,7 +3124,7 @@ components:
         rows:
           type: array
           items: { $ref: '#/components/schemas/ImportRow' }
-          description: Every rejected row, and the first 100 of each other status.
+          description: Every row that is rejected or clears prescriptionOnly, and the first 100 of each status.
     CatalogImportForm:
       type: object
       required: [ file ]
