@@ -3350,6 +3350,9 @@ components:
         providerId: { type: string, format: uuid }
         providerName: { type: string }
         status: { $ref: '#/components/schemas/FleetLinkStatus' }
+        isProviderUnverified:
+          type: boolean
+          description: True while the provider is not verified; its ambulances then get no offers.
     FleetLinkRequest:
       type: object
       required: [ providerId ]
