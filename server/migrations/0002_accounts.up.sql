@@ -40,6 +40,7 @@ CREATE TABLE registrations (
     language user_language NOT NULL,
     expires_at timestamptz NOT NULL
 );
+CREATE INDEX registrations_phone ON registrations (phone);
 CREATE INDEX registrations_expiry ON registrations (expires_at);
 
 CREATE TABLE verification_codes (

@@ -15,6 +15,7 @@ CREATE TABLE notifications (
     booking_id uuid REFERENCES bookings,
     last_booking_event_id bigint NOT NULL DEFAULT 0, -- the end of the booking's timeline at created_at
     subject_name text,
+    subject_user_id uuid REFERENCES users, -- the account whose deletion erases subject_name
     slot_start timestamptz,
     created_at timestamptz NOT NULL,
     read_at timestamptz,
@@ -23,8 +24,6 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_user ON notifications (user_id, sequence_number);
 CREATE INDEX notifications_unread ON notifications (user_id, booking_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_email_due ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
--- Account deletion finds the entries that name the user through these two.
-CREATE INDEX notifications_booking ON notifications (booking_id) WHERE booking_id IS NOT NULL;
-CREATE INDEX notifications_subject ON notifications (subject_name) WHERE booking_id IS NULL;
+CREATE INDEX notifications_subject ON notifications (subject_user_id) WHERE subject_user_id IS NOT NULL;
 
 CREATE INDEX users_notified_admins ON users (id) WHERE role = 'admin';

@@ -30,7 +30,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input api.Us
 }
 
 // EraseUser marks userID as deleted, clears its profile, frees its phone, and deletes its codes, sessions,
-// family members and addresses.
+// unverified registrations, family members and addresses.
 func (s *Service) EraseUser(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	if err := tx.EraseAccount(ctx, userID); err != nil {
 		return fmt.Errorf("erase user: %w", err)

@@ -31,7 +31,6 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, password string)
 	})
 }
 
-// erasePersonalData erases the account last, because the inbox entries are found by its name.
 func (s *Service) erasePersonalData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, account db.LockAccountRow) error {
 	messageParams := db.EraseClientMessagesParams{ClientID: userID, Now: s.Clock.Now()}
 	steps := []struct {

@@ -11,9 +11,11 @@ import (
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apitest"
+	"wanza.et/server/internal/db"
 )
 
 // sendPhoto returns the URL of a photo that sender has attached to a message.
@@ -143,6 +145,19 @@ func TestDelete_LeavesNoPersonalValueOfAProviderInAnyTable(t *testing.T) {
 	deleteAccount(f.pharmacy.User)
 
 	f.assertErased(personalText, f.pharmacy.Phone, f.pharmacy.Email, provider.LicenseNo, provider.AddressText, apitest.SuspensionReason)
+}
+
+func TestDelete_ErasesAnUnverifiedRegistrationOfTheSamePhone(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	require.NoError(t, f.server.DB.InsertRegistration(t.Context(), db.InsertRegistrationParams{
+		ID: uuid.New(), Phone: f.client.Phone, FullName: personalText, Role: api.RoleClient, Language: api.LanguageEn,
+		ExpiresAt: apitest.StartTime.Add(time.Hour),
+	}))
+
+	deleteAccount(f.client)
+
+	f.assertErased(personalText, f.client.Phone)
 }
 
 func TestDelete_KeepsAnErasedAmbulanceBookingReadable(t *testing.T) {

@@ -58,8 +58,10 @@ func (s *Service) notifyParties(ctx context.Context, tx *postgres.Tx, booking *r
 		switch {
 		case recipient == api.PartyClient:
 			entry.UserID, entry.SubjectName = booking.ClientID, lo.FromPtr(booking.Provider).Name
+			entry.SubjectUserID = booking.OwnerDriverUserID
 		case booking.ProviderUserID != uuid.Nil:
 			entry.UserID, entry.SubjectName = booking.ProviderUserID, booking.Client.Name
+			entry.SubjectUserID = &booking.ClientID
 		default:
 			continue
 		}

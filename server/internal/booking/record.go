@@ -23,6 +23,8 @@ type record struct {
 	// ProviderUserID is uuid.Nil without a Provider, for a deleted one, and for an independent
 	// ambulance: its owner is a driver, and drivers never see a booking.
 	ProviderUserID uuid.UUID
+	// OwnerDriverUserID is the driver whom an independent ambulance is named after, and otherwise nil.
+	OwnerDriverUserID *uuid.UUID
 	// HasInactiveParty is true when the client or the provider is suspended or deleted.
 	HasInactiveParty bool
 	// AcceptsMessages is true when both parties have an account that could read one.
@@ -98,6 +100,8 @@ func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	if parties.HasProviderAccount {
 		booking.ProviderUserID = *parties.OwnerUserID
 		booking.AcceptsMessages = parties.ClientStatus != api.UserStatusDeleted
+	} else if row.Kind == api.BookingKindAmbulance {
+		booking.OwnerDriverUserID = parties.OwnerUserID
 	}
 	if parties.PhotoUploadID != nil {
 		booking.Provider.PhotoURL = new(upload.FormatURL(*parties.PhotoUploadID))

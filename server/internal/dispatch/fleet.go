@@ -27,7 +27,10 @@ func (s *Service) RequestFleetLink(ctx context.Context, driverID, providerID uui
 		if err != nil {
 			return err
 		}
-		return s.notifyAboutLink(ctx, tx, ownerUserID, api.NotificationTypeFleetRequested, profile.FullName)
+		return s.Notifications.Notify(ctx, tx, notification.Entry{
+			UserID: ownerUserID, Type: api.NotificationTypeFleetRequested,
+			SubjectName: profile.FullName, SubjectUserID: &profile.Driver.UserID,
+		})
 	})
 }
 
@@ -111,6 +114,6 @@ func (s *Service) saveFleetLink(ctx context.Context, tx *postgres.Tx, driver db.
 	return s.syncOperator(ctx, tx, driver.ID)
 }
 
-func (s *Service) notifyAboutLink(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, entryType api.NotificationType, otherName string) error {
-	return s.Notifications.Notify(ctx, tx, notification.Entry{UserID: userID, Type: entryType, SubjectName: otherName})
+func (s *Service) notifyAboutLink(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, entryType api.NotificationType, fleetName string) error {
+	return s.Notifications.Notify(ctx, tx, notification.Entry{UserID: userID, Type: entryType, SubjectName: fleetName})
 }

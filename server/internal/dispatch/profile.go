@@ -66,7 +66,7 @@ func (s *Service) saveProfile(ctx context.Context, tx *postgres.Tx, userID uuid.
 	if err := s.HandleDriverStatusChange(ctx, tx, profile.ID); err != nil || !entersQueue {
 		return profile.ID, err
 	}
-	return profile.ID, s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeApplicationSubmitted, account.FullName)
+	return profile.ID, s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeApplicationSubmitted, userID, account.FullName)
 }
 
 // mergeInput returns the row to store. current is the zero Driver before the first application.

@@ -101,7 +101,11 @@ func (s *Service) updateInboxes(ctx context.Context, tx *postgres.Tx, conversati
 	if err != nil {
 		return fmt.Errorf("delete message notifications: %w", err)
 	}
-	return s.Notifications.Notify(ctx, tx, notification.Entry{
+	entry := notification.Entry{
 		UserID: recipient.userID, Type: api.NotificationTypeMessageReceived, BookingID: &bookingID, SubjectName: sender.name,
-	})
+	}
+	if sender.party == api.PartyClient {
+		entry.SubjectUserID = &sender.userID
+	}
+	return s.Notifications.Notify(ctx, tx, entry)
 }

@@ -22,14 +22,17 @@ type Entry struct {
 	BookingID *uuid.UUID
 	// SubjectName names the other party of the booking or fleet link, or the applicant.
 	SubjectName string
-	SlotStart   *time.Time
+	// SubjectUserID is the account whose deletion erases SubjectName. Set it whenever that can be a person's name.
+	SubjectUserID *uuid.UUID
+	SlotStart     *time.Time
 }
 
 // Notify adds entry to its user's inbox, and publishes notification:new once tx has committed.
 func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) error {
 	row := db.InsertNotificationParams{
 		ID: uuid.New(), UserID: entry.UserID, Type: entry.Type, BookingID: entry.BookingID,
-		SubjectName: lo.EmptyableToPtr(entry.SubjectName), SlotStart: entry.SlotStart, CreatedAt: s.Clock.Now(),
+		SubjectName: lo.EmptyableToPtr(entry.SubjectName), SubjectUserID: entry.SubjectUserID,
+		SlotStart: entry.SlotStart, CreatedAt: s.Clock.Now(),
 	}
 	if isRequestOrAnswer(entry.Type) {
 		row.EmailDueAt = new(row.CreatedAt.Add(emailDelay))
@@ -47,22 +50,24 @@ func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) erro
 	return nil
 }
 
-// NotifyAdmins adds an entry to the inbox of every active admin.
-func (s *Service) NotifyAdmins(ctx context.Context, tx *postgres.Tx, notificationType api.NotificationType, subjectName string) error {
+// NotifyAdmins adds an entry about subjectUserID to the inbox of every active admin.
+func (s *Service) NotifyAdmins(
+	ctx context.Context, tx *postgres.Tx, notificationType api.NotificationType, subjectUserID uuid.UUID, subjectName string,
+) error {
 	adminIDs, err := tx.ListNotifiedAdminIDs(ctx)
 	if err != nil {
 		return fmt.Errorf("list admins: %w", err)
 	}
 	for _, adminID := range adminIDs {
-		if err := s.Notify(ctx, tx, Entry{UserID: adminID, Type: notificationType, SubjectName: subjectName}); err != nil {
+		entry := Entry{UserID: adminID, Type: notificationType, SubjectName: subjectName, SubjectUserID: &subjectUserID}
+		if err := s.Notify(ctx, tx, entry); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// EraseUser deletes userID's inbox and removes its name from other inboxes. Call it while the user's row
-// still has that name.
+// EraseUser deletes userID's inbox and removes its current and former names from other inboxes.
 func EraseUser(ctx context.Context, q *db.Queries, userID uuid.UUID) error {
 	if err := q.DeleteNotificationsOfUser(ctx, userID); err != nil {
 		return fmt.Errorf("delete notifications: %w", err)

@@ -112,5 +112,5 @@ func needsApproval(before, after db.Provider) bool {
 }
 
 func (s *Service) notifyAdmins(ctx context.Context, tx *postgres.Tx, row db.Provider) error {
-	return s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeApplicationSubmitted, row.Name)
+	return s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeApplicationSubmitted, row.OwnerUserID, row.Name)
 }

@@ -49,7 +49,7 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input api.Re
 		if err := checkOpenReportLimit(ctx, tx, reporterID); err != nil {
 			return api.Report{}, err
 		}
-		return ToAPIReport(row), s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeReportSubmitted, row.SubjectName)
+		return ToAPIReport(row), s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeReportSubmitted, row.SubjectUserID, row.SubjectName)
 	})
 }
 

@@ -33,7 +33,10 @@ WHERE id = @id AND status <> 'deleted';
 
 -- name: EraseAccount :exec
 WITH deleted_family_members AS (DELETE FROM family_members WHERE family_members.user_id = @id),
-     deleted_addresses AS (DELETE FROM addresses WHERE addresses.user_id = @id)
+     deleted_addresses AS (DELETE FROM addresses WHERE addresses.user_id = @id),
+     deleted_registrations AS (
+         DELETE FROM registrations USING users AS erased WHERE erased.id = @id AND registrations.phone = erased.phone
+     )
 UPDATE users
 SET status = 'deleted', status_reason = NULL, phone = NULL, email = '', full_name = '', password_hash = ''
 WHERE users.id = @id;

@@ -35,12 +35,7 @@ SET license_no = '', license_upload_id = NULL, photo_upload_id = NULL, lat = 0, 
 WHERE providers.id = @provider_id;
 
 -- name: EraseProviderName :exec
--- Inbox entries are matched by name, because a withdrawal clears the booking's provider_id.
-WITH erased_entries AS (
-    UPDATE notifications SET subject_name = NULL
-    WHERE subject_name = (SELECT erased.name FROM providers AS erased WHERE erased.id = @provider_id)
-      AND booking_id IN (SELECT bookings.id FROM bookings WHERE kind = 'ambulance')
-), deleted_words AS (
+WITH deleted_words AS (
     DELETE FROM search_vocabulary
     WHERE word IN (SELECT unnest(tsvector_to_array(erased.search_words)) FROM providers AS erased WHERE erased.id = @provider_id)
       AND NOT EXISTS (

@@ -1,7 +1,8 @@
 -- name: InsertNotification :exec
-INSERT INTO notifications (id, user_id, type, booking_id, subject_name, slot_start, created_at, email_due_at, last_booking_event_id)
-VALUES (
-    @id, @user_id, @type, sqlc.narg(booking_id), @subject_name, @slot_start, @created_at, @email_due_at,
+INSERT INTO notifications (
+    id, user_id, type, booking_id, subject_name, subject_user_id, slot_start, created_at, email_due_at, last_booking_event_id
+) VALUES (
+    @id, @user_id, @type, sqlc.narg(booking_id), @subject_name, @subject_user_id, @slot_start, @created_at, @email_due_at,
     (SELECT coalesce(max(booking_events.id), 0) FROM booking_events WHERE booking_events.booking_id = sqlc.narg(booking_id))
 );
 
@@ -70,11 +71,4 @@ WHERE user_id = @user_id AND read_at IS NULL AND email_due_at IS NOT NULL AND cr
 DELETE FROM notifications WHERE user_id = @user_id;
 
 -- name: EraseNotificationSubject :exec
-UPDATE notifications SET subject_name = NULL
-WHERE notifications.id IN (
-    SELECT entry.id FROM notifications AS entry JOIN bookings ON bookings.id = entry.booking_id
-    WHERE bookings.client_id = @user_id
-    UNION ALL
-    SELECT entry.id FROM notifications AS entry JOIN users ON users.full_name = entry.subject_name
-    WHERE users.id = @user_id AND entry.booking_id IS NULL
-);
+UPDATE notifications SET subject_name = NULL, subject_user_id = NULL WHERE subject_user_id = @user_id::uuid;
