@@ -10,6 +10,7 @@ import driver from './driver.json';
 import inbox from './inbox.json';
 import location from './location.json';
 import message from './message.json';
+import notificationChannel from './notificationChannel.json';
 import order from './order.json';
 import photo from './photo.json';
 import profile from './profile.json';
@@ -32,6 +33,7 @@ export const en = {
   inbox,
   location,
   message,
+  notificationChannel,
   order,
   photo,
   profile,

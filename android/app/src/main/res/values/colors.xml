@@ -1,0 +1,4 @@
+<resources>
+    <!-- colors.primary in src/styles/theme.ts -->
+    <color name="primary">#007676</color>
+</resources>

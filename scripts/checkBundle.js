@@ -1,0 +1,71 @@
+// Builds one platform's production bundle, checks its size and content, and compiles it with hermesc.
+const assert = require('node:assert/strict');
+const { execFileSync } = require('node:child_process');
+const fs = require('node:fs');
+const path = require('node:path');
+const { PROJECT_ROOT, createOutputDirectory, runReactNative } = require('./reactNativeCli');
+
+const MAX_BUNDLE_BYTES = 6_000_000;
+const TEST_LOGIN_MARKER = 'wanza-dev';
+const FORBIDDEN_SOURCE = /^(dev|e2e|test)\/|node_modules\/(react-native-web|react-dom)\//;
+const HERMESC_BY_HOST = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function buildBundle(platform) {
+  const bundlePath = path.join(createOutputDirectory(platform), 'index.bundle');
+  runReactNative('bundle', {
+    platform,
+    dev: 'false',
+    minify: 'true',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+    'sourcemap-sources-root': PROJECT_ROOT,
+  });
+  return bundlePath;
+}
+
+function checkContent(bundlePath) {
+  const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sourcePaths = sources.map(source => source.replaceAll(path.sep, '/'));
+  assert(sourcePaths.includes('src/App.tsx'), `${bundlePath}.map does not list src/App.tsx`);
+  for (const sourcePath of sourcePaths) {
+    assert(!FORBIDDEN_SOURCE.test(sourcePath), `${bundlePath} includes ${sourcePath}`);
+  }
+  const bundle = fs.readFileSync(bundlePath);
+  assert(!bundle.includes(TEST_LOGIN_MARKER), `${bundlePath} contains "${TEST_LOGIN_MARKER}"`);
+  assert(
+    bundle.length < MAX_BUNDLE_BYTES,
+    `${bundlePath} has ${bundle.length} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
+  );
+}
+
+function compileBytecode(bundlePath) {
+  const hermescPath = path.join(
+    PROJECT_ROOT,
+    'node_modules/hermes-compiler/hermesc',
+    HERMESC_BY_HOST[process.platform],
+  );
+  const bytecodePath = `${bundlePath}.hbc`;
+  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  return bytecodePath;
+}
+
+function formatFileSize(filePath) {
+  return `${(fs.statSync(filePath).size / 1e6).toFixed(2)} MB`;
+}
+
+function checkBundle(platform) {
+  assert(['android', 'ios'].includes(platform), `platform must be android or ios, not ${platform}`);
+  const bundlePath = buildBundle(platform);
+  checkContent(bundlePath);
+  const bytecodePath = compileBytecode(bundlePath);
+  console.log(
+    `${platform}: bundle ${formatFileSize(bundlePath)}, bytecode ${formatFileSize(bytecodePath)}`,
+  );
+}
+
+checkBundle(process.argv[2]);
