@@ -38,11 +38,11 @@ export function useAttachments(purpose: UploadPurpose, initialUrls: string[] = [
       setItems(current => current.map(item => (item.id === id ? { ...item, ...change } : item)));
     update({ progress: 0, error: undefined });
     fileTransfer
-      .upload<Upload>('/uploads', {
-        file,
-        fields: { purpose },
-        onProgress: progress => update({ progress }),
-      })
+      .upload<Upload>(
+        '/uploads',
+        { file, fields: { purpose }, onProgress: progress => update({ progress }) },
+        { idempotencyKey: id },
+      )
       .then(
         ({ url }) => update({ url }),
         error => update({ error }),

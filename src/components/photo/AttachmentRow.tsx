@@ -20,6 +20,7 @@ import {
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const PREVIEW_SIZE = 48;
+const PDF_CONTENT_TYPE = 'application/pdf';
 
 interface AttachmentRowProps {
   attachments: Attachments;
@@ -35,7 +36,9 @@ export function AttachmentRow({ attachments, index }: AttachmentRowProps): React
     <Row $gap={8} style={styles.row}>
       <Preview attachment={attachment} label={label} />
       <Stack $fill $gap={2}>
-        <AppText preset="label">{label}</AppText>
+        <AppText preset="label" numberOfLines={1} ellipsizeMode="middle">
+          {attachment.file?.contentType === PDF_CONTENT_TYPE ? attachment.file.name : label}
+        </AppText>
         <UploadStatus attachment={attachment} />
       </Stack>
       {attachment.error ? (
@@ -62,7 +65,7 @@ function Preview({
   attachment: Attachment;
   label: string;
 }): ReactElement {
-  if (file?.contentType === 'application/pdf') {
+  if (file?.contentType === PDF_CONTENT_TYPE) {
     return <IconTile icon={FileText} size={PREVIEW_SIZE} />;
   }
   if (url && !file) {

@@ -1,10 +1,13 @@
 import type { LocalFile, PlatformServices, UploadRequest } from '../platform/types';
 import { ApiError } from './ApiError';
+import type { RequestOptions } from './httpClient';
 import type { TokenManager } from './TokenManager';
+
+type UploadForm = Omit<UploadRequest, 'url' | 'headers'>;
 
 /** Authorized uploads and downloads, which stream through the platform and not through axios. */
 export interface FileTransfer {
-  upload<Result>(path: string, form: Omit<UploadRequest, 'url' | 'headers'>): Promise<Result>;
+  upload<Result>(path: string, form: UploadForm, options?: RequestOptions): Promise<Result>;
   download(path: string, fileName: string): Promise<LocalFile>;
 }
 
@@ -27,8 +30,12 @@ export function createFileTransfer(
   tokens: TokenManager,
 ): FileTransfer {
   return {
-    upload: <Result>(path: string, form: Omit<UploadRequest, 'url' | 'headers'>) =>
-      tokens.authorize(async headers => {
+    upload: <Result>(path: string, form: UploadForm, { idempotencyKey }: RequestOptions = {}) =>
+      tokens.authorize(async authorization => {
+        const headers = {
+          ...authorization,
+          ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+        };
         const request = { ...form, url: config.apiUrl + path, headers };
         const { status, body } = await files.upload(request).catch(throwNetworkFailure);
         const result = parseJson(body);
