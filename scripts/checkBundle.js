@@ -23,14 +23,15 @@ function buildBundle(platform) {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
-    'sourcemap-sources-root': PROJECT_ROOT,
   });
   return bundlePath;
 }
 
 function checkContent(bundlePath) {
   const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
-  const sourcePaths = sources.map(source => source.replaceAll(path.sep, '/'));
+  const sourcePaths = sources.map(source =>
+    path.relative(PROJECT_ROOT, source).replaceAll(path.sep, '/'),
+  );
   assert(sourcePaths.includes('src/App.tsx'), `${bundlePath}.map does not list src/App.tsx`);
   for (const sourcePath of sourcePaths) {
     assert(!FORBIDDEN_SOURCE.test(sourcePath), `${bundlePath} includes ${sourcePath}`);

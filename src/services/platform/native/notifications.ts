@@ -4,7 +4,10 @@ import { prepareChannel } from './notificationChannels';
 import { registerPressHandlers } from './notificationPresses';
 import { createSerialQueue } from './serialQueue';
 
-async function buildNotification({ channel, ...content }: LocalNotification): Promise<Notification> {
+async function buildNotification({
+  channel,
+  ...content
+}: LocalNotification): Promise<Notification> {
   return {
     ...content,
     // A looping sound stops when the notification is cancelled or the user opens the shade.
@@ -17,7 +20,10 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   await notifee.displayNotification(await buildNotification(notification));
 }
 
-async function scheduleNotification(notification: LocalNotification, timestamp: number): Promise<void> {
+async function scheduleNotification(
+  notification: LocalNotification,
+  timestamp: number,
+): Promise<void> {
   await notifee.createTriggerNotification(await buildNotification(notification), {
     type: TriggerType.TIMESTAMP,
     timestamp,
@@ -32,7 +38,8 @@ export function createNotificationService(): NotificationService {
   const enqueue = createSerialQueue();
   return {
     show: notification => enqueue(() => showNotification(notification)),
-    schedule: (notification, timestamp) => enqueue(() => scheduleNotification(notification, timestamp)),
+    schedule: (notification, timestamp) =>
+      enqueue(() => scheduleNotification(notification, timestamp)),
     listScheduledIds: () => enqueue(() => notifee.getTriggerNotificationIds()),
     cancel: id => enqueue(() => notifee.cancelNotification(id)),
     cancelAll: () => enqueue(() => notifee.cancelAllNotifications()),

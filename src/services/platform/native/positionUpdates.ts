@@ -44,7 +44,10 @@ export function startPositionUpdates(observer: PositionObserver): Unsubscribe {
   }
 
   // The library uses Android's LocationManager on a phone without Play services.
-  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'playServices' });
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    locationProvider: 'playServices',
+  });
   startWatch();
   return stopWatch;
 }
