@@ -63,6 +63,9 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	defer instance.Close()
+	if err := instance.Services.DB.CheckMigrations(ctx); err != nil {
+		return err
+	}
 	return instance.Serve(ctx)
 }
 

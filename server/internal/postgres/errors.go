@@ -3,8 +3,11 @@ package postgres
 import (
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"strings"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
@@ -28,6 +31,20 @@ func MapNotFound(err error, resource string) error {
 func ViolatesConstraint(err error, name string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && pgError.ConstraintName == name
+}
+
+// IsUnavailable reports whether err is a refused or lost connection, or a PostgreSQL that is shutting down or
+// out of resources. A later retry can succeed.
+func IsUnavailable(err error) bool {
+	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError {
+		return true
+	}
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return pgerrcode.IsConnectionException(pgError.Code) || pgerrcode.IsOperatorIntervention(pgError.Code) ||
+			pgerrcode.IsInsufficientResources(pgError.Code)
+	}
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError || pgconn.Timeout(err) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }
 
 // NewUnreachableError describes a failed connection on one line and names the setting to correct.

@@ -13,7 +13,11 @@ import (
 	"wanza.et/server/internal/db"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// pgxpool pings an idle connection before it hands it out, by default without a timeout.
+	pingTimeout = 2 * time.Second
+)
 
 // DB runs the generated queries on the pool, outside a transaction.
 type DB struct {
@@ -28,7 +32,10 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	poolConfig.PingTimeout = pingTimeout
 	parameters := poolConfig.ConnConfig.RuntimeParams
+	// An instance that loses power would otherwise hold its row locks until TCP keepalive notices.
+	parameters["idle_in_transaction_session_timeout"] = "60s"
 	parameters["random_page_cost"] = "1.1"
 	// Compiling a query or starting parallel workers costs more than any query of the server takes.
 	parameters["jit"] = "off"

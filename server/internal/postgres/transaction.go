@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"time"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
@@ -9,7 +10,10 @@ import (
 	"wanza.et/server/internal/db"
 )
 
-const maxTransactionAttempts = 3
+const (
+	maxTransactionAttempts = 3
+	commitTimeout          = 30 * time.Second
+)
 
 // Tx runs the generated queries inside one transaction.
 type Tx struct {
@@ -28,22 +32,33 @@ func (tx *Tx) AfterCommit(callback func()) {
 // so run must leave all effects outside PostgreSQL to AfterCommit.
 func (d *DB) RunInTx(ctx context.Context, run func(tx *Tx) error) error {
 	for attempt := 1; ; attempt++ {
-		var tx Tx
-		err := pgx.BeginFunc(ctx, d.Pool, func(connection pgx.Tx) error {
-			tx = Tx{Queries: d.WithTx(connection), Conn: connection}
-			return run(&tx)
-		})
-		if hasSQLState(err, pgerrcode.DeadlockDetected) && attempt < maxTransactionAttempts {
-			continue
-		}
-		if err != nil {
+		err := d.attemptTx(ctx, run)
+		if !hasSQLState(err, pgerrcode.DeadlockDetected) || attempt == maxTransactionAttempts {
 			return err
 		}
-		for _, callback := range tx.afterCommit {
-			callback()
-		}
-		return nil
 	}
+}
+
+func (d *DB) attemptTx(ctx context.Context, run func(tx *Tx) error) error {
+	connection, err := d.Pool.Begin(ctx)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = connection.Rollback(ctx) }() // It does nothing after a commit, and closes the connection on failure.
+	tx := &Tx{Queries: d.WithTx(connection), Conn: connection}
+	if err := run(tx); err != nil {
+		return err
+	}
+	// pgx reports a cancelled COMMIT as an error even when it succeeded, which would skip the callbacks.
+	commitContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), commitTimeout)
+	defer cancel()
+	if err := connection.Commit(commitContext); err != nil {
+		return err
+	}
+	for _, callback := range tx.afterCommit {
+		callback()
+	}
+	return nil
 }
 
 // QueryInTx is RunInTx for a function that has a result.
