@@ -50,14 +50,14 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string, idemp
 // Logout revokes the session of refreshToken, also when the device missed its last rotation.
 // An unknown token is not an error.
 func (s *Service) Logout(ctx context.Context, refreshToken string) error {
-	userID, err := s.DB.DeleteSessionByToken(ctx, [][]byte{hashToken(refreshToken), hashToken(s.deriveNextToken(refreshToken))})
+	session, err := s.DB.DeleteSessionByToken(ctx, [][]byte{hashToken(refreshToken), hashToken(s.deriveNextToken(refreshToken))})
 	if postgres.IsNoRows(err) {
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
-	s.Events.Disconnect(userID, uuid.Nil) // The devices that are still signed in reconnect.
+	s.Events.DisconnectSession(session.UserID, session.ID)
 	return nil
 }
 

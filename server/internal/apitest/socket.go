@@ -54,6 +54,20 @@ func WaitForEvent[T any](socket *Socket, eventType api.EventType) T {
 	}
 }
 
+// RequireOpen fails the test unless the server echoes two heartbeats. A closing socket may still echo one.
+func (s *Socket) RequireOpen() {
+	s.t.Helper()
+	const heartbeat = "ping"
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(socketTimeout)))
+	for range 2 {
+		err := s.connection.WriteMessage(websocket.TextMessage, []byte(heartbeat))
+		for frame := []byte(nil); err == nil && string(frame) != heartbeat; {
+			_, frame, err = s.connection.ReadMessage()
+		}
+		require.NoError(s.t, err)
+	}
+}
+
 // RequireClosed fails the test unless the server closes the socket.
 func (s *Socket) RequireClosed() {
 	s.t.Helper()

@@ -35,8 +35,9 @@ type App struct {
 	Services *httpapi.Handler
 	Jobs     []jobs.Job
 
-	config    config.Config
-	scheduler *jobs.Scheduler
+	config      config.Config
+	scheduler   *jobs.Scheduler
+	redisClient *redis.Client
 }
 
 // New connects to PostgreSQL and builds the services. It does not need Redis to answer. Call Close when done.
@@ -47,6 +48,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
 	redisOptions.ContextTimeoutEnabled = true
+	redisOptions.DialerRetries = 1 // go-redis would multiply each command's 4 attempts by 5 dials.
 	if err := os.MkdirAll(options.Config.UploadDirectory, 0o700); err != nil {
 		return nil, fmt.Errorf("create UPLOAD_DIRECTORY: %w", err)
 	}
@@ -59,8 +61,8 @@ func New(ctx context.Context, options Options) (*App, error) {
 	// Instances share a queue and a channel exactly when they share a database.
 	namespace := "wanza:" + database.Pool.Config().ConnConfig.Database
 	scheduler := jobs.NewScheduler(redisClient, namespace)
-	services := newServices(options, database, redisClient, realtime.NewHub(redisClient, namespace), scheduler)
-	instance := &App{Services: services, Jobs: listJobs(services), config: options.Config, scheduler: scheduler}
+	services := newServices(options, database, realtime.NewHub(redisClient, namespace), scheduler)
+	instance := &App{Services: services, Jobs: listJobs(services), config: options.Config, scheduler: scheduler, redisClient: redisClient}
 	if instance.Router, err = httpapi.NewRouter(services); err != nil {
 		instance.Close()
 		return nil, err
@@ -70,7 +72,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 
 // CheckRedis returns an error that names the setting to correct when Redis does not answer.
 func (a *App) CheckRedis(ctx context.Context) error {
-	if err := a.Services.Redis.Ping(ctx).Err(); err != nil {
+	if err := a.redisClient.Ping(ctx).Err(); err != nil {
 		return fmt.Errorf("cannot connect to Redis; start it or set REDIS_URL: %w", err)
 	}
 	return nil
@@ -79,6 +81,6 @@ func (a *App) CheckRedis(ctx context.Context) error {
 // Close waits for background emails and releases the connections to PostgreSQL and Redis.
 func (a *App) Close() {
 	a.Services.Accounts.WaitForEmails()
-	_ = a.Services.Redis.Close()
+	_ = a.redisClient.Close()
 	a.Services.DB.Pool.Close()
 }

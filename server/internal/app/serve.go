@@ -10,14 +10,17 @@ import (
 	"time"
 
 	"golang.org/x/sync/errgroup"
+
+	"wanza.et/server/internal/httpapi"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// transferTimeout lets a 10 MB file cross a slow mobile link.
-	transferTimeout = 5 * time.Minute
+	// readTimeout covers a JSON body. An authorized upload extends it to httpapi.FileTransferTimeout.
+	readTimeout     = 30 * time.Second
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 15 * time.Second
+	maxHeaderBytes  = 32 << 10
 )
 
 // Serve runs the HTTP server and the workers until ctx ends, and then lets running requests finish.
@@ -30,8 +33,13 @@ func (a *App) Serve(ctx context.Context) error {
 	group.Go(func() error { return a.RunWorkers(workerContext) })
 	group.Go(func() error {
 		defer stopWorkers()
-		return serveHTTP(ctx, a.config.HTTPAddr, a.Router)
+		return serveHTTP(ctx, "HTTP_ADDR", a.config.HTTPAddr, a.Router)
 	})
+	if a.config.MetricsAddr != "" {
+		group.Go(func() error {
+			return serveHTTP(ctx, "METRICS_ADDR", a.config.MetricsAddr, a.Services.Metrics.NewHandler())
+		})
+	}
 	if err := a.CheckRedis(ctx); err != nil && ctx.Err() == nil {
 		slog.Warn("running without Redis", "error", err)
 	}
@@ -46,18 +54,19 @@ func (a *App) RunWorkers(ctx context.Context) error {
 	return group.Wait()
 }
 
-func serveHTTP(ctx context.Context, address string, handler http.Handler) error {
+func serveHTTP(ctx context.Context, settingName, address string, handler http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return fmt.Errorf("open HTTP listener: %w", err)
+		return fmt.Errorf("listen on %s: %w", settingName, err)
 	}
-	slog.Info("listening", "address", listener.Addr().String())
+	slog.Info("listening", "address", listener.Addr().String(), "setting", settingName)
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       transferTimeout,
-		WriteTimeout:      transferTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      httpapi.FileTransferTimeout,
 		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {

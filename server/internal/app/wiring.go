@@ -1,10 +1,6 @@
 package app
 
 import (
-	"slices"
-
-	"github.com/redis/go-redis/v9"
-
 	"wanza.et/server/internal/account"
 	"wanza.et/server/internal/accountlifecycle"
 	"wanza.et/server/internal/admin"
@@ -15,6 +11,7 @@ import (
 	"wanza.et/server/internal/httpapi"
 	"wanza.et/server/internal/jobs"
 	"wanza.et/server/internal/message"
+	"wanza.et/server/internal/metrics"
 	"wanza.et/server/internal/notification"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/provider"
@@ -27,9 +24,9 @@ import (
 	"wanza.et/server/internal/upload"
 )
 
-func newServices(options Options, database *postgres.DB, redisClient *redis.Client, events *realtime.Hub, scheduler *jobs.Scheduler) *httpapi.Handler {
+func newServices(options Options, database *postgres.DB, events *realtime.Hub, scheduler *jobs.Scheduler) *httpapi.Handler {
 	clock := options.Clock
-	s := &httpapi.Handler{DB: database, Redis: redisClient, Events: events}
+	s := &httpapi.Handler{DB: database, Events: events, Metrics: metrics.New(database.Pool, events)}
 	s.Authenticator = &auth.Authenticator{DB: database, Clock: clock, Secret: []byte(options.Config.JWTSecret)}
 	s.Accounts = &account.Service{
 		DB: database, Clock: clock, Events: events,
@@ -59,8 +56,4 @@ func newServices(options Options, database *postgres.DB, redisClient *redis.Clie
 		Notifications: s.Notifications, Dispatch: s.Dispatch, Lifecycle: s.Lifecycle,
 	}
 	return s
-}
-
-func listJobs(s *httpapi.Handler) []jobs.Job {
-	return slices.Concat(s.Bookings.ListJobs(), s.Notifications.ListJobs(), s.Accounts.ListJobs(), s.Uploads.ListJobs())
 }

@@ -14,6 +14,7 @@ type Config struct {
 	DatabaseURL     string `env:"DATABASE_URL,notEmpty"`
 	RedisURL        string `env:"REDIS_URL,notEmpty"`
 	HTTPAddr        string `env:"HTTP_ADDR,notEmpty"`
+	MetricsAddr     string `env:"METRICS_ADDR"` // Empty disables the metrics listener.
 	JWTSecret       string `env:"JWT_SECRET,notEmpty"`
 	UploadDirectory string `env:"UPLOAD_DIRECTORY,notEmpty"`
 	SMTP            SMTP   `envPrefix:"SMTP_"`

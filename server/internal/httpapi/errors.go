@@ -8,6 +8,7 @@ import (
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/postgres"
 )
 
 // statusClientClosedRequest is nginx's status for a caller that disconnected. It only reaches the log.
@@ -39,6 +40,10 @@ func writeError(writer http.ResponseWriter, request *http.Request, err error) {
 		status = statusClientClosedRequest
 	} else {
 		slog.Error("request failed", "method", request.Method, "route", getRoutePattern(request), "error", err)
+		if postgres.IsUnavailable(err) {
+			status = http.StatusServiceUnavailable
+			body.Message = "the database is unavailable"
+		}
 	}
 	writer.Header().Set("Content-Type", "application/json")
 	writer.WriteHeader(status)

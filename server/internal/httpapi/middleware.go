@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -11,17 +12,25 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 )
 
-// logRequests logs the route pattern and never the URL, whose ids and query hold personal data.
-func logRequests(next http.Handler) http.Handler {
+// observeRequests logs and counts the route pattern and never the URL, whose ids and query hold personal data.
+func (h *Handler) observeRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		startedAt := time.Now()
 		recorder := middleware.NewWrapResponseWriter(writer, request.ProtoMajor)
 		next.ServeHTTP(recorder, request)
+
+		duration := time.Since(startedAt)
+		status := cmp.Or(recorder.Status(), http.StatusSwitchingProtocols) // A WebSocket upgrade bypasses the recorder.
+		method, route := request.Method, getRoutePattern(request)
+		if route == "" {
+			method, route = "other", "unmatched" // Without a route, the method is arbitrary text.
+		}
+		h.Metrics.ObserveRequest(method, route, status, duration)
 		slog.LogAttrs(request.Context(), slog.LevelInfo, "request",
-			slog.String("method", request.Method),
-			slog.String("route", getRoutePattern(request)),
-			slog.Int("status", recorder.Status()),
-			slog.Duration("duration", time.Since(startedAt)))
+			slog.String("method", method),
+			slog.String("route", route),
+			slog.Int("status", status),
+			slog.Duration("duration", duration))
 	})
 }
 

@@ -8,7 +8,6 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/klauspost/compress/gzip"
-	"github.com/redis/go-redis/v9"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/account"
@@ -20,6 +19,7 @@ import (
 	"wanza.et/server/internal/catalog"
 	"wanza.et/server/internal/dispatch"
 	"wanza.et/server/internal/message"
+	"wanza.et/server/internal/metrics"
 	"wanza.et/server/internal/notification"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/provider"
@@ -34,12 +34,10 @@ import (
 
 // Handler implements the generated strict interface, with one file per feature.
 type Handler struct {
-	api.StrictServerInterface
-
 	DB            *postgres.DB
-	Redis         *redis.Client
 	Authenticator *auth.Authenticator
 	Events        *realtime.Hub
+	Metrics       *metrics.Metrics
 
 	Accounts      *account.Service
 	Admin         *admin.Service
@@ -71,7 +69,7 @@ func NewRouter(handler *Handler) (http.Handler, error) {
 	}
 
 	router := chi.NewRouter()
-	router.Use(logRequests, recoverPanics)
+	router.Use(handler.observeRequests, recoverPanics)
 	router.NotFound(writeRouteNotFound)
 	router.MethodNotAllowed(writeRouteNotFound)
 	router.Get("/ws", handler.acceptWebSocket)

@@ -10,17 +10,21 @@ import (
 	"wanza.et/server/internal/realtime"
 )
 
-const readinessTimeout = 2 * time.Second
+const (
+	readinessTimeout           = 2 * time.Second
+	socketAuthorizationTimeout = 10 * time.Second
+)
 
 func (h *Handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
 	return api.GetHealth200Response{}, nil
 }
 
 // GetReadiness stays 200 without Redis, because the server then still takes bookings.
+// It does not wait for Redis either, which would make a load balancer's probe time out.
 func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
-	health := api.Health{Database: h.DB.Pool.Ping(ctx) == nil, Redis: h.Redis.Ping(ctx).Err() == nil}
+	health := api.Health{Database: h.DB.Pool.Ping(ctx) == nil, Redis: h.Events.IsRelayAvailable()}
 	if !health.Database {
 		return api.GetReadiness503JSONResponse(health), nil
 	}
@@ -28,13 +32,25 @@ func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObj
 }
 
 func (h *Handler) acceptWebSocket(writer http.ResponseWriter, request *http.Request) {
-	principal, err := h.Authenticator.Authenticate(request.Context(), realtime.ReadAccessToken(request))
-	if err == nil {
-		err = auth.Authorize(principal, auth.AccessActive)
-	}
+	principal, err := h.authorizeWebSocket(request)
 	if err != nil {
 		writeError(writer, request, err)
 		return
 	}
 	h.Events.Accept(writer, request, principal.UserID, principal.SessionID)
+	// A revocation between the first check and Accept found no socket to close.
+	if _, err := h.authorizeWebSocket(request); err != nil {
+		h.Events.DisconnectSession(principal.UserID, principal.SessionID)
+	}
+}
+
+func (h *Handler) authorizeWebSocket(request *http.Request) (auth.Principal, error) {
+	// After the upgrade, the request's context ends with that one socket, which is not a revocation.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(request.Context()), socketAuthorizationTimeout)
+	defer cancel()
+	principal, err := h.Authenticator.Authenticate(ctx, realtime.ReadAccessToken(request))
+	if err != nil {
+		return principal, err
+	}
+	return principal, auth.Authorize(principal, auth.AccessActive)
 }

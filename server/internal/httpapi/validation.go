@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -16,18 +17,25 @@ import (
 	"wanza.et/server/internal/apperror"
 )
 
+// FileTransferTimeout lets a 10 MB file cross a slow mobile link.
+const FileTransferTimeout = 5 * time.Minute
+
 const (
-	bytesPerMegabyte = 1 << 20
-	maxJSONBytes     = 1 * bytesPerMegabyte
+	idempotencyHeader = "Idempotency-Key"
+	bytesPerMegabyte  = 1 << 20
+	maxJSONBytes      = 1 * bytesPerMegabyte
 )
 
 // validateRequest checks parameters and a JSON body against route. readUploadForm checks a multipart body.
 func validateRequest(writer http.ResponseWriter, request *http.Request, route *routers.Route) error {
 	query := request.URL.Query()
 	for name, values := range query {
-		if text := strings.Join(values, " "); !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+		if !isStorableText(strings.Join(values, " ")) {
 			return newInvalidTextError(name)
 		}
+	}
+	if !isStorableText(request.Header.Get(idempotencyHeader)) {
+		return newInvalidTextError(idempotencyHeader)
 	}
 	requestBody := route.Operation.RequestBody
 	hasJSONBody := requestBody != nil && requestBody.Value.Content["application/json"] != nil
@@ -35,8 +43,10 @@ func validateRequest(writer http.ResponseWriter, request *http.Request, route *r
 		if err := bufferJSONBody(writer, request); err != nil {
 			return err
 		}
-	} else {
+	} else if requestBody != nil {
 		request.Body = http.MaxBytesReader(writer, request.Body, maxMultipartBytes)
+		// This fails only for a writer without a connection, which has no deadline to extend.
+		_ = http.NewResponseController(writer).SetReadDeadline(time.Now().Add(FileTransferTimeout))
 	}
 	return openapi3filter.ValidateRequest(request.Context(), &openapi3filter.RequestValidationInput{
 		Request:     request,
@@ -67,6 +77,10 @@ func bufferJSONBody(writer http.ResponseWriter, request *http.Request) error {
 	}
 	request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
+}
+
+func isStorableText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
 }
 
 // newInvalidTextError refuses text that PostgreSQL cannot store.

@@ -19,6 +19,8 @@ const (
 	UnreadEmail   Kind = "notification:email"
 	AccountPurge  Kind = "account:purge"
 	UploadPurge   Kind = "upload:purge"
+	// SocketRevalidation acts on one instance's sockets, so only the sweep triggers it.
+	SocketRevalidation Kind = "socket:revalidation"
 )
 
 // Job handles one kind of deadline.

@@ -27,6 +27,7 @@ type Scheduler struct {
 
 // NewScheduler returns a scheduler for the asynq queue named queue.
 func NewScheduler(redisClient *redis.Client, queue string) *Scheduler {
+	redisClient.AddHook(scriptBackoffHook{})
 	return &Scheduler{redisClient: redisClient, queue: queue, triggers: make(chan trigger, triggerBufferSize)}
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -14,6 +15,8 @@ const (
 	workerConcurrency = 4
 	// asynq's defaults of 1 s and 5 s would lengthen a 60 s offer by up to a tenth.
 	taskCheckInterval = 250 * time.Millisecond
+	// pgx has no query timeout, so without runTimeout one stalled connection would stop a sweep.
+	runTimeout = time.Minute
 )
 
 // Run enqueues scheduled tasks, processes due ones and sweeps, until ctx ends.
@@ -60,8 +63,16 @@ func sweepUntilDone(ctx context.Context, job Job) {
 	}
 }
 
+// runJob logs an error or a panic. The next sweep continues with the rows that remain.
 func runJob(ctx context.Context, job Job) {
-	if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+	defer func() {
+		if value := recover(); value != nil {
+			slog.Error("job panicked", "kind", job.Kind, "panic", fmt.Sprint(value), "stack", string(debug.Stack()))
+		}
+	}()
+	runContext, cancel := context.WithTimeout(ctx, runTimeout)
+	defer cancel()
+	if err := job.Run(runContext); err != nil && ctx.Err() == nil {
 		slog.Error("run job", "kind", job.Kind, "error", err)
 	}
 }

@@ -12,6 +12,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+	"github.com/samber/lo"
 
 	"wanza.et/server/api"
 )
@@ -29,7 +30,14 @@ type command struct {
 	InstanceID      uuid.UUID       `json:"instanceId"`
 	UserIDs         []uuid.UUID     `json:"userIds"`
 	Frame           json.RawMessage `json:"frame,omitempty"`
+	OnlySessionID   uuid.UUID       `json:"onlySessionId,omitzero"`
 	ExceptSessionID uuid.UUID       `json:"exceptSessionId,omitzero"`
+	// IsLossNotice reports that the sender has dropped commands.
+	IsLossNotice bool `json:"isLossNotice,omitempty"`
+}
+
+func (c command) closesSession(sessionID uuid.UUID) bool {
+	return sessionID != c.ExceptSessionID && (c.OnlySessionID == uuid.Nil || sessionID == c.OnlySessionID)
 }
 
 // Hub tracks this instance's sockets. Its methods never wait for a socket or for Redis.
@@ -58,19 +66,45 @@ func (h *Hub) Disconnect(userID, exceptSessionID uuid.UUID) {
 	h.dispatch(command{UserIDs: []uuid.UUID{userID}, ExceptSessionID: exceptSessionID})
 }
 
+// DisconnectSession closes the sockets of one of userID's sessions.
+func (h *Hub) DisconnectSession(userID, sessionID uuid.UUID) {
+	h.dispatch(command{UserIDs: []uuid.UUID{userID}, OnlySessionID: sessionID})
+}
+
+// ListSessionIDs returns one id for each socket of this instance.
+func (h *Hub) ListSessionIDs() []uuid.UUID {
+	var sessionIDs []uuid.UUID
+	h.forEachSocket(func(target *socket) { sessionIDs = append(sessionIDs, target.sessionID) })
+	return sessionIDs
+}
+
+// CloseLocalSessions closes the sockets of sessionIDs on this instance only.
+func (h *Hub) CloseLocalSessions(sessionIDs []uuid.UUID) {
+	sessionIDSet := lo.Keyify(sessionIDs)
+	h.forEachSocket(func(target *socket) {
+		if lo.HasKey(sessionIDSet, target.sessionID) {
+			target.close()
+		}
+	})
+}
+
 func (h *Hub) dispatch(message command) {
 	h.applyCommand(message)
 	h.relay.enqueue(message)
 }
 
 func (h *Hub) applyCommand(message command) {
+	if message.IsLossNotice {
+		h.forEachSocket(requestRefetch)
+		return
+	}
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
 	for _, userID := range message.UserIDs {
 		for _, target := range h.socketsByUser[userID] {
 			if message.Frame != nil {
 				target.send(message.Frame)
-			} else if target.sessionID != message.ExceptSessionID {
+			} else if message.closesSession(target.sessionID) {
 				target.close()
 			}
 		}
@@ -96,7 +130,7 @@ func (h *Hub) addSocket(userID uuid.UUID, added *socket) {
 		sockets = sockets[1:]
 	}
 	h.socketsByUser[userID] = append(sockets, added)
-	if h.relay.isUnavailable.Load() {
+	if !h.IsRelayAvailable() {
 		sendRelayState(added, false)
 	}
 }

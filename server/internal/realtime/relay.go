@@ -29,6 +29,8 @@ type relay struct {
 	instanceID    uuid.UUID
 	outgoing      chan command
 	isUnavailable atomic.Bool
+	// hasLostCommands stays true until a loss notice has reached Redis.
+	hasLostCommands atomic.Bool
 }
 
 func newRelay(client *redis.Client, channel string) *relay {
@@ -87,6 +89,11 @@ func (h *Hub) receiveCommands(ctx context.Context) error {
 	}
 }
 
+// IsRelayAvailable is false from a failure of the Redis subscription until its recovery.
+func (h *Hub) IsRelayAvailable() bool {
+	return !h.relay.isUnavailable.Load()
+}
+
 // setRelayError tells every socket when the relay fails or, with a nil err, recovers.
 func (h *Hub) setRelayError(err error) {
 	isUnavailable := err != nil
@@ -104,27 +111,44 @@ func sendRelayState(target *socket, isAvailable bool) {
 	}
 }
 
-// enqueue drops message while Redis is unavailable or behind; the apps then poll.
+// requestRefetch reports an outage that has already ended, after which the app refetches its data.
+func requestRefetch(target *socket) {
+	sendRelayState(target, false)
+	sendRelayState(target, true)
+}
+
+// enqueue drops message while Redis is unavailable or behind.
 func (r *relay) enqueue(message command) {
 	if r.isUnavailable.Load() {
+		r.hasLostCommands.Store(true)
 		return
 	}
 	message.InstanceID = r.instanceID
 	select {
 	case r.outgoing <- message:
 	default:
+		r.hasLostCommands.Store(true)
 	}
 }
 
 func (r *relay) publishUntilDone(ctx context.Context) {
+	lossTicker := time.NewTicker(relayRetryInterval)
+	defer lossTicker.Stop()
 	for {
+		var err error
 		select {
 		case <-ctx.Done():
 			return
 		case first := <-r.outgoing:
-			if err := r.publishBatch(ctx, first); err != nil && ctx.Err() == nil {
-				slog.Warn("publish events", "error", err)
+			err = r.publishBatch(ctx, first)
+		case <-lossTicker.C:
+			if !r.isUnavailable.Load() && r.hasLostCommands.Swap(false) {
+				err = r.publishBatch(ctx, command{InstanceID: r.instanceID, IsLossNotice: true})
 			}
+		}
+		if err != nil && ctx.Err() == nil {
+			r.hasLostCommands.Store(true)
+			slog.Warn("publish events", "error", err)
 		}
 	}
 }

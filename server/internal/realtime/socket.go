@@ -107,8 +107,19 @@ func (s *socket) writeUntilClosed(connection *websocket.Conn) {
 		case <-pingTicker.C:
 			err = write(websocket.PingMessage, nil)
 		case <-s.closed:
-			_ = write(websocket.CloseMessage, websocket.FormatCloseMessage(websocket.CloseGoingAway, ""))
+			s.flushAndWriteClose(connection)
 			return
 		}
 	}
+}
+
+// flushAndWriteClose delivers the buffered frames, such as the event that announces a suspension, and then
+// the close frame. They share one writeTimeout.
+func (s *socket) flushAndWriteClose(connection *websocket.Conn) {
+	deadline := time.Now().Add(writeTimeout)
+	err := connection.SetWriteDeadline(deadline)
+	for frameCount := len(s.frames); frameCount > 0 && err == nil; frameCount-- {
+		err = connection.WriteMessage(websocket.TextMessage, <-s.frames)
+	}
+	_ = connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(websocket.CloseGoingAway, ""), deadline)
 }

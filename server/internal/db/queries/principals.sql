@@ -7,3 +7,10 @@ JOIN users ON users.id = sessions.user_id
 LEFT JOIN providers ON providers.owner_user_id = users.id
 LEFT JOIN drivers ON drivers.user_id = users.id
 WHERE sessions.id = @session_id AND users.status <> 'deleted';
+
+-- name: ListRevokedSessionIDs :many
+SELECT candidate_id::uuid FROM unnest(@session_ids::uuid[]) AS candidate_id
+WHERE NOT EXISTS (
+    SELECT FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE sessions.id = candidate_id AND users.status = 'active'
+);

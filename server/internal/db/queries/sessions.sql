@@ -14,7 +14,7 @@ WHERE refresh_token_hash = @next_token_hash AND expires_at > @now
   AND (rotated_at >= @grace_start::timestamptz OR rotation_key = @rotation_key);
 
 -- name: DeleteSessionByToken :one
-DELETE FROM sessions WHERE refresh_token_hash = ANY(@token_hashes::bytea[]) RETURNING user_id;
+DELETE FROM sessions WHERE refresh_token_hash = ANY(@token_hashes::bytea[]) RETURNING id, user_id;
 
 -- name: DeleteOtherSessions :exec
 DELETE FROM sessions WHERE user_id = @user_id AND id <> @except_session_id;
