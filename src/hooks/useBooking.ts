@@ -1,7 +1,7 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
 import { type ApiError, type Booking, getGetBookingQueryKey, useGetBooking } from '../services/api';
-import { findListedBooking } from '../services/api/bookingCache';
+import { findListedBooking, replaceListedBooking } from '../services/api/bookingCache';
 import { BOOKING_PATHS } from '../services/realtime/invalidation';
 import { isUpcoming } from '../utils/bookingStatus';
 import { useInvalidatePaths } from './useInvalidatePaths';
@@ -35,12 +35,13 @@ export function useBooking(bookingId: string): UseQueryResult<Booking, ApiError>
   });
 }
 
-/** Returns a function that caches the booking that a write returned, and refetches the lists. */
+/** Returns a function that shows the result of a write on every screen, even if the refetch after it fails. */
 export function useStoreBooking(): (booking: Booking) => void {
   const queryClient = useQueryClient();
   const invalidatePaths = useInvalidatePaths();
   return booking => {
     queryClient.setQueryData(getGetBookingQueryKey(booking.id), booking);
+    replaceListedBooking(queryClient, booking);
     void invalidatePaths(BOOKING_PATHS);
   };
 }

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { ApiError } from '../services/api';
+import { toPagedQueryKey } from '../services/api/queryClient';
 
 export interface Page<Item> {
   items: Item[];
@@ -27,7 +28,7 @@ export function usePagedQuery<ResultPage extends Page<unknown>>({
   enabled,
 }: PagedQueryOptions<ResultPage>): PagedQuery<ResultPage> {
   return useInfiniteQuery({
-    queryKey: [...queryKey, 'paged'],
+    queryKey: toPagedQueryKey(queryKey),
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam || undefined, signal),
     initialPageParam: '',
     getNextPageParam: lastPage => lastPage.nextCursor,

@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /** How long a response stays readable offline. A timer overflows above 24 days. */
 export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
@@ -15,6 +15,11 @@ const PERSISTED_PATHS = [
 /** A generated query key holds its request path; usePagedQuery appends to it. */
 function getPath(query: Query): string {
   return String(query.queryKey[0]);
+}
+
+/** Returns the key under which the pages of a route are cached, apart from any single page of it. */
+export function toPagedQueryKey(queryKey: QueryKey): QueryKey {
+  return [...queryKey, 'paged'];
 }
 
 export function createQueryClient(): QueryClient {
