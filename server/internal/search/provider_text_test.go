@@ -27,7 +27,7 @@ func TestSearchProviders_MatchesText(t *testing.T) {
 		"ወይንሸት መድኃኒት ቤት":   {"መድኃኒት", "መድሃኒት", "መድሀኒት", "መድሐኒት", "ፋርማሲ", "pharmacy", "faarmaasii", "woinshet"},
 		"Gemechu Tola":     {"pediatric", "Dr. Gemechu", "የሕፃናት ሐኪም", "daa'immanii"},
 		"ሚኒሊክ":             {"menelik"},
-		"Awash":            {"blood count", "blood test"},
+		"Awash":            {"blood count", "blood test", "laboratories", "pathology center"},
 	} {
 		for _, text := range texts {
 			assert.Equal(t, []string{expected}, listProviderNames(server, formatTextQuery(text)), text)
