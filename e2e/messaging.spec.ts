@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createVerifiedProvider, registerAccount } from './support/accounts';
+import { requestAppointment } from './support/bookings';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 
-const DAY_MS = 24 * 60 * 60_000;
 const resultFile = {
   name: 'የደም ውጤት.pdf',
   mimeType: 'application/pdf',
@@ -17,22 +17,15 @@ async function createLabRequest(position) {
     category: 'lab',
     name: 'Awash Laboratory',
   });
-  const service = await lab.api.post('/me/provider/catalog', {
-    name: 'Complete blood count',
-    kind: 'service',
-    price: '350',
-  });
   const patient = await client.api.post('/me/family-members', {
     name: 'Naol',
     birthDate: '2020-06-14',
     sex: 'male',
   });
-  await client.api.post('/bookings', {
-    kind: 'appointment',
-    providerId: lab.provider.id,
-    serviceId: service.id,
+  await requestAppointment(client, lab, {
+    serviceName: 'Complete blood count',
+    hoursAhead: 48,
     patientId: patient.id,
-    slotStart: new Date((Math.ceil(Date.now() / DAY_MS) + 1) * DAY_MS),
   });
   return { client, lab };
 }
