@@ -1,10 +1,12 @@
 import type { Booking, User } from '../../src/services/api';
+import { addDays, getToday } from '../../src/utils/calendar';
 import { buildRequestFields, buildRequestedBooking } from '../fake-api/fixtures/bookingRequests';
 import { buildAppointment, buildOrder, buildRide, homePlace } from '../fake-api/fixtures/bookings';
 import { getInstantFromNow, getInstantOnDay } from '../fake-api/fixtures/time';
 import {
   buildAgency,
   buildAgencyOwner,
+  buildQuote,
   buildQuotedTourism,
   buildTourismDetails,
 } from '../fake-api/fixtures/tourism';
@@ -146,6 +148,7 @@ export const bookingScenarios: Scenario[] = [
       { ...accepted, unreadMessageCount: 1 },
       buildOrder(buildRequestFields('client')),
       buildQuotedTourism(),
+      buildOrder({ id: 'ready', state: 'in_progress', fulfilment: 'pickup' }),
     ],
     { route: bookingsTab, hasNetworkStates: true },
   ),
@@ -170,6 +173,14 @@ export const bookingScenarios: Scenario[] = [
   createDetailScenario('order-rejected', client, rejectedOrder),
   createDetailScenario('ambulance', client, ambulance),
   createDetailScenario('quote', client, buildQuotedTourism()),
+  createDetailScenario(
+    'quote-expired',
+    client,
+    buildQuotedTourism({
+      tourism: buildTourismDetails({ quote: buildQuote({ validUntil: addDays(getToday(), -1) }) }),
+      allowedActions: ['cancel', 'message'],
+    }),
+  ),
   createDetailScenario('provider-request', doctor, incoming),
   createDetailScenario('provider-visit', doctor, visitToday),
   createDetailScenario('provider-order', buildPharmacist(), orderToDeliver),
@@ -184,6 +195,9 @@ export const bookingScenarios: Scenario[] = [
   createScenario('dashboard-reject', doctor, [incoming], {
     listPresses: t => [t('booking.action.reject')],
   }),
+  createScenario('dashboard-overdue', doctor, [
+    { ...visitToday, slotStart: getInstantOnDay(-1, '13:00') },
+  ]),
   createScenario('dashboard-new', doctor, [], {
     prepare: api =>
       Object.assign(api.state.dashboard, {

@@ -1,5 +1,6 @@
-import type { Booking, BookingState } from '../services/api';
+import type { Booking, BookingState, Quote } from '../services/api';
 import type { Tone } from '../styles/theme';
+import { getToday, toLocalDate } from './calendar';
 import { canRetryRide, isRideOpen } from './rideStatus';
 
 export const toneByStatus = {
@@ -17,6 +18,7 @@ export const toneByStatus = {
   needsDriver: 'failed',
   quoteReady: 'done',
   quoteSent: 'waiting',
+  quoteExpired: 'neutral',
   quoteConfirmed: 'accepted',
 } as const satisfies Record<string, Tone>;
 
@@ -29,6 +31,12 @@ export function isUpcoming({ state }: Booking): boolean {
 
 export function isFinished(booking: Booking): boolean {
   return !isUpcoming(booking) && booking.state !== 'in_progress';
+}
+
+/** True for an appointment of an earlier day that its provider has not closed. */
+export function isOverdue(booking: Booking): boolean {
+  const { slotStart } = booking;
+  return slotStart !== null && toLocalDate(slotStart) < getToday() && !isFinished(booking);
 }
 
 /** True when the client goes to the provider, and false when the provider comes or delivers. */
@@ -51,8 +59,18 @@ export function getStepStatus({ kind, fulfilment }: Booking, state: BookingState
   return fulfilment === 'delivery' || kind === 'ambulance' ? 'onTheWay' : state;
 }
 
+function getQuoteStatus({ viewer, allowedActions }: Booking, quote: Quote): BookingStatus {
+  if (quote.isConfirmed) {
+    return 'quoteConfirmed';
+  }
+  if (viewer === 'client') {
+    return allowedActions.includes('confirm_quote') ? 'quoteReady' : 'quoteExpired';
+  }
+  return quote.validUntil < getToday() ? 'quoteExpired' : 'quoteSent';
+}
+
 export function getBookingStatus(booking: Booking): BookingStatus {
-  const { state, kind, fulfilment, allowedActions } = booking;
+  const { state, kind, fulfilment } = booking;
   const quote = booking.tourism?.quote;
   if (booking.timeline.at(-1)?.reasonCode === 'expired') {
     return 'expired';
@@ -65,8 +83,7 @@ export function getBookingStatus(booking: Booking): BookingStatus {
     return 'searching';
   }
   if (state === 'accepted' && quote) {
-    const openStatus = allowedActions.includes('confirm_quote') ? 'quoteReady' : 'quoteSent';
-    return quote.isConfirmed ? 'quoteConfirmed' : openStatus;
+    return getQuoteStatus(booking, quote);
   }
   return getStepStatus(booking, state);
 }

@@ -10,6 +10,7 @@ import type {
   QuoteInput,
   TimelineEvent,
 } from '../../../src/services/api';
+import { isOverdue } from '../../../src/utils/bookingStatus';
 import { toLocalDate } from '../../../src/utils/calendar';
 import { buildRequestedBooking } from '../fixtures/bookingRequests';
 import { getInstantFromNow, getInstantOnDay } from '../fixtures/time';
@@ -87,13 +88,16 @@ export const bookingRoutes: FakeRoutes = {
   'GET /me/provider/dashboard': (_, state): ProviderDashboard => {
     const bookings = listBookings({ as: 'provider' }, state);
     const requests = bookings.filter(booking => booking.state === 'requested');
-    const today = bookings.filter(booking => booking.state in nextActionsByState);
+    const today = bookings.filter(
+      booking => booking.state in nextActionsByState && !isOverdue(booking),
+    );
     return {
       ...state.dashboard,
       requests,
       requestCount: requests.length,
       today,
       todayCount: today.length,
+      overdue: bookings.filter(isOverdue),
     };
   },
   'PUT /bookings/{id}/quote': ({ id, body }: FakeRequest<QuoteInput>, state) => {

@@ -14,7 +14,10 @@ import (
 	"wanza.et/server/internal/schedule"
 )
 
-const dashboardListSize = 20
+const (
+	dashboardListSize = 20
+	overdueListSize   = 5
+)
 
 // dashboardRow is a booking with the size of its whole list. The three dashboard queries share this shape.
 type dashboardRow = db.ListDashboardRequestsRow
@@ -42,11 +45,16 @@ func (s *Service) GetDashboard(ctx context.Context, providerID uuid.UUID) (api.P
 	if err != nil {
 		return api.ProviderDashboard{}, err
 	}
+	overdue, err := s.listOverdueAppointments(ctx, providerID)
+	if err != nil {
+		return api.ProviderDashboard{}, err
+	}
 	return api.ProviderDashboard{
 		OpenState: openStates[providerID], HasHours: summary.HasHours, HasCatalog: summary.HasCatalog,
 		RatingAvg: summary.RatingAvg, RatingCount: summary.RatingCount,
 		Requests: bookings[:len(requests)], RequestCount: lo.FirstOrEmpty(requests).TotalCount,
 		Today: bookings[len(requests):], TodayCount: lo.FirstOrEmpty(today).TotalCount,
+		Overdue: &overdue,
 	}, nil
 }
 
@@ -61,4 +69,15 @@ func (s *Service) listCurrentWork(ctx context.Context, providerID uuid.UUID, cat
 		ProviderID: providerID, DayStart: dayStart, DayEnd: dayStart.AddDate(0, 0, 1), RowLimit: dashboardListSize,
 	})
 	return lo.Map(rows, func(row db.ListDashboardAppointmentsRow, _ int) dashboardRow { return dashboardRow(row) }), err
+}
+
+// listOverdueAppointments returns the latest appointments of earlier days that are still accepted or in progress.
+func (s *Service) listOverdueAppointments(ctx context.Context, providerID uuid.UUID) ([]api.Booking, error) {
+	rows, err := s.DB.ListDashboardOverdueAppointments(ctx, db.ListDashboardOverdueAppointmentsParams{
+		ProviderID: providerID, DayStart: localtime.StartOfDay(s.Clock.Now()), RowLimit: overdueListSize,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.loadBookings(ctx, rows, api.PartyProvider)
 }

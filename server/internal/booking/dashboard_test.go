@@ -3,6 +3,7 @@ package booking_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -47,6 +48,19 @@ func TestDashboard_ListsTodaysVisitsWithFinishedOnesLast(t *testing.T) {
 	nextID := f.createAppointment(0, "10:00", "accepted")
 
 	assert.Equal(t, []uuid.UUID{nextID, completedID}, getBookingIDs(getDashboard(f.clinic.Provider).Today))
+}
+
+func TestDashboard_ListsOpenVisitsOfEarlierDaysAsOverdue(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	f.createAppointment(0, "09:00", "accepted", "in_progress", "completed")
+	f.createAppointment(1, "09:00", "accepted")
+	acceptedID := f.createAppointment(0, "10:00", "accepted")
+	startedID := f.createAppointment(0, "11:00", "accepted", "in_progress")
+
+	f.server.AdvanceTime(26 * time.Hour)
+
+	assert.Equal(t, []uuid.UUID{startedID, acceptedID}, getBookingIDs(*getDashboard(f.clinic.Provider).Overdue))
 }
 
 func TestDashboard_ListsOpenBookingsForKindWithoutSlots(t *testing.T) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hospital from 'lucide-react-native/icons/hospital';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,7 +12,7 @@ import { useBookingText } from '../../hooks/useBookingText';
 import type { Booking } from '../../services/api';
 import { isAtProvider, isFinished } from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
-import { Card, DetailRow, Divider, Notice } from '../common';
+import { Card, DetailRow, Divider, Notice, Touchable } from '../common';
 import { BookingHeading } from './BookingHeading';
 import { ValueBand } from './ValueBand';
 
@@ -23,6 +24,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
   const isOwnAddress = viewer === 'provider' && isAtProvider(booking);
   const [address = '', area] = isOwnAddress ? [] : addressLines;
   const isApproximate = viewer === 'provider' && booking.address?.isApproximate;
+  const sex = viewer === 'provider' && booking.patient?.sex;
   return [
     {
       icon: CalendarDays,
@@ -36,6 +38,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
       label: t('booking.field.patient'),
       value: viewer === 'client' && kind === 'appointment' ? patient : '',
     },
+    { icon: UserRound, label: t('profile.family.sex'), value: sex ? t(`profile.sex.${sex}`) : '' },
     { icon: Hospital, label: t('tourism.destination'), value: tourism?.destinationFacility ?? '' },
     { icon: UsersRound, label: t('tourism.partySize'), value: String(tourism?.partySize ?? '') },
     {
@@ -53,6 +56,20 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
   ].filter(row => row.value);
 }
 
+/** For a client, the heading opens the provider's page. */
+function SummaryHeading({ booking }: { booking: Booking }): ReactElement {
+  const navigation = useNavigation();
+  const { kind, viewer, providerId } = booking;
+  const heading = <BookingHeading booking={booking} isExpanded={kind !== 'order'} />;
+  return viewer === 'client' && providerId ? (
+    <Touchable role="link" onPress={() => navigation.navigate('ProviderDetail', { providerId })}>
+      {heading}
+    </Touchable>
+  ) : (
+    heading
+  );
+}
+
 interface BookingSummaryProps {
   booking: Booking;
   /** Pass false when another section shows the price. */
@@ -68,7 +85,7 @@ export function BookingSummary({ booking, hasPrice = true }: BookingSummaryProps
     booking.kind === 'appointment' && booking.viewer === 'client' && !isFinished(booking);
   return (
     <Card>
-      <BookingHeading booking={booking} isExpanded={booking.kind !== 'order'} />
+      <SummaryHeading booking={booking} />
       {endReason ? (
         <Notice tone="waiting" message={t('booking.reason.given', { reason: endReason })} />
       ) : (

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingList } from '../../hooks/useBookingList';
-import { type Booking, BookingTab, type Party } from '../../services/api';
+import { type Booking, type BookingPage, BookingTab, type Party } from '../../services/api';
 import { Header, type LabeledAction, PagedList, Screen, TopTabs } from '../common';
 import { BookingCard } from './BookingCard';
 
@@ -18,6 +18,13 @@ interface BookingTabsScreenProps {
 
 function renderBooking({ item }: { item: Booking }): ReactElement {
   return <BookingCard booking={item} />;
+}
+
+/** Returns " (2)", or " (20+)" when more pages follow. It is empty without bookings. */
+function formatCountSuffix(firstPage?: BookingPage): string {
+  return firstPage?.items.length
+    ? ` (${firstPage.items.length}${firstPage.nextCursor ? '+' : ''})`
+    : '';
 }
 
 /** One party's bookings under Upcoming, Active and Past. */
@@ -34,9 +41,11 @@ export function BookingTabsScreen({
     active: useBookingList('active', party),
     past: useBookingList('past', party),
   };
+  // The count shows where a booking went when it left Upcoming.
+  const activeSuffix = formatCountSuffix(queryByTab.active.data?.pages[0]);
   const options = Object.values(BookingTab).map(value => ({
     value,
-    label: t(`booking.tab.${value}`),
+    label: t(`booking.tab.${value}`) + (value === 'active' ? activeSuffix : ''),
   }));
   const header = (
     <Header title={title}>

@@ -5,6 +5,7 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { useBookAgain } from '../../hooks/useBookAgain';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Booking } from '../../services/api';
@@ -37,7 +38,8 @@ export function useShortcuts(booking: Booking): Shortcut[] {
   const navigation = useNavigation();
   const openMap = useOpenMap();
   const callPhone = useCallPhone();
-  const { id: bookingId, allowedActions, providerId, serviceId, scheduleId, patientId } = booking;
+  const bookAgain = useBookAgain();
+  const { id: bookingId, allowedActions, providerId } = booking;
   const phone = getOtherPartyPhone(booking);
   const target = getTravelTarget(booking);
   const shortcuts: Shortcut[] = [];
@@ -73,12 +75,7 @@ export function useShortcuts(booking: Booking): Shortcut[] {
     providerId
   ) {
     addShortcut(CalendarPlus, t('booking.shortcut.bookAgain'), () =>
-      navigation.navigate('BookAppointment', {
-        providerId,
-        serviceId,
-        scheduleId,
-        patientId: patientId ?? undefined,
-      }),
+      bookAgain(providerId, booking),
     );
   }
   return shortcuts;

@@ -49,8 +49,9 @@ export function DashboardHeader({ kind, dashboard }: DashboardHeaderProps): Reac
   const { t } = useTranslation();
   const { name, category } = useOwnProvider();
   const getOpenStateLabel = useOpenStateLabel();
+  const openStateLabel = dashboard && getOpenStateLabel(dashboard.openState);
   const rating =
-    dashboard?.ratingCount === 0 ? t('booking.dashboard.unrated') : dashboard?.ratingAvg.toFixed(1);
+    dashboard?.ratingCount === 0 ? t('search.provider.new') : dashboard?.ratingAvg.toFixed(1);
   return (
     <GradientHeader>
       <Row>
@@ -58,9 +59,7 @@ export function DashboardHeader({ kind, dashboard }: DashboardHeaderProps): Reac
           <AppText role="heading" preset="title" color="onPrimary" numberOfLines={1}>
             {name}
           </AppText>
-          <AppText color="onPrimary">
-            {dashboard ? getOpenStateLabel(dashboard.openState) : t(`category.name.${category}`)}
-          </AppText>
+          <AppText color="onPrimary">{openStateLabel ?? t(`category.name.${category}`)}</AppText>
         </Stack>
         <InboxButton isOnGradient />
       </Row>

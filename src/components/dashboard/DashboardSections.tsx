@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import type { BookingKind, ProviderDashboard } from '../../services/api';
 import { AppointmentRow } from '../booking/AppointmentRow';
 import { BookingCard } from '../booking/BookingCard';
-import { Card, type Icon, IconTile, PopIn, Row, SectionHeader, TitleBlock } from '../common';
+import {
+  AppText,
+  Card,
+  type Icon,
+  IconTile,
+  PopIn,
+  Row,
+  SectionHeader,
+  TitleBlock,
+} from '../common';
 import { RequestCard } from './RequestCard';
 
 function EmptyCard({
@@ -92,6 +101,27 @@ export function TodaySection({
       {today.length === 0 && (
         <EmptyCard icon={CalendarCheck} title={t(`booking.dashboard.${kind}.empty`)} />
       )}
+    </>
+  );
+}
+
+/** Appointments of earlier days that are still open. Until they are closed, their clients cannot review them. */
+export function OverdueSection({
+  dashboard: { overdue = [] },
+}: {
+  dashboard: ProviderDashboard;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (overdue.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('booking.dashboard.overdue')} />
+      <AppText color="textSecondary">{t('booking.dashboard.overdueHint')}</AppText>
+      {overdue.map(booking => (
+        <BookingCard key={booking.id} booking={booking} isCompact />
+      ))}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBookAgain } from '../../hooks/useBookAgain';
 import { useBookingList } from '../../hooks/useBookingList';
 import type { Booking, BookingProvider } from '../../services/api';
 import { MenuRow, SectionHeader, Stack } from '../common';
@@ -29,7 +29,7 @@ function listLatestVisits(bookings: Booking[]): Visit[] {
 /** Repeats a recent visit with the same service and patient. Renders nothing before the first visit. */
 export function BookAgainSection(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const bookAgain = useBookAgain();
   const visits = listLatestVisits(useBookingList('past', 'client').data?.pages[0].items ?? []);
   if (visits.length === 0) {
     return null;
@@ -37,20 +37,13 @@ export function BookAgainSection(): ReactElement | null {
   return (
     <Stack>
       <SectionHeader title={t('search.home.bookAgain')} />
-      {visits.map(({ id, provider, serviceId, serviceName, scheduleId, patientId }) => (
+      {visits.map(visit => (
         <MenuRow
-          key={id}
+          key={visit.id}
           icon={RotateCcw}
-          title={provider.name}
-          subtitle={serviceName}
-          onPress={() =>
-            navigation.navigate('BookAppointment', {
-              providerId: provider.id,
-              serviceId,
-              scheduleId,
-              patientId: patientId ?? undefined,
-            })
-          }
+          title={visit.provider.name}
+          subtitle={visit.serviceName}
+          onPress={() => bookAgain(visit.provider.id, visit)}
         />
       ))}
     </Stack>

@@ -43,14 +43,11 @@ export function ProviderAction({ provider }: { provider: ProviderDetail }): Reac
       );
     case 'tourism':
       return (
-        <Button
-          label={t('search.detail.requestQuote')}
-          onPress={() => navigate('TourismRequest', params)}
-        />
+        <Button label={t('tourism.title')} onPress={() => navigate('TourismRequest', params)} />
       );
     case undefined:
       return (
-        <Button label={t('search.detail.getRide')} onPress={() => navigate('ChooseRideBooking')} />
+        <Button label={t('booking.shortcut.ride')} onPress={() => navigate('ChooseRideBooking')} />
       );
   }
 }

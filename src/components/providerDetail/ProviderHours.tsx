@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
 import { getToday, toInstant } from '../../utils/calendar';
-import { isAllDay } from '../../utils/schedules';
+import { type Interval, isAllDay } from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
-import { AppText, Card, DetailRow, SectionHeader } from '../common';
+import { AppText, Card, DetailRow, Row, SectionHeader, Stack } from '../common';
 
 /** One card per schedule that has hours. */
 export function ProviderHours({ provider }: { provider: ProviderDetail }): ReactElement | null {
@@ -34,6 +35,13 @@ export function ProviderHours({ provider }: { provider: ProviderDetail }): React
   );
 }
 
+function formatInterval(
+  { opens, closes }: Interval,
+  formatTime: (instant: string) => string,
+): string {
+  return [opens, closes].map(time => formatTime(toInstant(getToday(), time))).join(' – ');
+}
+
 function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): ReactElement {
   const { t } = useTranslation();
   const { clock, format24HourTime, formatEthiopianTime } = useFormatter();
@@ -45,19 +53,24 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
   if (intervals.some(isAllDay)) {
     return <DetailRow label={label} value={t('search.openState.always')} />;
   }
-  const formatIntervals = (formatTime: (instant: string) => string): string =>
-    intervals
-      .map(({ opens, closes }) =>
-        [opens, closes].map(time => formatTime(toInstant(getToday(), time))).join(' – '),
-      )
-      .join('\n');
-  return clock === 'ethiopian' ? (
-    <DetailRow
-      label={label}
-      value={formatIntervals(formatEthiopianTime)}
-      note={formatIntervals(format24HourTime)}
-    />
-  ) : (
-    <DetailRow label={label} value={formatIntervals(format24HourTime)} />
+  if (clock !== 'ethiopian') {
+    const lines = intervals.map(interval => formatInterval(interval, format24HourTime));
+    return <DetailRow label={label} value={lines.join('\n')} />;
+  }
+  // A range on the Ethiopian clock is too long to fit beside the weekdays.
+  return (
+    <Stack accessible $gap={2}>
+      <AppText color="textSecondary">{label}</AppText>
+      {intervals.map(interval => (
+        <Row key={interval.opens} $spread $gap={8}>
+          <AppText preset="label">{formatInterval(interval, formatEthiopianTime)}</AppText>
+          <View>
+            <AppText preset="caption" color="textSecondary">
+              {formatInterval(interval, format24HourTime)}
+            </AppText>
+          </View>
+        </Row>
+      ))}
+    </Stack>
   );
 }

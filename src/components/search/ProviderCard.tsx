@@ -16,19 +16,24 @@ interface ProviderCardProps {
   provider: ProviderSummary;
   /** An IconButton in the top corner. */
   action?: ReactNode;
+  /** Leaves out the next free slots. */
+  isCompact?: boolean;
 }
 
 /** Memoized, because the search screen renders on each keystroke. */
-export const ProviderCard = memo(({ provider, action }: ProviderCardProps): ReactElement => {
-  const navigation = useNavigation();
-  return (
-    <Card>
-      <Touchable onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}>
-        <ProviderOverview provider={provider} hasCornerAction={Boolean(action)} />
-      </Touchable>
-      {action ? <ActionSlot>{action}</ActionSlot> : null}
-
-      <NextSlots provider={provider} />
-    </Card>
-  );
-});
+export const ProviderCard = memo(
+  ({ provider, action, isCompact }: ProviderCardProps): ReactElement => {
+    const navigation = useNavigation();
+    return (
+      <Card>
+        <Touchable
+          onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}
+        >
+          <ProviderOverview provider={provider} hasCornerAction={Boolean(action)} />
+        </Touchable>
+        {action ? <ActionSlot>{action}</ActionSlot> : null}
+        {!isCompact && <NextSlots provider={provider} />}
+      </Card>
+    );
+  },
+);

@@ -80,14 +80,16 @@ function Rating({ provider }: { provider: ProviderSummary }): ReactElement {
 function Features({ provider }: { provider: ProviderSummary }): ReactElement {
   const { t } = useTranslation();
   const getOpenStateLabel = useOpenStateLabel();
-  const { openState } = provider;
+  const openStateLabel = getOpenStateLabel(provider.openState);
   return (
     <FeatureList>
-      <Feature
-        icon={Clock}
-        label={getOpenStateLabel(openState)}
-        color={openState.isOpen ? 'success' : 'textSecondary'}
-      />
+      {openStateLabel ? (
+        <Feature
+          icon={Clock}
+          label={openStateLabel}
+          color={provider.openState.isOpen ? 'success' : 'textSecondary'}
+        />
+      ) : null}
       {provider.instantConfirmation && (
         <Feature icon={Zap} label={t('search.provider.instantConfirmation')} color="primary" />
       )}

@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Search } from '../../hooks/useSearch';
 import type { Seller } from '../../services/api';
 import type { MapPin, MapViewProps } from '../../services/platform/types';
@@ -11,16 +11,21 @@ import { SellerCard } from './SellerCard';
 
 /** About the height of a card and the List button. It is fixed, so that choosing a pin does not move the camera. */
 const CARD_AREA_HEIGHT = 260;
+/** In a shorter window, a card with its slots would cover most of the map. */
+const MIN_WINDOW_HEIGHT_FOR_SLOTS = 700;
 
 interface MapEntry {
   provider: Seller;
   card: ReactElement;
 }
 
-function listMapEntries({ kind, providers, items }: Search): MapEntry[] {
+function listMapEntries({ kind, providers, items }: Search, isCompact: boolean): MapEntry[] {
   if (kind === 'providers') {
     const summaries = providers.data?.pages.flatMap(page => page.items) ?? [];
-    return summaries.map(provider => ({ provider, card: <ProviderCard provider={provider} /> }));
+    return summaries.map(provider => ({
+      provider,
+      card: <ProviderCard provider={provider} isCompact={isCompact} />,
+    }));
   }
   const results =
     items.data?.pages.flatMap(page => page.items.flatMap(stock => stock.results)) ?? [];
@@ -47,7 +52,8 @@ export function ResultMap({
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string>();
   const query = search[search.kind];
-  const entries = listMapEntries(search);
+  const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_SLOTS;
+  const entries = listMapEntries(search, isCompact);
   const selectedEntry = entries.find(entry => entry.provider.id === selectedId) ?? entries[0];
   const pins = entries.map(({ provider: { id, name, lat, lng } }): MapPin => ({
     id,

@@ -22,7 +22,7 @@ export const SellerCard = memo(({ seller, results }: Omit<SellerStock, 'id'>): R
           <CategoryTile category={seller.category} size={44} />
           <TitleBlock
             title={seller.name}
-            subtitle={`${location} · ${getOpenStateLabel(seller.openState)}`}
+            subtitle={[location, getOpenStateLabel(seller.openState)].filter(Boolean).join(' · ')}
           />
         </Row>
       </Touchable>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking } from '../../services/api';
+import { getBookingStatus } from '../../utils/bookingStatus';
 import { ValueBand } from '../booking/ValueBand';
 import { AppText, Card, DetailRow, Notice } from '../common';
 
@@ -15,6 +16,7 @@ export function QuoteCard({ booking }: { booking: Booking }): ReactElement | nul
   }
   const { revision, amount, details, validUntil, isConfirmed } = booking.tourism.quote;
   const isOpen = !isConfirmed && booking.state === 'accepted';
+  const status = getBookingStatus(booking);
   return (
     <Card>
       <AppText role="heading" preset="heading">
@@ -30,13 +32,9 @@ export function QuoteCard({ booking }: { booking: Booking }): ReactElement | nul
           note={formatFullDate(validUntil, otherCalendar)}
         />
       )}
-      {isOpen && !booking.allowedActions.includes('confirm_quote') && (
-        <Notice
-          tone="waiting"
-          message={t(
-            booking.viewer === 'client' ? 'tourism.quote.lapsed' : 'tourism.quote.waiting',
-          )}
-        />
+      {status === 'quoteSent' && <Notice tone="waiting" message={t('tourism.quote.waiting')} />}
+      {status === 'quoteExpired' && (
+        <Notice tone="waiting" message={t(`tourism.quote.expired.${booking.viewer}`)} />
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingReques
 import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { renderBookingDetail } from '../../../test/renderBookingDetail';
-import { fillField, getCurrentRoute, pressButton } from '../../../test/renderApp';
+import { fillField, getCurrentRoute, pressButton, pressByRole } from '../../../test/renderApp';
 
 const STATE_ROUTE = 'PATCH /bookings/{id}/state';
 
@@ -147,6 +147,17 @@ describe('for the client', () => {
     });
   });
 
+  it('opens the provider’s page from its name', async () => {
+    await renderBookingDetail(buildAppointment());
+
+    await pressByRole('link', /Dr. Selam Bekele/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ProviderDetail',
+      params: { providerId: 'doctor' },
+    });
+  });
+
   it('books the same service again', async () => {
     await renderBookingDetail(buildAppointment({ state: 'completed', allowedActions: [] }));
 
@@ -165,6 +176,21 @@ describe('for the provider', () => {
 
     expect(screen.getByRole('button', { name: 'Start visit' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /No-show|Complete|Cancel|Accept/ })).toBeNull();
+  });
+
+  it('shows the patient’s sex', async () => {
+    await renderBookingDetail(buildAppointment({ viewer: 'provider' }));
+
+    expect(screen.getByText('Male')).toBeOnTheScreen();
+  });
+
+  it('hides a booking that has passed to another provider', async () => {
+    const { api, emitter } = await renderBookingDetail(buildAppointment({ viewer: 'provider' }));
+
+    api.state.bookings = [];
+    await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'requested' });
+
+    await waitFor(() => expect(screen.queryAllByText('Naol, 6 years').length).toBe(0));
   });
 
   it('marks a pickup order as ready in one press', async () => {

@@ -18,7 +18,7 @@ import { QuoteCard } from '../../components/tourism/QuoteCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBooking } from '../../hooks/useBooking';
 import type { ScreenProps } from '../../routes/types';
-import type { Booking } from '../../services/api';
+import { type Booking, hasErrorCode } from '../../services/api';
 import { formatReference, formatStatus } from '../../utils/bookingText';
 
 function renderActions(booking: Booking): ReactNode {
@@ -29,8 +29,10 @@ function renderActions(booking: Booking): ReactNode {
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
   const { t } = useTranslation();
-  const query = useBooking(route.params.bookingId);
-  const booking = query.data;
+  const result = useBooking(route.params.bookingId);
+  // An ambulance operator loses a booking when its driver withdraws; the cached copy must not stay on screen.
+  const booking = hasErrorCode(result.error, 'not_found') ? undefined : result.data;
+  const query = { ...result, data: booking };
   useAnnouncement(booking && formatStatus(t, booking));
   const title = booking ? formatReference(t, booking) : t('booking.title', { reference: '' });
   return (

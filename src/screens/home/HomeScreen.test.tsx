@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
+import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
+import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
 
@@ -37,6 +38,18 @@ it('opens Search with a category from behind More', async () => {
 
 it('says that there is no upcoming booking', async () => {
   await renderHome({ bookings: [] });
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+it('shows an order that is ready for pickup', async () => {
+  await renderHome({ bookings: [buildOrder({ state: 'in_progress', fulfilment: 'pickup' })] });
+
+  expect(await screen.findByText('Ready for pickup')).toBeOnTheScreen();
+});
+
+it('omits a visit of an earlier day that the provider has not closed', async () => {
+  await renderHome({ bookings: [buildAppointment({ slotStart: getInstantOnDay(-1, '10:00') })] });
 
   expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
 });

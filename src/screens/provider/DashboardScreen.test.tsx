@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
 import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
+import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { getCurrentRoute, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 import type { Booking, ProviderDashboard } from '../../services/api';
@@ -89,4 +90,33 @@ it('shows an unrated provider as New', async () => {
   await renderDashboard([], { ratingAvg: 0, ratingCount: 0 });
 
   expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+it('shows a request as accepted when the refetch after the accept fails', async () => {
+  const { api } = await renderDashboard([buildRequest()]);
+  api.failOnce('GET /me/provider/dashboard', 500, 'internal');
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+});
+
+it('opens a visit of an earlier day that is still open', async () => {
+  await renderDashboard([
+    buildAppointment({ viewer: 'provider', slotStart: getInstantOnDay(-1, '10:00') }),
+  ]);
+  await screen.findByText('Earlier visits to close');
+
+  await pressButton(/Naol, 6 years/);
+
+  expect(getCurrentRoute()?.name).toBe('BookingDetail');
+});
+
+it('updates the open state without an event', async () => {
+  const { api } = await renderDashboard([]);
+
+  api.state.dashboard.openState = { isOpen: false, changesAt: getInstantOnDay(0, '23:00') };
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+
+  expect(await screen.findByText('Opens 23:00')).toBeOnTheScreen();
 });

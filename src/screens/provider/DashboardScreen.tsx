@@ -4,19 +4,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSkeleton, MenuRow, QueryContent, Screen } from '../../components/common';
 import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
-import { RequestSection, TodaySection } from '../../components/dashboard/DashboardSections';
+import {
+  OverdueSection,
+  RequestSection,
+  TodaySection,
+} from '../../components/dashboard/DashboardSections';
 import { SetupPrompts } from '../../components/dashboard/SetupPrompts';
 import { OnDutySwitch } from '../../components/inbox/OnDutySwitch';
 import { useOwnProvider } from '../../contexts/UserContext';
 import { useGetProviderDashboard } from '../../services/api';
 import { bookingKindByCategory } from '../../utils/categories';
 
+/** The open state and the day change with time, which no event reports. */
+const REFETCH_INTERVAL_MS = 5 * 60_000;
+
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A taxi fleet, which has no kind, does not get this tab.
   const kind = bookingKindByCategory[useOwnProvider().category] ?? 'ambulance';
-  const query = useGetProviderDashboard();
+  const query = useGetProviderDashboard({ query: { refetchInterval: REFETCH_INTERVAL_MS } });
   return (
     <Screen header={<DashboardHeader kind={kind} dashboard={query.data} />} query={query}>
       <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={96} />}>
@@ -25,6 +32,7 @@ export function DashboardScreen(): ReactElement {
             <SetupPrompts kind={kind} dashboard={dashboard} />
             <RequestSection dashboard={dashboard} />
             <TodaySection kind={kind} dashboard={dashboard} />
+            <OverdueSection dashboard={dashboard} />
             <OnDutySwitch />
             <MenuRow
               icon={ClipboardList}

@@ -19,7 +19,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
       icon={Heart}
       title={t('search.favorites.empty')}
       message={t('search.favorites.emptyHint')}
-      action={{ label: t('search.favorites.find'), onPress: () => navigation.navigate('Search') }}
+      action={{ label: t('booking.findProvider'), onPress: () => navigation.navigate('Search') }}
     />
   );
   return (

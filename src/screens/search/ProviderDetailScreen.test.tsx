@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDoctor, buildService } from '../../../dev/fake-api/fixtures/providers';
+import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { toPage } from '../../../dev/fake-api/records';
 import { getCurrentRoute, navigateTo, pressButton, renderApp } from '../../../test/renderApp';
@@ -47,6 +48,13 @@ it("offers no way to book the user's own business", async () => {
   await screen.findByText('This is how clients see your business.');
 
   expect(screen.queryByRole('button', { name: /Book appointment|09:30|Vaccination/ })).toBeNull();
+});
+
+it('omits an open state whose end has passed', async () => {
+  await renderDetail({ openState: { isOpen: true, changesAt: getInstantFromNow(-1) } });
+  await screen.findByText('Dr. Selam Bekele');
+
+  expect(screen.queryByText(/Open until/)).toBeNull();
 });
 
 it('calls the provider', async () => {

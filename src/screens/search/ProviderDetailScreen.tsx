@@ -26,7 +26,7 @@ export function ProviderDetailScreen({
           icon={Store}
           title={t('common.errors.not_found')}
           action={{
-            label: t('search.favorites.find'),
+            label: t('booking.findProvider'),
             onPress: () => navigation.replace('Search'),
           }}
         />

@@ -27,3 +27,11 @@ FROM bookings
 WHERE provider_id = @provider_id::uuid AND state IN ('accepted', 'in_progress')
 ORDER BY created_at, id
 LIMIT @row_limit::integer;
+
+-- name: ListDashboardOverdueAppointments :many
+-- The sort key differs from slot_start, whose index would be read through the provider's whole history
+-- when nothing is overdue.
+SELECT * FROM bookings
+WHERE provider_id = @provider_id::uuid AND state IN ('accepted', 'in_progress') AND slot_start < @day_start::timestamptz
+ORDER BY slot_end DESC, id
+LIMIT @row_limit::integer;
