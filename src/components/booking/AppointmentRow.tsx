@@ -9,6 +9,7 @@ import type { Booking } from '../../services/api';
 import { colors, spacing } from '../../styles/theme';
 import { AppText, Band, Card, Stack } from '../common';
 import { StatusTag } from './StatusTag';
+import { UnreadMessagesLabel } from './UnreadMessagesLabel';
 
 /** One appointment in a provider's day. It opens the booking's detail. */
 export function AppointmentRow({ booking }: { booking: Booking }): ReactElement {
@@ -37,6 +38,7 @@ export function AppointmentRow({ booking }: { booking: Booking }): ReactElement 
         <AppText preset="heading">{patient}</AppText>
         <AppText color="textSecondary">{details.filter(Boolean).join(' · ')}</AppText>
         {booking.state !== 'accepted' && <StatusTag booking={booking} />}
+        <UnreadMessagesLabel booking={booking} />
       </Stack>
       <ChevronRight size={20} color={colors.textSecondary} />
     </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
@@ -11,6 +11,7 @@ import type { Booking } from '../../services/api';
 import { Band, Card, DetailRow, Divider, Stack } from '../common';
 import { BookingHeading } from './BookingHeading';
 import { IconLabel } from './IconLabel';
+import { UnreadMessagesLabel } from './UnreadMessagesLabel';
 
 interface BookingCardProps {
   booking: Booking;
@@ -20,32 +21,29 @@ interface BookingCardProps {
 
 /** A booking of any kind in a list. It opens the booking's detail. */
 export function BookingCard({ booking, isCompact }: BookingCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: bookingId, unreadMessageCount } = booking;
   return (
-    <Card onPress={() => navigation.navigate('BookingDetail', { bookingId })}>
+    <Card onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
       <BookingHeading booking={booking} />
       {isCompact ? <FactBand booking={booking} /> : <FactRows booking={booking} />}
-      {unreadMessageCount > 0 && (
-        <IconLabel
-          icon={MessageCircle}
-          text={t('booking.unreadMessages', { count: unreadMessageCount })}
-        />
-      )}
+      <UnreadMessagesLabel booking={booking} />
     </Card>
   );
 }
 
 function FactRows({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { when, price } = useBookingText(booking);
+  const { when, patient, price } = useBookingText(booking);
+  const isForFamilyMember = booking.viewer === 'client' && booking.patientId !== null;
   const whenLabel = t(booking.kind === 'order' ? 'booking.field.ordered' : 'booking.field.when');
   return (
     <>
       <Divider />
       <Stack $gap={8}>
         <DetailRow icon={CalendarDays} label={whenLabel} value={when} />
+        {isForFamilyMember && (
+          <DetailRow icon={UserRound} label={t('booking.field.patient')} value={patient} />
+        )}
         {price ? (
           <DetailRow icon={Banknote} label={t('booking.field.total')} value={price} />
         ) : null}

@@ -14,6 +14,7 @@ import { AnswerButtons } from '../booking/AnswerButtons';
 import { BookingHeading } from '../booking/BookingHeading';
 import { IconLabel } from '../booking/IconLabel';
 import { AttachmentThumbnails } from '../booking/NotesCard';
+import { UnreadMessagesLabel } from '../booking/UnreadMessagesLabel';
 import { AppText, Band, Card, Notice, Stack, Tag, Touchable } from '../common';
 
 const MINUTE_MS = 60_000;
@@ -38,6 +39,7 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
               {notes}
             </AppText>
           ) : null}
+          <UnreadMessagesLabel booking={booking} />
         </Stack>
       </Touchable>
       {needsPrescription(booking) && (

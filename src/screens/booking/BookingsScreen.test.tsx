@@ -42,6 +42,12 @@ it('lists a provider’s purchases and not its sales', async () => {
   expect(screen.queryByText('Pediatric visit')).toBeNull();
 });
 
+it('names the family member that a booking is for', async () => {
+  await renderList([buildAppointment({ patientId: 'naol' })]);
+
+  expect(await screen.findByText('Naol, 6 years')).toBeOnTheScreen();
+});
+
 it('counts the active bookings on their tab', async () => {
   await renderList([buildAppointment({ state: 'in_progress' })]);
 
@@ -73,7 +79,7 @@ it('opens an unvisited detail after an offline cold start', async () => {
 
   await pressButton(/Dr. Selam Bekele/);
 
-  expect(await screen.findByText('Naol, 6 years')).toBeOnTheScreen();
+  expect(await screen.findByText('Pay at the visit')).toBeOnTheScreen();
 });
 
 it('prefers the list’s newer copy to a detail from an earlier visit', async () => {

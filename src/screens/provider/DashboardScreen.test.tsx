@@ -37,6 +37,12 @@ it('shows a new request without a refresh', async () => {
   expect(await screen.findByText('Naol, 6 years')).toBeOnTheScreen();
 });
 
+it('counts a request’s unread messages', async () => {
+  await renderDashboard([{ ...buildRequest(), unreadMessageCount: 2 }]);
+
+  expect(screen.getByText('2 new messages')).toBeOnTheScreen();
+});
+
 it('accepts a request on its card', async () => {
   const { api } = await renderDashboard([buildRequest()]);
 
