@@ -7,6 +7,7 @@ import (
 	"io"
 	"math"
 	"net/http"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -19,11 +20,17 @@ import (
 // maxLineBytes bounds the memory of one record, for which encoding/csv allocates about 40 bytes a field.
 const maxLineBytes = 64 << 10
 
-var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+var (
+	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+	lostLettersPattern = regexp.MustCompile(`\?\?[? ]\?`)
+)
 
 func readCSV(content []byte) (Sheet, error) {
 	if err := checkPlainUTF8(content); err != nil {
 		return Sheet{}, err
+	}
+	if hasLostLetters(content) {
+		return Sheet{}, errUnsupportedEncoding
 	}
 	text := lineEndingReplacer.Replace(strings.TrimPrefix(string(content), "\ufeff"))
 	for line := range strings.Lines(text) {
@@ -50,6 +57,12 @@ func checkPlainUTF8(content []byte) error {
 	default:
 		return errUnsupportedFormat
 	}
+}
+
+// hasLostLetters recognizes Excel's plain "CSV" format, which saves each Ethiopic letter as a question mark.
+func hasLostLetters(content []byte) bool {
+	isASCII := utf8.RuneCount(content) == len(content)
+	return isASCII && lostLettersPattern.Match(content)
 }
 
 // detectDelimiter returns the delimiter that reveals the most known headers, or else the most cells.

@@ -24,14 +24,7 @@ const (
 // untrackedStockText is the only cell that means null stock, so that a blank cell never does.
 const untrackedStockText = "untracked"
 
-var (
-	prescriptionWords = []string{
-		"yes", "y", "true", "t", "1", "x", "✓", "rx", "pom", "prescription", "prescription only", "required", "አዎ", "አዎን", "eeyyee", "eeyyeen",
-	}
-	overTheCounterWords = []string{"no", "n", "false", "f", "0", "otc", "not required", "አይ", "አይደለም", "የለም", "lakki", "miti"}
-
-	tokenPattern = regexp.MustCompile(`\pL+|\d+|\S`)
-)
+var tokenPattern = regexp.MustCompile(`\pL+|\d+|\S`)
 
 // itemRow is a row's values. A nil pointer or an empty text leaves the item's value unchanged.
 type itemRow struct {
@@ -62,7 +55,7 @@ type rejection struct {
 }
 
 func newItemKey(name, packSize string) itemKey {
-	return itemKey{name: foldText(name), packSize: foldText(cleanPackSize(packSize))}
+	return itemKey{name: foldText(name), packSize: foldText(removePlaceholder(packSize))}
 }
 
 // foldText ignores case and spacing ("500MG" is "500 mg") and nothing else: punctuation can tell strengths apart.
@@ -70,23 +63,20 @@ func foldText(text string) string {
 	return strings.Join(tokenPattern.FindAllString(strings.ToLower(cleanText(text)), -1), " ")
 }
 
-// cleanPackSize drops the 0 that stock programs write for an item without a pack.
-func cleanPackSize(packSize string) string {
-	return lo.Ternary(packSize == "0", "", packSize)
-}
-
 func (s Sheet) parseItemRows(mapping api.ColumnMapping) []itemRow {
 	priceStyle := s.detectNumberStyle(mapping.Price, mapping.Stock)
 	stockStyle := s.detectNumberStyle(mapping.Stock, mapping.Price)
 	identifyingColumns := s.listIdentifyingColumns(mapping.Name)
+	prescriptionWords := selectPrescriptionWords(s.header.getText(mapping.PrescriptionOnly))
+	countsBlankFields := slices.ContainsFunc(s.rows, func(r row) bool { return r.fieldCount == s.header.fieldCount })
 	return lo.Map(s.rows, func(r row, _ int) itemRow {
 		item := itemRow{
 			number:      r.number,
-			genericName: r.getText(mapping.GenericName),
-			packSize:    cleanPackSize(r.getText(mapping.PackSize)),
-			unit:        r.getText(mapping.Unit),
+			genericName: r.getValue(mapping.GenericName),
+			packSize:    r.getValue(mapping.PackSize),
+			unit:        r.getValue(mapping.Unit),
 		}
-		if slices.ContainsFunc(identifyingColumns, func(column int) bool { return r.getText(&column) != "" }) {
+		if slices.ContainsFunc(identifyingColumns, func(column int) bool { return r.getValue(&column) != "" }) {
 			item.name = joinName(r, mapping.Name)
 		}
 		item.key = newItemKey(item.name, item.packSize)
@@ -97,8 +87,8 @@ func (s Sheet) parseItemRows(mapping api.ColumnMapping) []itemRow {
 		if mapping.Stock != nil {
 			item.stock, stockRejection = parseStock(r.getNumberText(mapping.Stock), stockStyle)
 		}
-		item.prescriptionOnly, prescriptionRejection = parsePrescription(r.getText(mapping.PrescriptionOnly))
-		item.rejection = cmp.Or(s.checkCellCount(r), item.checkTexts(), priceRejection, stockRejection, prescriptionRejection)
+		item.prescriptionOnly, prescriptionRejection = prescriptionWords.parseCell(r.getText(mapping.PrescriptionOnly))
+		item.rejection = cmp.Or(s.checkCellCount(r, countsBlankFields), item.checkTexts(), priceRejection, stockRejection, prescriptionRejection)
 		return item
 	})
 }
@@ -116,7 +106,7 @@ func joinName(r row, columns []int) string {
 	var parts []string
 	foldedName := " "
 	for _, column := range columns {
-		cell := r.getText(&column)
+		cell := r.getValue(&column)
 		if foldedCell := foldText(cell); cell != "" && !strings.Contains(foldedName, " "+foldedCell+" ") {
 			parts = append(parts, cell)
 			foldedName += foldedCell + " "
@@ -126,8 +116,10 @@ func joinName(r row, columns []int) string {
 }
 
 // checkCellCount finds a delimiter inside an unquoted CSV value, such as 1,200, which shifts the cells after it.
-func (s Sheet) checkCellCount(r row) *rejection {
-	if s.header.fieldCount > 0 && len(r.cells) > s.header.fieldCount {
+// countsBlankFields is false for a file in which no row is as wide as the header, as when each ends with a delimiter.
+func (s Sheet) checkCellCount(r row, countsBlankFields bool) *rejection {
+	cellCount := lo.Ternary(countsBlankFields, r.fieldCount, len(r.cells))
+	if s.header.fieldCount > 0 && cellCount > s.header.fieldCount {
 		return &rejection{cause: api.ImportRejectionExtraCells}
 	}
 	return nil
@@ -178,18 +170,5 @@ func parseStock(cell string, style numberStyle) (*int, *rejection) {
 		return nil, &rejection{cause: api.ImportRejectionStockInvalid, cell: cell}
 	default:
 		return new(int(stock.IntPart())), nil
-	}
-}
-
-func parsePrescription(cell string) (*bool, *rejection) {
-	switch word := strings.ToLower(cell); {
-	case word == "":
-		return nil, nil
-	case slices.Contains(prescriptionWords, word):
-		return new(true), nil
-	case slices.Contains(overTheCounterWords, word):
-		return new(false), nil
-	default:
-		return nil, &rejection{cause: api.ImportRejectionPrescriptionInvalid, cell: cell}
 	}
 }

@@ -19,6 +19,8 @@ var (
 	decimalCommaPattern = regexp.MustCompile(`^(\d+|[1-9]\d{0,2}([. '’]\d{3})+)(,\d+)?$`)
 	// paddedPattern matches a last group of three digits that ends in 0, as in "1.200".
 	paddedPattern = regexp.MustCompile(`[.,]\d\d0$`)
+	// misgroupedPattern matches a comma before more than three digits, as in "1,2000".
+	misgroupedPattern = regexp.MustCompile(`,\d{4,}$`)
 
 	decimalPointReplacer = strings.NewReplacer(",", "", " ", "", "'", "", "’", "")
 	decimalCommaReplacer = strings.NewReplacer(",", ".", ".", "", " ", "", "'", "", "’", "")
@@ -38,10 +40,9 @@ func (s Sheet) detectNumberStyle(column, fallbackColumn *int) numberStyle {
 	if style == (numberStyle{}) {
 		style = s.scanNumberStyle(fallbackColumn)
 	}
-	// A workbook stores its numeric cells with a point, whatever its text cells use.
-	isWorkbook := s.delimiter == 0
-	// Ethiopia writes a decimal point. Only semicolons suggest a computer that is set to another region.
-	if isWorkbook || (!style.hasDecimalComma && s.delimiter != ';') {
+	// Ethiopia writes a decimal point, and so does a workbook in its numeric cells. Only semicolons suggest a computer
+	// that is set to another region; elsewhere one typed "12,5" must not turn "1,255" into 1.26.
+	if s.delimiter != ';' {
 		style.hasDecimalPoint = true
 	}
 	return style
@@ -82,6 +83,9 @@ func (style numberStyle) parseNumber(cell string) (decimal.Decimal, error) {
 	text, fitsPoint, fitsComma := matchNumber(cell)
 	if !fitsPoint && !fitsComma {
 		return decimal.Zero, errInvalidNumber
+	}
+	if style.hasDecimalPoint && misgroupedPattern.MatchString(text) {
+		return decimal.Zero, errAmbiguousNumber
 	}
 	if fitsPoint && fitsComma && strings.ContainsAny(text, ".,") {
 		if style.isAmbiguous(text) {

@@ -10,7 +10,8 @@ import (
 )
 
 const (
-	// listedRowCount bounds the rows that a result lists for each status other than rejected.
+	// listedRowCount bounds the rows that a result lists for each status. A row that is rejected or clears
+	// prescriptionOnly is always listed.
 	listedRowCount     = 100
 	maxNameColumnCount = 10
 )
@@ -32,6 +33,7 @@ func IsMappingComplete(mapping api.ColumnMapping) bool {
 func (s Sheet) PlanImport(mapping api.ColumnMapping, catalog []api.CatalogItem, newItem api.CatalogItem) (Plan, error) {
 	plan := Plan{Result: api.ImportResult{
 		HeaderRowNumber: s.header.number, Columns: s.listColumns(), ColumnMapping: mapping, Rows: []api.ImportRow{},
+		WorksheetName: lo.EmptyableToPtr(s.worksheetName),
 	}}
 	if err := validateMapping(mapping, len(plan.Result.Columns)); err != nil || !IsMappingComplete(mapping) {
 		return plan, err
@@ -81,13 +83,15 @@ func (p *Plan) addRow(row itemRow, target *entry) {
 	default:
 		report.Status, statusCount = api.ImportRowStatusChanged, &p.Result.ChangedCount
 		report.PreviousPrice, report.PreviousStock = &target.previous.Price, target.previous.Stock
+		report.PreviousPrescriptionOnly = &target.previous.PrescriptionOnly
 	}
 	if row.rejection == nil && target.rowNumber == row.number {
-		report.Price, report.Stock = &target.item.Price, target.item.Stock
+		report.Price, report.Stock, report.PrescriptionOnly = &target.item.Price, target.item.Stock, &target.item.PrescriptionOnly
 		p.Items = append(p.Items, target.item)
 	}
 	*statusCount++
-	if row.rejection != nil || *statusCount <= listedRowCount {
+	clearsPrescription := lo.FromPtr(report.PreviousPrescriptionOnly) && !lo.FromPtr(report.PrescriptionOnly)
+	if row.rejection != nil || clearsPrescription || *statusCount <= listedRowCount {
 		p.Result.Rows = append(p.Result.Rows, report)
 	}
 }

@@ -4,7 +4,7 @@ package stocksheet
 
 import (
 	"bytes"
-	"slices"
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -36,6 +36,10 @@ var (
 		"file must have at most %d columns", maxColumnCount).WithDetail("limit", maxColumnCount)
 )
 
+// placeholderPattern matches a cell that stands for no value: a dash, a ditto mark, "N/A" or a formula's error.
+// "Na" is sodium.
+var placeholderPattern = regexp.MustCompile(`^([^\pL\pN]+|0|NA|(?i:n/a|nil|none|null|unknown)|#(N/A|NAME\?|(REF|VALUE|NUM|NULL|DIV/0)!))$`)
+
 // Sheet is the table of a file.
 type Sheet struct {
 	// header is the zero row when the file has none.
@@ -43,6 +47,8 @@ type Sheet struct {
 	rows   []row
 	// delimiter is 0 for an XLSX file.
 	delimiter rune
+	// worksheetName is set only for a workbook that shows several worksheets.
+	worksheetName string
 }
 
 // row is a row that has text. Its cells are cleaned and end with the last one that is not blank.
@@ -65,12 +71,7 @@ func Read(content []byte) (Sheet, error) {
 	if err != nil {
 		return Sheet{}, err
 	}
-	if headerIndex, ok := findHeaderIndex(sheet.rows); ok {
-		sheet.header = sheet.rows[headerIndex]
-		sheet.rows = slices.DeleteFunc(sheet.rows[headerIndex+1:], func(r row) bool {
-			return slices.Equal(r.cells, sheet.header.cells) || isTotalRow(r)
-		})
-	}
+	sheet.extractHeader()
 	switch {
 	case len(sheet.rows) == 0:
 		return Sheet{}, errNoRows
@@ -116,6 +117,15 @@ func cleanText(text string) string {
 // getText returns the cell as the spreadsheet shows it, or "" for a nil column.
 func (r row) getText(column *int) string {
 	return getCell(r.cells, column)
+}
+
+// getValue is getText with "" for a placeholder. Search would list all drugs whose generic name is "N/A" as equivalent.
+func (r row) getValue(column *int) string {
+	return removePlaceholder(r.getText(column))
+}
+
+func removePlaceholder(text string) string {
+	return lo.Ternary(placeholderPattern.MatchString(text), "", text)
 }
 
 // getNumberText returns the cell with all its decimals, or "" for a nil column.

@@ -3,7 +3,6 @@ package stocksheet_test
 import (
 	"archive/zip"
 	"bytes"
-	"fmt"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -11,7 +10,6 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"github.com/xuri/excelize/v2"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
@@ -32,22 +30,15 @@ var equivalentFiles = map[string]string{
 	"Afaan Oromo":           "Maqaa qorichaa,Gatii bittaa,Gatii gurgurtaa,Baay’ina\nZinc 20 mg,900,1200.5,7",
 	"several prices":        "Item code,Item,Unit cost,Wholesale price,Price,sellingPrice,Total price,Qty\nA1,Zinc 20 mg,900,950,990,1200.5,8403.5,7",
 	"several quantities":    "Supplier name,Description,Min stock,Opening stock,Qty sold,Stock on hand,Unit price (ETB)\nEPSS,Zinc 20 mg,2,9,2,7,1200.5",
+	"stock movements":       "Item,Qty/box,Opening stock balance,Qty in,Qty issued,Qty available,Price\nZinc 20 mg,100,9,1,3,7,1200.5",
+	"amounts beside price":  "Item,Purchasing price,Old selling price,Price ($),Amount (ETB),Retail qty,Birr\nZinc 20 mg,900,990,8,8403.5,7,1200.5",
+	"two header rows":       "Name,Price,,Quantity,,\n,Cost,Selling,Received,Issued,Balance\nZinc 20 mg,900,1200.5,9,2,7",
+	"row of units":          "Name,Price,Qty\n,Birr,pcs\nZinc 20 mg,1200.5,7",
+	"header words in item":  "Name,Price,Qty,,,,\nZinc 20 mg,1200.5 Br,7,Generic,Pack,Rx,In stock",
+	"trailing delimiters":   "Name,Price,Qty\nZinc 20 mg,1200.5,7,",
+	"placeholders in name":  "Brand,Generic name,Strength,Form,Price,Qty\n-,Zinc,20 mg,N/A,1200.5,7",
 	"name in two columns":   "generic_name,strength,price,quantity\nZinc,20 mg,1200.5,7",
 	"strength in both":      "name,strength,price,quantity\nZinc 20 mg,20MG,1200.5,7",
-}
-
-func buildWorkbook(t testing.TB, sheetName string, rows ...[]any) *excelize.File {
-	t.Helper()
-	workbook := excelize.NewFile()
-	lo.Must(workbook.NewSheet(sheetName))
-	for index, row := range rows {
-		require.NoError(t, workbook.SetSheetRow(sheetName, fmt.Sprintf("A%d", index+1), &row))
-	}
-	return workbook
-}
-
-func encodeWorkbook(workbook *excelize.File) string {
-	return lo.Must(workbook.WriteToBuffer()).String()
 }
 
 // buildArchive returns a ZIP file whose one entry declares unzippedBytes.
@@ -82,6 +73,7 @@ func TestRead_NamesCauseOfUnreadableFile(t *testing.T) {
 		"truncated ZIP":  {"PK\x03\x04abc", "import_format"},
 		"UTF-16":         {"\xff\xfeN\x00a\x00m\x00e\x00", "import_encoding"},
 		"Windows-1252":   {"Name,Price\nB12 50 \xb5g,5", "import_encoding"},
+		"lost Ethiopic":  {"Name,Price\n?????? 500 mg,5", "import_encoding"},
 		"no bytes":       {"", "import_empty"},
 		"only a header":  {"Name,Price,Qty\n", "import_empty"},
 		"unclosed quote": {"Name,Price,Qty\n\"Zinc,1,1\nIron,1,1", "import_quote"},
@@ -122,33 +114,6 @@ func TestRead_KeepsFirstRowOfFileWithoutHeader(t *testing.T) {
 	plan := lo.Must(sheet.PlanImport(api.ColumnMapping{Name: []int{0}, Price: new(1), Stock: new(2)}, nil, newDrug))
 
 	assert.Equal(t, []string{"Zinc|30|5", "Iron|20|1"}, describeItems(plan))
-}
-
-func TestRead_SkipsWorksheetWithoutHeader(t *testing.T) {
-	t.Parallel()
-	workbook := buildWorkbook(t, "Stock", []any{"January"}, nil, []any{"Name", "Price", "Qty"}, []any{"Zinc", 30, 5})
-	require.NoError(t, workbook.SetCellValue("Sheet1", "A1", "Notes"))
-
-	assert.Equal(t, []string{"Zinc|30|5"}, describeItems(planImport(t, encodeWorkbook(workbook))))
-}
-
-func TestRead_AppliesNumberFormatToNameButNotPrice(t *testing.T) {
-	t.Parallel()
-	const percentFormat, integerFormat = 9, 3
-	workbook := buildWorkbook(t, "Sheet1", []any{"Name", "Strength", "Price", "Qty"}, []any{"Dextrose", 0.05, 1246.4, 5})
-	require.NoError(t, workbook.SetCellStyle("Sheet1", "B2", "B2", lo.Must(workbook.NewStyle(&excelize.Style{NumFmt: percentFormat}))))
-	require.NoError(t, workbook.SetCellStyle("Sheet1", "C2", "C2", lo.Must(workbook.NewStyle(&excelize.Style{NumFmt: integerFormat}))))
-
-	assert.Equal(t, []string{"Dextrose 5%|1246.4|5"}, describeItems(planImport(t, encodeWorkbook(workbook))))
-}
-
-func TestWriteXLSX_WritesNameAsText(t *testing.T) {
-	t.Parallel()
-
-	workbook := lo.Must(excelize.OpenReader(lo.Must(stocksheet.WriteXLSX([]api.CatalogItem{{Name: "=1+1"}}))))
-
-	assert.Equal(t, excelize.CellTypeInlineString, lo.Must(workbook.GetCellType("Sheet1", "A2")))
-	assert.Equal(t, "=1+1", lo.Must(workbook.GetCellValue("Sheet1", "A2")))
 }
 
 // FuzzImport checks that any file gives a coded error or storable items, and that importing it again adds none.

@@ -21,10 +21,13 @@ const (
 	worksheetSearchCount = 10
 )
 
-// storedFloatPattern matches the forms in which a workbook stores some numbers: 1.0049999999999999 and 5E-2.
-var storedFloatPattern = regexp.MustCompile(`^\d+(\.\d{6,}|(\.\d+)?E[-+]?\d{1,2})$`)
+var (
+	// storedFloatPattern matches the forms in which a workbook stores some numbers: 1.0049999999999999 and 5E-2.
+	storedFloatPattern = regexp.MustCompile(`^\d+(\.\d{6,}|(\.\d+)?E[-+]?\d{1,2})$`)
+	// nonAmountPattern matches a cell that shows a date, a time, a percentage, another currency or a Boolean.
+	nonAmountPattern = regexp.MustCompile(`\w[-/:]\d|\d-\w|[%$€£]|^(TRUE|FALSE)$`)
+)
 
-// readXLSX returns the first visible worksheet that has a known header, or else the first that has rows.
 func readXLSX(content []byte) (Sheet, error) {
 	if err := checkUnzippedSize(content); err != nil {
 		return Sheet{}, err
@@ -39,12 +42,18 @@ func readXLSX(content []byte) (Sheet, error) {
 	if len(workbook.GetSheetList()) == 0 {
 		return Sheet{}, errUnsupportedFormat
 	}
+	return findStockWorksheet(workbook)
+}
+
+// findStockWorksheet returns the first worksheet that has a known header, or else the first that has rows.
+func findStockWorksheet(workbook *excelize.File) (Sheet, error) {
+	names := listVisibleWorksheets(workbook)
 	var firstSheet Sheet
-	for _, name := range lo.Slice(workbook.GetSheetList(), 0, worksheetSearchCount) {
-		if isVisible, err := workbook.GetSheetVisible(name); err != nil || !isVisible {
-			continue
-		}
+	for _, name := range names {
 		sheet, err := readWorksheet(workbook, name)
+		if len(names) > 1 {
+			sheet.worksheetName = name
+		}
 		if _, fieldCount := findKnownHeader(sheet.rows); err != nil || fieldCount > 0 {
 			return sheet, err
 		}
@@ -53,6 +62,16 @@ func readXLSX(content []byte) (Sheet, error) {
 		}
 	}
 	return firstSheet, nil
+}
+
+// listVisibleWorksheets starts with the worksheet that was open at the last save: of one per month, the first is the oldest.
+func listVisibleWorksheets(workbook *excelize.File) []string {
+	activeName := workbook.GetSheetName(workbook.GetActiveSheetIndex())
+	names := lo.Union([]string{activeName}, lo.Slice(workbook.GetSheetList(), 0, worksheetSearchCount))
+	return lo.Filter(names, func(name string, _ int) bool {
+		isVisible, err := workbook.GetSheetVisible(name)
+		return err == nil && isVisible
+	})
 }
 
 // checkUnzippedSize trusts the declared sizes, because archive/zip fails when an entry exceeds its own.
@@ -91,7 +110,10 @@ func readWorksheet(workbook *excelize.File, name string) (Sheet, error) {
 		if len(storedValues) > maxColumnCount {
 			return Sheet{}, errTooManyColumns
 		}
-		if err := sheet.appendRow(row{number: number, cells: cells, storedValues: lo.Map(storedValues, formatStoredValue)}); err != nil {
+		for column, storedValue := range storedValues {
+			storedValues[column] = formatStoredValue(storedValue, lo.NthOrEmpty(cells, column))
+		}
+		if err := sheet.appendRow(row{number: number, cells: cells, storedValues: storedValues}); err != nil {
 			return Sheet{}, err
 		}
 	}
@@ -102,7 +124,11 @@ func readWorksheet(workbook *excelize.File, name string) (Sheet, error) {
 }
 
 // formatStoredValue returns a float as the shortest decimal that identifies it, and other values unchanged.
-func formatStoredValue(value string, _ int) string {
+// It returns shownText for a value that is no amount: Excel stores a typed 5/10 as the date number 46152.
+func formatStoredValue(value, shownText string) string {
+	if value != shownText && nonAmountPattern.MatchString(shownText) {
+		return shownText
+	}
 	if !storedFloatPattern.MatchString(value) {
 		return value
 	}
