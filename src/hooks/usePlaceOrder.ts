@@ -20,7 +20,7 @@ type OrderInput = BookingInput & { expectedTotal: string };
 
 interface PlaceOrderCallbacks {
   onPlaced(bookingId: string): void;
-  /** A price, a stock or an item has changed since the preview. */
+  /** A price, a stock, a prescription flag or an item may have changed since the preview. */
   onConflict(): void;
 }
 
@@ -42,7 +42,7 @@ export function usePlaceOrder({
       dispatch(cartCleared());
     },
     onError(error, input) {
-      if (error.status === CONFLICT_STATUS) {
+      if (error.status === CONFLICT_STATUS || error.code === 'prescription_required') {
         onConflict();
       }
       if (hasErrorCode(error, 'price_changed')) {

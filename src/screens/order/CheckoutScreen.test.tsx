@@ -11,11 +11,12 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
-async function renderCheckout(cart = buildCart()) {
+async function renderCheckout(cart = buildCart(), prepare?) {
   const app = await renderApp({
     user: buildUser('client'),
     route: ['Checkout'],
     storedState: { cart },
+    prepare,
   });
   await screen.findByText('Items');
   return app;
@@ -89,6 +90,19 @@ it('submits a changed total once the client confirms it', async () => {
     '200.00',
     '240',
   ]);
+});
+
+it('offers the photo for a drug that became prescription-only during checkout', async () => {
+  const overTheCounterDrug = buildDrug({ prescriptionOnly: false });
+  const { api } = await renderCheckout(buildCart([overTheCounterDrug]), ({ state }) =>
+    setPharmacyItems(state, [overTheCounterDrug]),
+  );
+  setPharmacyItems(api.state, [buildDrug({ prescriptionOnly: true })]);
+  api.failOnce('POST /bookings', 400, 'prescription_required', { name: overTheCounterDrug.name });
+
+  await pressButton('Place order');
+
+  expect(await screen.findByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
 });
 
 it('retries with the same Idempotency-Key', async () => {
