@@ -19,6 +19,6 @@ it.each([
   expect(parseAmount(text)).toBe(expectedAmount);
 });
 
-it.each(['', 'free', '-5', '1.234', '1,2,3'])('refuses the typed amount "%s"', text => {
+it.each(['', 'free', '-5', '1.234', '1,2,3', '12 50'])('refuses the typed amount "%s"', text => {
   expect(parseAmount(text)).toBeNull();
 });

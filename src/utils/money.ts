@@ -17,7 +17,8 @@ export function formatAmount(amount: string): string {
 
 /** Reads a typed amount such as "1,200.50", "1 200" or "12,5". Returns null when it is invalid or ambiguous. */
 export function parseAmount(text: string): string | null {
-  const compact = text.replace(/\s|ETB|birr|br|ብር/gi, '');
+  // A space is dropped only before a group of three digits, so that "12 50" is not read as 1250.
+  const compact = text.replace(/\s(?=\d{3}(?!\d))|ETB|birr|br|ብር/gi, '').trim();
   const hasGroupedThousands = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(compact);
   const decimal = hasGroupedThousands ? compact.replace(/,/g, '') : compact.replace(',', '.');
   return /^\d{1,10}(\.\d{1,2})?$/.test(decimal) ? fromCents(toCents(decimal)) : null;
