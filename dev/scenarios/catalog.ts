@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 import type { BookingPreview } from '../../src/services/api';
 import { toOrderLine } from '../../src/utils/orderLines';
 import { buildOrder } from '../fake-api/fixtures/bookings';
-import { buildCart, buildVariedItems, setPharmacyItems } from '../fake-api/fixtures/catalog';
+import {
+  buildCart,
+  buildClearedPrescriptionResult,
+  buildVariedItems,
+  setPharmacyItems,
+} from '../fake-api/fixtures/catalog';
 import { buildDoctor } from '../fake-api/fixtures/providers';
 import { buildPharmacist, buildUser } from '../fake-api/fixtures/users';
 import { getRecord, toPage } from '../fake-api/records';
@@ -171,7 +176,10 @@ export const catalogScenarios: Scenario[] = [
   {
     ...catalogImport,
     name: 'catalog/import-preview-changed',
-    listPresses: t => [...listPreviewPresses(t), `${t('catalog.import.status.changed')} · 1`],
+    prepare(api) {
+      api.routes['POST /me/provider/catalog/import'] = buildClearedPrescriptionResult;
+    },
+    listPresses: listPreviewPresses,
   },
   {
     ...catalogImport,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ListMyCatalogParams } from '../../services/api';
+import { spacing } from '../../styles/theme';
 import { Chip, Row } from '../common';
 import { CatalogSearchBar } from './CatalogSearchBar';
 
@@ -24,6 +25,8 @@ export function CatalogFilterBar({ filter, onChange }: CatalogFilterBarProps): R
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.chipList}
+        contentContainerStyle={styles.chipListContent}
       >
         <Row $gap={8}>
           {chips.map(({ labelKey, name, value }) => (
@@ -41,3 +44,9 @@ export function CatalogFilterBar({ filter, onChange }: CatalogFilterBarProps): R
     </CatalogSearchBar>
   );
 }
+
+// The list reaches the screen's edges, where a cut chip shows that it scrolls.
+const styles = StyleSheet.create({
+  chipList: { marginHorizontal: -spacing.gutter },
+  chipListContent: { paddingHorizontal: spacing.gutter },
+});

@@ -3,7 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportProgress } from '../../hooks/useCatalogImport';
 import type { ColumnMapping, ImportColumn } from '../../services/api';
-import { Button, Card, IconTile, OptionRow, PickerField, Row, Sheet, TitleBlock } from '../common';
+import {
+  Button,
+  Card,
+  IconTile,
+  Notice,
+  OptionRow,
+  PickerField,
+  Row,
+  Sheet,
+  TitleBlock,
+} from '../common';
 
 const SINGLE_COLUMN_FIELDS = [
   'price',
@@ -32,6 +42,9 @@ export function ImportMappingForm({
           <IconTile icon={FileSpreadsheet} />
           <TitleBlock title={file.name} subtitle={t('catalog.import.checkColumns')} />
         </Row>
+        {result.worksheetName !== undefined && (
+          <Notice message={t('catalog.import.worksheet', { name: result.worksheetName })} />
+        )}
       </Card>
       <ColumnField
         isMultiple

@@ -65,9 +65,20 @@ export function ImportReport({ result }: { result: ImportResult }): ReactElement
   );
 }
 
+/** True when rows are rejected because no column is mapped to their price or stock. */
+function lacksRequiredColumn({ rows, columnMapping }: ImportResult): boolean {
+  return (['price', 'stock'] as const).some(
+    field =>
+      columnMapping[field] === undefined && rows.some(row => row.rejection === `${field}_missing`),
+  );
+}
+
 function ImportSummary({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
   const { newCount, changedCount, rejectedCount } = result;
+  const clearedCount = result.rows.filter(
+    row => row.previousPrescriptionOnly && !row.prescriptionOnly,
+  ).length;
   const sellsDrugs = getNewItemKind(useOwnProvider().category) === 'drug';
   return (
     <>
@@ -80,6 +91,16 @@ function ImportSummary({ result }: { result: ImportResult }): ReactElement {
         />
       ) : (
         <AppText color="textSecondary">{t('catalog.import.previewHint')}</AppText>
+      )}
+      {!result.isApplied && lacksRequiredColumn(result) && (
+        <Notice tone="failed" message={t('catalog.errors.import_columns_missing')} />
+      )}
+      {!result.isApplied && clearedCount > 0 && (
+        <Notice
+          tone="waiting"
+          icon={FileText}
+          message={t('catalog.import.clearedPrescriptions', { total: clearedCount })}
+        />
       )}
       {sellsDrugs && newCount > 0 && result.columnMapping.prescriptionOnly === undefined && (
         <Notice tone="waiting" icon={FileText} message={t('catalog.import.prescriptionDefault')} />

@@ -29,6 +29,7 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { price, previousPrice, stock, previousStock, relatedRowNumber: number } = row;
+  const { prescriptionOnly, previousPrescriptionOnly = prescriptionOnly } = row;
   if (row.rejection) {
     return (
       <AppText color="danger">
@@ -39,11 +40,17 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
   if (row.status === 'merged') {
     return <AppText color="textSecondary">{t('catalog.import.mergedInto', { number })}</AppText>;
   }
-  if (row.status === 'changed' && price === previousPrice && stock === previousStock) {
+  const hasSameValues =
+    price === previousPrice &&
+    stock === previousStock &&
+    prescriptionOnly === previousPrescriptionOnly;
+  if (row.status === 'changed' && hasSameValues) {
     return <AppText color="textSecondary">{t('catalog.import.otherChange')}</AppText>;
   }
   const describeChange = (value: string, previous = value): string =>
     previous === value ? value : t('catalog.import.changedValue', { value, previous });
+  const describePrescription = (isRequired?: boolean): string =>
+    t(`catalog.import.${isRequired ? 'prescriptionRequired' : 'prescriptionNotRequired'}`);
   return (
     <>
       {price !== undefined && (
@@ -56,6 +63,15 @@ function RowOutcome({ row }: { row: ImportRow }): ReactElement {
         <DetailRow
           label={t('catalog.fields.stock')}
           value={describeChange(String(stock), previousStock?.toString())}
+        />
+      )}
+      {prescriptionOnly !== undefined && (
+        <DetailRow
+          label={t('order.prescription.title')}
+          value={describeChange(
+            describePrescription(prescriptionOnly),
+            describePrescription(previousPrescriptionOnly),
+          )}
         />
       )}
     </>

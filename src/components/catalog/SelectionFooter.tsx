@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlerts } from '../../contexts/AlertContext';
 import { useReportCatalogChange } from '../../hooks/useOwnCatalog';
 import { listMyCatalog, type ListMyCatalogParams, useUpdateCatalogItems } from '../../services/api';
 import { Button, ErrorNotice, Row } from '../common';
@@ -33,6 +34,7 @@ export function SelectionFooter({
   onDone,
 }: SelectionFooterProps): ReactElement {
   const { t } = useTranslation();
+  const { confirm } = useAlerts();
   const reportChange = useReportCatalogChange();
   const listing = useMutation({ mutationFn: listAllItemIds });
   const update = useUpdateCatalogItems({
@@ -43,6 +45,22 @@ export function SelectionFooter({
       },
     },
   });
+
+  function confirmOverTheCounter(): Promise<boolean> {
+    return confirm({
+      title: t('catalog.selection.releaseTitle'),
+      message: t('catalog.selection.releaseMessage', { total: selectedIds.size }),
+      confirmLabel: t('catalog.selection.release'),
+      isDestructive: true,
+    });
+  }
+
+  async function setPrescriptionOnly(prescriptionOnly: boolean): Promise<void> {
+    if (prescriptionOnly || (await confirmOverTheCounter())) {
+      update.mutate({ data: { itemIds: [...selectedIds], prescriptionOnly } });
+    }
+  }
+
   return (
     <>
       <ErrorNotice error={update.error ?? listing.error} />
@@ -67,7 +85,7 @@ export function SelectionFooter({
             label={t(prescriptionOnly ? 'catalog.selection.require' : 'catalog.selection.release')}
             isDisabled={selectedIds.size === 0 || update.isPending}
             isBusy={update.isPending && update.variables.data.prescriptionOnly === prescriptionOnly}
-            onPress={() => update.mutate({ data: { itemIds: [...selectedIds], prescriptionOnly } })}
+            onPress={() => setPrescriptionOnly(prescriptionOnly)}
           />
         ))}
       </Row>

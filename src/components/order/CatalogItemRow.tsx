@@ -42,7 +42,10 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
     <Stack $gap={2}>
       <AppText preset="label">{name}</AppText>
       <Row $gap={8}>
-        <ItemFacts item={item} />
+        <Stack $fill $gap={0}>
+          <ItemPrice item={item} />
+          {item.prescriptionOnly && <PrescriptionFlag />}
+        </Stack>
         {quantity > 0 && (
           <PopIn>
             <QuantityStepper itemName={name} quantity={quantity} onChange={changeQuantity} />
@@ -58,6 +61,7 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
           />
         )}
       </Row>
+      {item.stock !== null && <StockAge item={item} />}
       {isOverStock && (
         <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />
       )}
@@ -65,19 +69,13 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
   );
 }
 
-function ItemFacts({ item }: { item: CatalogItem }): ReactElement {
+function StockAge({ item }: { item: CatalogItem }): ReactElement {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatter();
   const stock = item.stock ? t('order.inStock', { stock: item.stock }) : t('order.outOfStock');
   return (
-    <Stack $fill $gap={0}>
-      <ItemPrice item={item} />
-      {item.stock !== null && (
-        <AppText preset="caption" color={item.stock === 0 ? 'danger' : 'textSecondary'}>
-          {t('order.stockAge', { stock, elapsed: formatElapsed(item.stockUpdatedAt) })}
-        </AppText>
-      )}
-      {item.prescriptionOnly && <PrescriptionFlag />}
-    </Stack>
+    <AppText preset="caption" color={item.stock === 0 ? 'danger' : 'textSecondary'}>
+      {t('order.stockAge', { stock, elapsed: formatElapsed(item.stockUpdatedAt) })}
+    </AppText>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { CatalogItem } from '../../services/api';
+import { formatPerUnit } from '../../utils/itemUnit';
 import { AppText } from '../common';
 
 /** "ETB 100 per strip" */
@@ -13,7 +14,7 @@ export function ItemPrice({ item: { price, unit } }: { item: CatalogItem }): Rea
       {formatMoney(price)}
       {unit ? (
         <AppText preset="caption" color="textSecondary">
-          {` ${t('order.perUnit', { unit })}`}
+          {` ${formatPerUnit(t, unit)}`}
         </AppText>
       ) : null}
     </AppText>

@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import {
+  buildClearedPrescriptionResult,
+  buildImportResult,
+} from '../../../dev/fake-api/fixtures/catalog';
 import { buildPharmacist } from '../../../dev/fake-api/fixtures/users';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
@@ -17,6 +21,34 @@ it('previews a rejected row with its number and cause', async () => {
 
   expect(await screen.findByText('Row 9')).toBeOnTheScreen();
   expect(screen.getByText(/The price “1.200” could mean thousands or decimals/)).toBeOnTheScreen();
+});
+
+it('previews a cleared prescription flag beside a changed price', async () => {
+  await renderWithFile(api => {
+    api.routes[IMPORT_ROUTE] = buildClearedPrescriptionResult;
+  });
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Not required (was Required)')).toBeOnTheScreen();
+});
+
+it('asks for the stock column when rows are rejected without one', async () => {
+  await renderWithFile(api => {
+    api.routes[IMPORT_ROUTE] = () => buildImportResult({ columnMapping: { name: [0], price: 3 } });
+  });
+
+  await pressButton('Next');
+
+  expect(await screen.findByText(/Go back and choose the columns/)).toBeOnTheScreen();
+});
+
+it('names the worksheet that it read', async () => {
+  await renderWithFile(api => {
+    api.routes[IMPORT_ROUTE] = () => buildImportResult({ worksheetName: 'January' });
+  });
+
+  expect(await screen.findByText(/Read from the sheet “January”/)).toBeOnTheScreen();
 });
 
 it('applies the file only at the last step', async () => {

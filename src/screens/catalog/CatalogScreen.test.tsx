@@ -100,11 +100,25 @@ it('includes unloaded pages in Select all', async () => {
   await pressButton('Select all in this list');
   await screen.findByText('2 selected');
   await pressButton('Over the counter');
+  await screen.findByText('Sell without a prescription?');
+  await pressButton('Over the counter');
 
   expect(await findSavedBody(api, 'PATCH /me/provider/catalog')).toEqual({
     itemIds: ['amoxicillin', 'paracetamol'],
     prescriptionOnly: false,
   });
+});
+
+it('asks before it sells the selected items over the counter', async () => {
+  const { api } = await renderCatalog();
+  await pressButton('Catalog tools');
+  await pressButton(/Set prescription rules/);
+  await pressByRole('checkbox', /Amoxicillin/);
+
+  await pressButton('Over the counter');
+
+  expect(await screen.findByText('Sell without a prescription?')).toBeOnTheScreen();
+  expect(api.listRequests('PATCH /me/provider/catalog')).toEqual([]);
 });
 
 it('requests low stock when its filter is on', async () => {
