@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { createVerifiedProvider, registerAccount } from './support/accounts';
+import { createVerifiedProvider } from './support/accounts';
+import { createAcceptedDelivery } from './support/deliveries';
 import {
   acceptOffer,
   createOnlineDriver,
@@ -7,36 +8,6 @@ import {
   setRideState,
 } from './support/drivers';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
-
-const DEGREES_PER_4_KM = 0.036;
-
-/** Creates an accepted order of ETB 200 that goes 4 km, and returns a function that reads it. */
-async function createAcceptedDelivery(position) {
-  const pharmacy = await createVerifiedProvider({
-    category: 'pharmacy',
-    name: 'Abay Pharmacy',
-    ...position,
-  });
-  const item = await pharmacy.api.post('/me/provider/catalog', {
-    name: 'Gauze roll',
-    kind: 'product',
-    price: '100',
-  });
-  const client = await registerAccount();
-  const { id } = await client.api.post('/bookings', {
-    kind: 'order',
-    providerId: pharmacy.provider.id,
-    fulfilment: 'delivery',
-    address: {
-      lat: position.lat + DEGREES_PER_4_KM,
-      lng: position.lng,
-      text: 'Gerji, behind the school',
-    },
-    lines: [{ itemId: item.id, qty: 2 }],
-  });
-  await pharmacy.api.patch(`/bookings/${id}/state`, { state: 'accepted' });
-  return () => client.api.get(`/bookings/${id}`);
-}
 
 test('a driver goes online, takes a delivery and finds its fare in the history', async ({
   openApp,
@@ -46,7 +17,7 @@ test('a driver goes online, takes a delivery and finds its fare in the history',
   await pressButton(page, 'Go online');
   await expect(getVisibleText(page, 'Waiting for a job')).toBeVisible();
 
-  const getOrder = await createAcceptedDelivery(position);
+  const { getOrder } = await createAcceptedDelivery(position);
   await expect(getVisibleText(page, 'New delivery · 4 km')).toBeVisible();
   await expect(getVisibleText(page, 'Collect ETB 310')).toBeVisible();
   await pressButton(page, 'Accept');
@@ -66,7 +37,7 @@ test('after a restart the job is still there and positions reach the client', as
   position,
 }) => {
   const driver = await createOnlineDriver({ type: 'taxi', ...position });
-  const getOrder = await createAcceptedDelivery(position);
+  const { getOrder } = await createAcceptedDelivery(position);
   const page = await openApp(driver);
   await pressButton(page, 'Accept');
   await expect(page.getByRole('button', { name: 'Arrived' })).toBeVisible();

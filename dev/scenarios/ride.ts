@@ -22,6 +22,11 @@ const failedAmbulance = buildAmbulanceRequest({
   ride: buildFailedRide('ambulance'),
   allowedActions: recoveryActions,
 });
+export const cancelledAmbulance = buildAmbulanceRequest({
+  state: 'cancelled',
+  ride: buildSearchingRide('ambulance', { state: 'cancelled' }),
+  allowedActions: [],
+});
 const failedDelivery = buildOrder({
   ride: buildFailedRide('delivery'),
   allowedActions: [...recoveryActions, 'switch_to_pickup'],
@@ -64,6 +69,12 @@ export const rideScenarios: Scenario[] = [
     listPresses: t => [t('ride.ambulance.submit')],
   },
   {
+    name: 'ride/ambulance-not-sent',
+    ...ambulanceForm,
+    prepare: api => api.failOnce('POST /bookings', 503, 'internal'),
+    listPresses: t => [t('ride.ambulance.submit')],
+  },
+  {
     name: 'ride/emergency-call',
     ...ambulanceForm,
     listPresses: t => [t('ride.ambulance.lifeInDanger')],
@@ -81,6 +92,11 @@ export const rideScenarios: Scenario[] = [
   },
   { name: 'ride/ambulance-searching', ...createRideSetup(buildAmbulanceRequest()) },
   { name: 'ride/ambulance-failed', ...createRideSetup(failedAmbulance) },
+  {
+    name: 'ride/ambulance-failed-at-operator',
+    ...createRideSetup({ ...failedAmbulance, providerId: 'fetan' }),
+  },
+  { name: 'ride/ambulance-cancelled', ...createRideSetup(cancelledAmbulance) },
   { name: 'ride/ambulance-detail', ...createRideSetup(failedAmbulance, 'BookingDetail') },
   {
     name: 'ride/ambulance-no-position',
@@ -108,7 +124,10 @@ export const rideScenarios: Scenario[] = [
     name: 'ride/scheduled',
     ...createRideSetup(
       buildAppointment({
-        ride: buildSearchingRide('outbound', { scheduledAt: getInstantOnDay(3, '09:15') }),
+        ride: buildSearchingRide('outbound', {
+          scheduledAt: getInstantOnDay(3, '09:15'),
+          searchStartsAt: getInstantOnDay(3, '08:55'),
+        }),
       }),
     ),
   },

@@ -4,13 +4,21 @@ import { type ApiError, type Booking, getGetBookingQueryKey, useGetBooking } fro
 import { findListedBooking, replaceListedBooking } from '../services/api/bookingCache';
 import { BOOKING_PATHS } from '../services/realtime/invalidation';
 import { isUpcoming } from '../utils/bookingStatus';
+import { getRideStatus } from '../utils/rideStatus';
 import { useInvalidatePaths } from './useInvalidatePaths';
 
 const ACTIONS_REFETCH_INTERVAL_MS = 60_000;
+const SEARCH_REFETCH_INTERVAL_MS = 15_000;
 
-/** An appointment's allowedActions change with time, which no event reports. */
 function getRefetchInterval(booking?: Booking): number | false {
-  return booking?.slotStart && isUpcoming(booking) ? ACTIONS_REFETCH_INTERVAL_MS : false;
+  // The end of a search is one event, so a single failed refetch would show the search forever.
+  if (booking?.ride && getRideStatus(booking.ride) === 'searching') {
+    return SEARCH_REFETCH_INTERVAL_MS;
+  }
+  // No event reports the start of a scheduled search, or an appointment's time-dependent allowedActions.
+  const changesWithTime =
+    booking?.ride?.searchStartsAt || (booking?.slotStart && isUpcoming(booking));
+  return changesWithTime ? ACTIONS_REFETCH_INTERVAL_MS : false;
 }
 
 /** Reads a booking. The newest copy in any cached list shows at once, and offline. */

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { DriverListener } from '../components/driver/DriverListener';
 import { NotificationListener } from '../components/inbox/NotificationListener';
+import { AmbulanceListener } from '../components/ride/AmbulanceListener';
 import { AccountListener } from '../components/shell/AccountListener';
 import { RealtimeListener } from '../components/shell/RealtimeListener';
 import { useOptionalUser } from '../contexts/UserContext';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactElement {
             ))}
           </Stack.Navigator>
           {user?.status === 'active' && <NotificationListener />}
+          {gate === 'client' && <AmbulanceListener />}
           {gate === 'driver' && <DriverListener />}
         </BottomSheetModalProvider>
       </NavigationContainer>

@@ -1,6 +1,6 @@
 import type { Booking, Ride, RideState } from '../services/api';
 
-/** A searching ride whose pickup time is still ahead reads as `scheduled`. */
+/** A searching ride whose search has not started reads as `scheduled`. */
 export type RideStatus = RideState | 'scheduled';
 
 export type BookingWithRide = Booking & { ride: Ride };
@@ -22,7 +22,23 @@ export function canRetryRide(booking: Booking): boolean {
   return booking.allowedActions.includes('retry_ride');
 }
 
-export function getRideStatus(ride: Ride, now: number): RideStatus {
-  const isPickupAhead = ride.scheduledAt !== undefined && Date.parse(ride.scheduledAt) > now;
-  return ride.state === 'searching' && isPickupAhead ? 'scheduled' : ride.state;
+export function getRideStatus(ride: Ride): RideStatus {
+  return ride.searchStartsAt ? 'scheduled' : ride.state;
+}
+
+export function isRideRunning(ride: Ride): boolean {
+  return isRideOpen(ride) && getRideStatus(ride) !== 'scheduled';
+}
+
+export function isWaitingForAmbulance({ ride }: Booking): boolean {
+  return ride?.purpose === 'ambulance' && isRideOpen(ride) && ride.state !== 'picked_up';
+}
+
+/** True when the booking's ambulance had a driver who left this ride. */
+export function hasDriverWithdrawn({ ride, timeline }: BookingWithRide): boolean {
+  const lastEvent = timeline.at(-1);
+  return (
+    lastEvent?.reasonCode === 'driver_withdrew' &&
+    Date.parse(lastEvent.createdAt) > Date.parse(ride.createdAt)
+  );
 }

@@ -78,6 +78,20 @@ func TestPassengerRide_ScheduledSearchStarts20MinutesBeforePickup(t *testing.T) 
 	assert.Len(t, driver.ListOffers(), 1)
 }
 
+func TestPassengerRide_HasSearchStartsAtOnlyUntilItsSearchStarts(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := buildRideInput(api.RidePurposeOutbound)
+	input.ScheduledAt = new(apitest.StartTime.Add(30 * time.Minute))
+	visit := acceptBooking(submitAppointment(server))
+	requestRide(visit, input).RequireStatus(http.StatusCreated)
+	require.NotNil(t, visit.getRide().SearchStartsAt)
+
+	server.AdvanceTime(10 * time.Minute)
+
+	assert.Nil(t, visit.getRide().SearchStartsAt)
+}
+
 func TestPassengerRide_RejectsAPickupTimeInThePastOrAfterTheAppointment(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -47,6 +47,9 @@ func toAPIRide(row db.ListLatestRidesRow, now time.Time) api.Ride {
 		AllowedActions: listClientActions(ride.Purpose, ride.State, lo.FromPtr(row.ReportedAt), now),
 		ScheduledAt:    ride.ScheduledAt, CreatedAt: ride.CreatedAt, UpdatedAt: ride.UpdatedAt,
 	}
+	if ride.State == api.RideStateSearching && ride.SearchStartsAt.After(now) {
+		result.SearchStartsAt = &ride.SearchStartsAt
+	}
 	if ride.DriverID != nil {
 		result.Driver = &api.RideDriver{
 			Name: *row.DriverName, VehicleDescription: *row.VehicleDescription, PlateNumber: *row.PlateNumber,

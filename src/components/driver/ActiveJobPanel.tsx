@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Job } from '../../services/api';
 import { IconButton, Notice, Row, TitleBlock } from '../common';
-import { CallButton } from './CallButton';
+import { CallButton } from '../ride/CallButton';
+import { MapPanel } from '../ride/MapPanel';
+import { RideStepper } from '../ride/RideStepper';
+import { type RouteStop, RouteStops } from '../ride/RouteStops';
 import { CollectBand } from './CollectBand';
 import { AbandonJobButton, NextStepButton } from './JobActions';
 import { getNextStop } from './jobStops';
-import { MapPanel } from './MapPanel';
-import { RideStepper } from './RideStepper';
-import { type RouteStop, RouteStops } from './RouteStops';
 import { useAreaLabels } from './useAreaLabels';
 
 function toRouteStop(addressText: string | undefined, area: string): RouteStop {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FleetJob, Job } from '../../services/api';
-import { RouteStops } from './RouteStops';
+import { RouteStops } from '../ride/RouteStops';
 import { useAreaLabels } from './useAreaLabels';
 
 /** A ride's route for someone who may not see its addresses. */

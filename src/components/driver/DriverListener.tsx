@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useServices } from '../../contexts/RuntimeContext';
+import { useForegroundService } from '../../hooks/useForegroundService';
 import { usePermission } from '../../hooks/usePermission';
 import { useActiveJob, usePresence } from './driverQueries';
 import { JOBS_TAB_LINK, useOfferAlert } from './useOfferAlert';
@@ -11,27 +12,12 @@ const UNREACHABLE_NOTIFICATION_ID = 'driver-unreachable';
 
 function useLocationService(isEnabled: boolean): void {
   const { t } = useTranslation();
-  const { foregroundService, crashReporter } = useServices();
   const { showToast } = useAlerts();
-  // A change of language starts the running service again, which replaces its text.
-  useEffect(() => {
-    if (isEnabled) {
-      foregroundService
-        .start({
-          kind: 'location',
-          title: t('driver.service.title'),
-          body: t('driver.service.body'),
-        })
-        .catch(() => showToast(t('driver.service.failed'), 'error'));
-    }
-  }, [isEnabled, foregroundService, showToast, t]);
-  useEffect(() => {
-    if (isEnabled) {
-      return () => {
-        foregroundService.stop().catch(crashReporter.reportError);
-      };
-    }
-  }, [isEnabled, foregroundService, crashReporter]);
+  useForegroundService(
+    isEnabled,
+    { kind: 'location', title: t('driver.service.title'), body: t('driver.service.body') },
+    () => showToast(t('driver.service.failed'), 'error'),
+  );
 }
 
 /** Each accepted position postpones this notification, so it fires even after the system has killed the app. */

@@ -15,8 +15,8 @@ import {
   Row,
   TitleBlock,
 } from '../common';
+import { MapPanel } from '../ride/MapPanel';
 import { useActiveJob, usePresence } from './driverQueries';
-import { MapPanel } from './MapPanel';
 import { useIsJobChanging } from './useJobMutation';
 import type { OnlineSwitch } from './useOnlineSwitch';
 

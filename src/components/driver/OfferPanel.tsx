@@ -4,11 +4,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { changeRideState, declineOffer } from '../../services/api';
 import { AppText, Button, ErrorNotice, Row, Stack } from '../common';
+import { MapPanel } from '../ride/MapPanel';
+import { RouteStops } from '../ride/RouteStops';
 import { CollectBand } from './CollectBand';
 import { CountdownRing } from './CountdownRing';
 import type { OpenOffer } from './driverQueries';
-import { MapPanel } from './MapPanel';
-import { RouteStops } from './RouteStops';
 import { useAreaLabels } from './useAreaLabels';
 import { useJobMutation } from './useJobMutation';
 

@@ -12,7 +12,7 @@ export function useAreaLabels({ pickupArea, dropArea }: RideAreas): RideAreas {
   const { t } = useTranslation();
   const language = useLanguage();
   return {
-    pickupArea: translateAreaName(pickupArea, language) || t('driver.pickup'),
-    dropArea: translateAreaName(dropArea, language) || t('driver.drop'),
+    pickupArea: translateAreaName(pickupArea, language) || t('ride.pickup'),
+    dropArea: translateAreaName(dropArea, language) || t('ride.destination'),
   };
 }

@@ -16,7 +16,7 @@ import {
   Tag,
   TitleBlock,
 } from '../common';
-import { CallButton } from '../driver/CallButton';
+import { CallButton } from '../ride/CallButton';
 import { getFleetStatus, toneByFleetStatus } from './fleetStatus';
 
 const FLEET_PATHS = ['/me/provider/drivers'];

@@ -1,33 +1,23 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Phone from 'lucide-react-native/icons/phone';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useStoreBooking } from '../../hooks/useBooking';
-import { useCallPhone } from '../../hooks/useCallPhone';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type Booking, retryRide, useSwitchToPickup } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
 import type { BookingWithRide } from '../../utils/rideStatus';
-import {
-  Band,
-  Button,
-  EmergencyCallButton,
-  ErrorNotice,
-  IconButton,
-  Stack,
-  TitleBlock,
-} from '../common';
+import { Band, Button, EmergencyCallButton, ErrorNotice, Stack, TitleBlock } from '../common';
+import { CallButton } from './CallButton';
 
 /** Every way forward after a ride has failed. Render it while the booking allows retry_ride. */
 export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const storeBooking = useStoreBooking();
-  const callPhone = useCallPhone();
   const { purpose, providerName, providerPhone } = booking.ride;
   const retry = useCreateMutation(retryRide, {
     onSuccess: retried => {
@@ -42,13 +32,7 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
       {booking.viewer === 'client' && providerName && providerPhone ? (
         <Band>
           <TitleBlock title={providerName} subtitle={formatPhone(providerPhone)} />
-          <IconButton
-            icon={Phone}
-            color="onPrimary"
-            fill="primary"
-            label={t('ride.callName', { name: providerName })}
-            onPress={() => callPhone(providerPhone)}
-          />
+          <CallButton isPrimary name={providerName} phone={providerPhone} />
         </Band>
       ) : null}
       {purpose === 'ambulance' && <EmergencyCallButton />}

@@ -7,6 +7,7 @@ import {
   type BookingWithRide,
   canRetryRide,
   getRideStatus,
+  hasDriverWithdrawn,
   type RideStatus,
 } from '../../utils/rideStatus';
 import type { Icon } from '../common';
@@ -29,7 +30,7 @@ export function useRideSummary(booking: BookingWithRide): RideSummary {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const { purpose, type, failure, scheduledAt } = booking.ride;
-  const status = getRideStatus(booking.ride, Date.now());
+  const status = getRideStatus(booking.ride);
   const subject = purpose === 'outbound' || purpose === 'return' ? 'passenger' : purpose;
   const appearance = {
     icon: type === 'ambulance' ? Ambulance : CarTaxiFront,
@@ -42,6 +43,7 @@ export function useRideSummary(booking: BookingWithRide): RideSummary {
   }
   const isInterrupted = failure === 'driver_reported' || failure === 'driver_unavailable';
   const sentences = [
+    status === 'searching' && hasDriverWithdrawn(booking) && t('ride.failure.driver_unavailable'),
     status === 'searching' && t('ride.status.searchingHint'),
     failure && t(`ride.failure.${failure}`),
     canRetryRide(booking) && purpose === 'ambulance' && t('ride.failure.nextStep'),

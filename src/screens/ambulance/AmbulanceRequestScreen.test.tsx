@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { fillField, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  navigateTo,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from '../../../test/renderApp';
 
 async function renderForm() {
   const app = await renderApp({ user: buildUser('client'), route: ['AmbulanceRequest'] });
@@ -20,6 +26,42 @@ async function renderFormWithArea() {
   await pressButton('Adama');
   return app;
 }
+
+/** Opens the form on a phone whose position request stays pending until the test settles it. */
+async function renderFormWhileLocating() {
+  const app = await renderApp({ user: buildUser('client') });
+  let positionRequest;
+  app.services.location.getCurrentPosition = () =>
+    new Promise((resolve, reject) => {
+      positionRequest = { resolve, reject };
+    });
+  await navigateTo('AmbulanceRequest');
+  await screen.findByText('Finding your location…');
+  return { ...app, positionRequest };
+}
+
+function listIdempotencyKeys(api) {
+  return api.listRequests('POST /bookings').map(({ headers }) => headers['Idempotency-Key']);
+}
+
+it('sends a request that was made while locating once the position arrives', async () => {
+  const { api, positionRequest } = await renderFormWhileLocating();
+  await pressButton('Request ambulance now');
+
+  await act(async () => positionRequest.resolve(fakePosition));
+
+  await screen.findByText('Finding an ambulance');
+  expect(api.listRequests('POST /bookings')).toMatchObject([{ body: { pickup: fakePosition } }]);
+});
+
+it('asks for the pickup when locating fails after the request', async () => {
+  const { positionRequest } = await renderFormWhileLocating();
+  await pressButton('Request ambulance now');
+
+  await act(async () => positionRequest.reject(new Error('timeout')));
+
+  expect(await screen.findByText('Choose where the ambulance should come')).toBeOnTheScreen();
+});
 
 it('requests from the current position to the nearest hospital', async () => {
   const { api } = await renderForm();
@@ -73,8 +115,41 @@ it('retries a failed request with the same Idempotency-Key', async () => {
   await screen.findByRole('alert');
   await pressButton('Request ambulance now');
 
-  const keys = api.listRequests('POST /bookings').map(({ headers }) => headers['Idempotency-Key']);
+  const keys = listIdempotencyKeys(api);
   expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+it('keeps the Idempotency-Key when the hospitals load between two attempts', async () => {
+  const { api } = await renderApp({
+    user: buildUser('client'),
+    route: ['AmbulanceRequest'],
+    prepare: fakeApi => fakeApi.failOnce('GET /ambulances/nearby', 503, 'internal'),
+  });
+  await screen.findByRole('button', { name: 'Retry' });
+  api.failOnce('POST /bookings', 503, 'internal');
+  await pressButton('Request ambulance now');
+  await pressButton('Retry');
+  await screen.findByText('Fetan Ambulance');
+
+  await pressButton('Request ambulance now');
+
+  const keys = listIdempotencyKeys(api);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+it('can drop a chosen operator that has no free ambulance', async () => {
+  const { api } = await renderApp({
+    user: buildUser('client'),
+    route: ['AmbulanceRequest', { providerId: 'fetan' }],
+    prepare: ({ state }) => (state.ambulanceAvailability.items = []),
+  });
+
+  await pressButton('Ask all ambulances nearby');
+  await pressButton('Request ambulance now');
+
+  await waitFor(() =>
+    expect(api.listRequests('POST /bookings')[0].body.providerId).toBeUndefined(),
+  );
 });
 
 it('makes an emergency call offline', async () => {

@@ -1,26 +1,20 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, FormTextField, Header, Screen } from '../../components/common';
-import { createLocationChoice } from '../../components/location/locationChoice';
-import { useUser } from '../../contexts/UserContext';
-import { useStoreBooking } from '../../hooks/useBooking';
-import { useCreateMutation } from '../../hooks/useCreateMutation';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
-import { useZodForm } from '../../hooks/useZodForm';
-import type { ScreenProps } from '../../routes/types';
 import {
-  createBooking,
-  type Destination,
-  type Place,
-  useGetAmbulanceAvailability,
-} from '../../services/api';
-import { formatPhone } from '../../utils/phone';
-import { ambulanceFormSchema } from './ambulanceForm';
+  Button,
+  EmergencyCallButton,
+  ErrorNotice,
+  FormTextField,
+  Header,
+  Screen,
+} from '../../components/common';
+import { useStoreBooking } from '../../hooks/useBooking';
+import type { ScreenProps } from '../../routes/types';
 import { AmbulanceRouteFields } from './AmbulanceRouteFields';
 import { ConditionField } from './ConditionField';
-import { toDestination } from './DestinationSheet';
 import { EmergencyCallBanner } from './EmergencyCallBanner';
 import { NearbyAmbulances } from './NearbyAmbulances';
+import { useAmbulanceRequest } from './useAmbulanceRequest';
 
 export function AmbulanceRequestScreen({
   navigation,
@@ -29,45 +23,12 @@ export function AmbulanceRequestScreen({
   const providerId = route.params?.providerId;
   const { t } = useTranslation();
   const storeBooking = useStoreBooking();
-  const form = useZodForm(ambulanceFormSchema, {
-    patientCondition: '',
-    contactPhone: formatPhone(useUser().phone),
+  const request = useAmbulanceRequest(providerId, booking => {
+    storeBooking(booking);
+    navigation.replace('RideTracking', { bookingId: booking.id });
   });
-  const { status: positionStatus, requestPosition } = useCurrentPosition();
-  const { getValues, setValue } = form;
-
-  useEffect(() => {
-    void requestPosition().then(position => {
-      if (position && !getValues('pickup')) {
-        setValue('pickup', createLocationChoice('device', position), { shouldValidate: true });
-      }
-    });
-  }, [requestPosition, getValues, setValue]);
-
-  const place: Place | undefined = form.watch('pickup')?.place;
-  const availability = useGetAmbulanceAvailability(
-    { lat: place?.lat, lng: place?.lng, providerId },
-    { query: { enabled: place !== undefined, gcTime: 0 } },
-  );
-  const hospitals = availability.data?.hospitals ?? [];
-  const [chosenDestination, setChosenDestination] = useState<Destination>();
-  const destination = chosenDestination ?? hospitals.map(toDestination).at(0);
-
-  const request = useCreateMutation(createBooking, {
-    onSuccess: booking => {
-      storeBooking(booking);
-      navigation.replace('RideTracking', { bookingId: booking.id });
-    },
-  });
-  const submit = form.handleSubmit(({ pickup, ...details }) =>
-    request.mutate({
-      kind: 'ambulance',
-      providerId,
-      pickup: pickup.place,
-      destination,
-      ...details,
-    }),
-  );
+  const { control, availability, isWaitingForPosition } = request;
+  const clearOperator = (): void => navigation.setParams({ providerId: undefined });
 
   return (
     <Screen
@@ -75,31 +36,37 @@ export function AmbulanceRequestScreen({
       footer={
         <>
           <ErrorNotice error={request.error} />
+          {request.error ? <EmergencyCallButton variant="dangerOutline" /> : null}
           <Button
             variant="danger"
-            label={t('ride.ambulance.submit')}
-            isBusy={request.isPending}
-            onPress={submit}
+            label={t(isWaitingForPosition ? 'location.locating' : 'ride.ambulance.submit')}
+            isBusy={isWaitingForPosition || request.isSending}
+            onPress={request.submit}
           />
         </>
       }
     >
       <EmergencyCallBanner />
       <AmbulanceRouteFields
-        control={form.control}
-        positionStatus={positionStatus}
-        hospitals={hospitals}
-        destination={destination}
-        onDestinationChange={setChosenDestination}
+        control={control}
+        positionStatus={request.positionStatus}
+        hospitals={availability?.data?.hospitals ?? []}
+        destination={request.destination}
+        onDestinationChange={request.setDestination}
       />
-      <ConditionField control={form.control} />
+      <ConditionField control={control} />
       <FormTextField
-        control={form.control}
+        control={control}
         name="contactPhone"
         kind="phone"
         label={t('ride.ambulance.contactPhone')}
       />
-      {place && <NearbyAmbulances query={availability} />}
+      {availability && (
+        <NearbyAmbulances
+          query={availability}
+          onClearOperator={providerId ? clearOperator : undefined}
+        />
+      )}
     </Screen>
   );
 }

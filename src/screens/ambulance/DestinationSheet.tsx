@@ -4,11 +4,7 @@ import { Button, OptionRow, Sheet, TextField } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Destination, NearbyHospital } from '../../services/api';
 import { createBookingBodyDestinationTextMax } from '../../services/api/generated/validation';
-import { findNearestArea } from '../../utils/areas';
-
-export function toDestination({ name, lat, lng }: NearbyHospital): Destination {
-  return { text: name, lat, lng, area: findNearestArea({ lat, lng })?.en };
-}
+import { toDestination } from './ambulanceForm';
 
 interface DestinationSheetProps {
   hospitals: NearbyHospital[];

@@ -16,12 +16,14 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import type { AmbulanceAvailability } from '../../services/api';
 
-/** Informs only: a request is sent whatever this list holds, and also when it fails to load. */
-export function NearbyAmbulances({
-  query,
-}: {
+interface NearbyAmbulancesProps {
   query: QueryState<AmbulanceAvailability>;
-}): ReactElement {
+  /** Present while the request is limited to one operator. */
+  onClearOperator?(): void;
+}
+
+/** Informs only: a request is sent whatever this list holds, and also when it fails to load. */
+export function NearbyAmbulances({ query, onClearOperator }: NearbyAmbulancesProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   if (!query.data) {
@@ -32,7 +34,15 @@ export function NearbyAmbulances({
     );
   }
   if (query.data.items.length === 0) {
-    return <Notice tone="waiting" message={t('ride.ambulance.noneAvailable')} />;
+    return onClearOperator ? (
+      <Notice
+        tone="waiting"
+        message={t('ride.ambulance.noneAtOperator')}
+        action={{ label: t('ride.ambulance.askAnyOperator'), onPress: onClearOperator }}
+      />
+    ) : (
+      <Notice tone="waiting" message={t('ride.ambulance.noneAvailable')} />
+    );
   }
   return (
     <Field label={t('ride.ambulance.available')}>

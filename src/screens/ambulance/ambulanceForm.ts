@@ -1,8 +1,10 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { LocationChoice } from '../../components/location/locationChoice';
+import type { Destination, NearbyHospital } from '../../services/api';
 import { createBookingBodyPatientConditionMax } from '../../services/api/generated/validation';
 import { i18n } from '../../translations';
+import { findNearestArea } from '../../utils/areas';
 import { phoneSchema } from '../../utils/validation';
 
 export const ambulanceFormSchema = z.object({
@@ -19,3 +21,7 @@ export const ambulanceFormSchema = z.object({
 });
 
 export type AmbulanceFormControl = Control<z.infer<typeof ambulanceFormSchema>>;
+
+export function toDestination({ name, lat, lng }: NearbyHospital): Destination {
+  return { text: name, lat, lng, area: findNearestArea({ lat, lng })?.en };
+}

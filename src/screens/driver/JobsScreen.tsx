@@ -9,7 +9,7 @@ import { getNextStop } from '../../components/driver/jobStops';
 import { OfferPanel } from '../../components/driver/OfferPanel';
 import { OnlineCard } from '../../components/driver/OnlineCard';
 import { useOnlineSwitch } from '../../components/driver/useOnlineSwitch';
-import { VehicleMap } from '../../components/driver/VehicleMap';
+import { VehicleMap } from '../../components/ride/VehicleMap';
 import { useUser } from '../../contexts/UserContext';
 import { type Job, useGetMyDriver } from '../../services/api';
 import type { MapPin } from '../../services/platform/types';
@@ -47,7 +47,7 @@ function DriverMap({ job, children }: { job?: Job; children: ReactNode }): React
       ...stopPosition,
       id: kind,
       kind,
-      label: t(isPickedUp ? 'driver.drop' : 'driver.pickup'),
+      label: t(isPickedUp ? 'ride.destination' : 'ride.pickup'),
     });
   }
   if (position) {

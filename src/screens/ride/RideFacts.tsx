@@ -1,17 +1,14 @@
-import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Band, IconButton, IconTile, Row, TitleBlock } from '../../components/common';
-import { RouteStops } from '../../components/driver/RouteStops';
-import { useCallPhone } from '../../hooks/useCallPhone';
+import { AppText, Band, IconTile, Row, TitleBlock } from '../../components/common';
+import { CallButton } from '../../components/ride/CallButton';
+import { RouteStops } from '../../components/ride/RouteStops';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Ride } from '../../services/api';
 import type { BookingWithRide } from '../../utils/rideStatus';
 
 export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | null {
-  const { t } = useTranslation();
-  const callPhone = useCallPhone();
   if (!driver) {
     return null;
   }
@@ -20,15 +17,7 @@ export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | 
     <Row>
       <IconTile icon={UserRound} size={48} />
       <TitleBlock title={name} subtitle={`${vehicleDescription} · ${plateNumber}`} />
-      {phone ? (
-        <IconButton
-          icon={Phone}
-          color="onPrimary"
-          fill="primary"
-          label={t('ride.callName', { name })}
-          onPress={() => callPhone(phone)}
-        />
-      ) : null}
+      {phone ? <CallButton isPrimary name={name} phone={phone} /> : null}
     </Row>
   );
 }

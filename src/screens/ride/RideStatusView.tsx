@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,9 @@ import { Button, Card, EmergencyCallButton, Screen, StateView } from '../../comp
 import { ReportSheet } from '../../components/report/ReportSheet';
 import { RideRecovery } from '../../components/ride/RideRecovery';
 import { useRideSummary } from '../../components/ride/useRideSummary';
-import { canRetryRide } from '../../utils/rideStatus';
+import type { StackParams } from '../../routes/types';
+import { type BookingWithRide, canRetryRide, getRideStatus } from '../../utils/rideStatus';
+import { AnyOperatorButton } from './AnyOperatorButton';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
@@ -16,20 +19,12 @@ export function RideStatusView({ booking, query }: RideViewProps): ReactElement 
   const { ride } = booking;
   const isClient = booking.viewer === 'client';
   const isSearching = ride.state === 'searching';
-  const searchActions = isSearching && isClient && (
-    <>
-      {ride.purpose === 'ambulance' && <EmergencyCallButton />}
-      <CancelRideButton booking={booking} />
-    </>
-  );
-  const footer = canRetryRide(booking) ? (
-    <RideRecovery booking={booking} />
-  ) : (
-    ride.purpose !== 'delivery' && searchActions
-  );
+  const canAskAnyOperator =
+    booking.kind === 'ambulance' && booking.providerId !== null && canRetryRide(booking);
   return (
-    <Screen header={<RideHeader booking={booking} />} query={query} footer={footer}>
-      <StateView {...summary} isInProgress={isSearching && !ride.scheduledAt} />
+    <Screen header={<RideHeader booking={booking} />} query={query} footer={renderActions(booking)}>
+      <StateView {...summary} isInProgress={getRideStatus(ride) === 'searching'} />
+      {canAskAnyOperator && <AnyOperatorButton booking={booking} />}
       {(isSearching || ride.state === 'delivered') && (
         <Card>
           <DriverRow ride={ride} />
@@ -41,6 +36,54 @@ export function RideStatusView({ booking, query }: RideViewProps): ReactElement 
         <ReportDriverButton driverId={ride.driverId} name={ride.driver.name} />
       ) : null}
     </Screen>
+  );
+}
+
+function renderActions(booking: BookingWithRide): ReactElement | null {
+  const { purpose, state } = booking.ride;
+  if (canRetryRide(booking)) {
+    return <RideRecovery booking={booking} />;
+  }
+  if (booking.viewer !== 'client' || purpose === 'delivery' || state === 'delivered') {
+    return null;
+  }
+  if (purpose === 'ambulance') {
+    return (
+      <>
+        <EmergencyCallButton />
+        {state === 'searching' ? <CancelRideButton booking={booking} /> : <NewAmbulanceButton />}
+      </>
+    );
+  }
+  if (state === 'searching') {
+    return <CancelRideButton booking={booking} />;
+  }
+  const action = purpose === 'outbound' ? 'request_ride' : 'request_return_ride';
+  return booking.allowedActions.includes(action) ? (
+    <NewRideButton bookingId={booking.id} purpose={purpose} />
+  ) : null;
+}
+
+function NewAmbulanceButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="outline"
+      label={t('ride.ambulance.requestAgain')}
+      onPress={() => navigation.dispatch(StackActions.replace('AmbulanceRequest'))}
+    />
+  );
+}
+
+function NewRideButton(params: StackParams['RequestRide']): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t(`ride.request.${params.purpose}`)}
+      onPress={() => navigation.dispatch(StackActions.replace('RequestRide', params))}
+    />
   );
 }
 

@@ -4,10 +4,11 @@ import {
   buildAmbulanceRequest,
   buildAssignedRide,
   buildFailedRide,
+  buildSearchingRide,
 } from '../../../dev/fake-api/fixtures/rides';
 import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { addRecord } from '../../../dev/fake-api/records';
-import { createRideSetup } from '../../../dev/scenarios/ride';
+import { cancelledAmbulance, createRideSetup } from '../../../dev/scenarios/ride';
 import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
 import * as bookingHooks from '../../hooks/useBooking';
 import * as bookingListHooks from '../../hooks/useBookingList';
@@ -92,6 +93,66 @@ it('follows the new booking when an expired request is retried', async () => {
   await pressButton('Retry');
 
   await waitFor(() => expect(getCurrentRoute().params).toEqual({ bookingId: 'successor' }));
+});
+
+it('shows the end of a search that no event reported', async () => {
+  const { api } = await renderApp(createRideSetup(buildAmbulanceRequest()));
+  await screen.findByText('Finding an ambulance');
+
+  api.state.bookings = [failedAmbulance];
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText('No ambulance is free nearby')).toBeOnTheScreen();
+});
+
+it('says why the search restarted after a withdrawal', async () => {
+  const withdrawal = {
+    state: 'requested',
+    actor: 'driver',
+    reasonCode: 'driver_withdrew',
+    createdAt: getInstantFromNow(0),
+  } as const;
+
+  await renderApp(createRideSetup(buildAmbulanceRequest({ timeline: [withdrawal] })));
+
+  expect(await screen.findByText(/The driver is no longer available/)).toBeOnTheScreen();
+});
+
+it('repeats a request that failed at one operator for all of them', async () => {
+  const { api } = await renderApp(createRideSetup({ ...failedAmbulance, providerId: 'fetan' }));
+
+  await pressButton('Ask all ambulances nearby');
+
+  await screen.findByText('Finding an ambulance');
+  expect(api.listRequests('POST /bookings')[0].body).toEqual({
+    kind: 'ambulance',
+    ...failedAmbulance.ambulance,
+  });
+});
+
+it('offers a new request when an ended one cannot be retried', async () => {
+  await renderApp(createRideSetup(cancelledAmbulance));
+
+  await pressButton('Request an ambulance again');
+
+  expect(getCurrentRoute().name).toBe('AmbulanceRequest');
+});
+
+it('shows a scheduled ride as searching once its search has started', async () => {
+  const ride = buildSearchingRide('outbound', { scheduledAt: getInstantFromNow(15) });
+
+  await renderApp(createRideSetup(buildAppointment({ ride })));
+
+  expect(await screen.findByText('Finding a taxi')).toBeOnTheScreen();
+});
+
+it('offers a new ride after a taxi broke down', async () => {
+  const ride = buildAssignedRide('outbound', { state: 'failed', failure: 'driver_reported' });
+  await renderApp(createRideSetup(buildAppointment({ ride, allowedActions: ['request_ride'] })));
+
+  await pressButton('Get a ride');
+
+  expect(getCurrentRoute().name).toBe('RequestRide');
 });
 
 it('names the total without the fare before switching to pickup', async () => {

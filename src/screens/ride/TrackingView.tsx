@@ -1,43 +1,34 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  contentStyle,
-  Divider,
-  EmergencyCallButton,
-  Illustration,
-  Notice,
-  Screen,
-  Stack,
-} from '../../components/common';
-import { RideStepper } from '../../components/driver/RideStepper';
+import { Divider, EmergencyCallButton, Notice, Screen, Stack } from '../../components/common';
+import { MapPanel } from '../../components/ride/MapPanel';
+import { RideStepper } from '../../components/ride/RideStepper';
+import { TrackingTitle } from '../../components/ride/TrackingTitle';
+import { type DriverPosition, useDriverPosition } from '../../components/ride/useDriverPosition';
 import { useRideSummary } from '../../components/ride/useRideSummary';
+import { VehicleMap } from '../../components/ride/VehicleMap';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
 import { type Ride, useChangeRideState } from '../../services/api';
+import type { MapPin } from '../../services/platform/types';
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
-import { colors, radii, shadows } from '../../styles/theme';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
-import { RideMap } from './RideMap';
-import { useLiveRide } from './useLiveRide';
 
-const POSITION_AGE_REFRESH_MS = 15_000;
 const NO_POSITION_REFETCH_MS = 30_000;
 
 /** A ride whose driver is on the road. */
 export function TrackingView({ booking, query }: RideViewProps): ReactElement {
-  const { MapView } = useServices();
+  const { ride } = booking;
+  const hasMap = useServices().MapView !== null;
   const isOnline = useIsOnline();
-  const ride = useLiveRide(booking.ride);
-  const { icon, title } = useRideSummary(booking);
+  const position = useDriverPosition(ride.id, ride);
+  const pins = useRidePins(ride, position);
+  const { title } = useRideSummary(booking);
   useAnnouncement(title);
 
   // No event tells that the client may replace a silent driver, so the view asks while no position arrives.
@@ -45,58 +36,44 @@ export function TrackingView({ booking, query }: RideViewProps): ReactElement {
   useEffect(() => {
     const timer = setInterval(() => refetch(), NO_POSITION_REFETCH_MS);
     return () => clearInterval(timer);
-  }, [refetch, ride.driverPositionAt]);
+  }, [refetch, position.driverPositionAt]);
 
+  const canReplaceDriver = ride.allowedActions.includes('replace_driver');
+  const isTrackingLost = !isOnline || query.isError || canReplaceDriver;
   return (
     <Screen
       isScrollable={false}
       header={<RideHeader booking={booking} />}
       query={query}
-      footer={!isOnline && ride.purpose === 'ambulance' && <EmergencyCallButton />}
+      footer={isTrackingLost && ride.purpose === 'ambulance' && <EmergencyCallButton />}
     >
-      <View style={styles.map}>
-        {MapView ? (
-          <RideMap MapView={MapView} loadedRide={booking.ride} liveRide={ride} />
-        ) : (
-          <Illustration icon={icon} />
-        )}
-      </View>
-      <ScrollView style={styles.panel} contentContainerStyle={contentStyle}>
-        <Stack $gap={0}>
-          <AppText role="heading" preset="title">
-            {title}
-          </AppText>
-          <DriverPosition ride={ride} />
-        </Stack>
-        {ride.allowedActions.includes('replace_driver') && <ReplaceDriverNotice rideId={ride.id} />}
+      <VehicleMap vehicleType={ride.type} pins={pins} />
+      <MapPanel>
+        <TrackingTitle title={title} position={position} />
+        {canReplaceDriver && <ReplaceDriverNotice rideId={ride.id} />}
         <Stack $gap={0}>
           <RideStepper state={ride.state} />
           <Divider />
         </Stack>
         <DriverRow ride={ride} />
-        {!MapView && <RideRoute ride={ride} />}
+        {!hasMap && <RideRoute ride={ride} />}
         <AmountDue booking={booking} />
         <CancelRideButton booking={booking} />
-      </ScrollView>
+      </MapPanel>
     </Screen>
   );
 }
 
-function DriverPosition({
-  ride: { driverDistanceKm, driverPositionAt },
-}: {
-  ride: Ride;
-}): ReactElement {
+function useRidePins(ride: Ride, { driverLat, driverLng }: DriverPosition): MapPin[] {
   const { t } = useTranslation();
-  const { formatDistance, formatElapsed } = useFormatter();
-  const now = useNow(POSITION_AGE_REFRESH_MS);
-  const parts = [
-    driverDistanceKm !== undefined &&
-      t('ride.tracking.away', { distance: formatDistance(driverDistanceKm) }),
-    driverPositionAt &&
-      t('ride.tracking.updated', { elapsed: formatElapsed(driverPositionAt, now) }),
-  ];
-  return <AppText color="textSecondary">{parts.filter(Boolean).join(' · ')}</AppText>;
+  const candidates = [
+    { kind: 'pickup', label: t('ride.pickup'), lat: ride.pickupLat, lng: ride.pickupLng },
+    { kind: 'destination', label: t('ride.destination'), lat: ride.dropLat, lng: ride.dropLng },
+    { kind: ride.type, label: t('ride.tracking.driver'), lat: driverLat, lng: driverLng },
+  ] as const;
+  return candidates.flatMap(({ kind, label, lat, lng }) =>
+    lat === null || lng === null ? [] : { id: kind, kind, label, lat, lng },
+  );
 }
 
 function ReplaceDriverNotice({ rideId }: { rideId: string }): ReactElement {
@@ -113,14 +90,3 @@ function ReplaceDriverNotice({ rideId }: { rideId: string }): ReactElement {
   };
   return <Notice tone="waiting" message={t('ride.tracking.noPosition')} action={action} />;
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1, minHeight: 168, justifyContent: 'center', marginBottom: -radii.sheet },
-  panel: {
-    ...shadows.floating,
-    flexGrow: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-});

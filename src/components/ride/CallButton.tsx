@@ -5,14 +5,19 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import type { Contact } from '../../services/api';
 import { IconButton } from '../common';
 
-export function CallButton({ name, phone }: Contact): ReactElement {
+interface CallButtonProps extends Contact {
+  isPrimary?: boolean;
+}
+
+export function CallButton({ name, phone, isPrimary }: CallButtonProps): ReactElement {
   const { t } = useTranslation();
   const callPhone = useCallPhone();
   return (
     <IconButton
       icon={Phone}
-      fill="primaryTint"
-      label={t('driver.callName', { name })}
+      color={isPrimary ? 'onPrimary' : 'primary'}
+      fill={isPrimary ? 'primary' : 'primaryTint'}
+      label={t('ride.callName', { name })}
       onPress={() => callPhone(phone)}
     />
   );

@@ -1,0 +1,97 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { QueryState } from '../../components/common';
+import { createLocationChoice } from '../../components/location/locationChoice';
+import { useUser } from '../../contexts/UserContext';
+import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { type PositionStatus, useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useZodForm } from '../../hooks/useZodForm';
+import {
+  type AmbulanceAvailability,
+  type Booking,
+  createBooking,
+  type Destination,
+  type Place,
+  useGetAmbulanceAvailability,
+} from '../../services/api';
+import { formatPhone } from '../../utils/phone';
+import { type AmbulanceFormControl, ambulanceFormSchema, toDestination } from './ambulanceForm';
+
+interface AmbulanceRequest {
+  control: AmbulanceFormControl;
+  positionStatus: PositionStatus;
+  /** Undefined until there is a pickup. */
+  availability?: QueryState<AmbulanceAvailability>;
+  destination?: Destination;
+  setDestination(destination: Destination): void;
+  /** Sends the request, or defers it while the phone is still finding the pickup. */
+  submit(): void;
+  isWaitingForPosition: boolean;
+  isSending: boolean;
+  error: unknown;
+}
+
+export function useAmbulanceRequest(
+  providerId: string | undefined,
+  onSuccess: (booking: Booking) => void,
+): AmbulanceRequest {
+  const { control, getValues, setValue, watch, handleSubmit } = useZodForm(ambulanceFormSchema, {
+    patientCondition: '',
+    contactPhone: formatPhone(useUser().phone),
+  });
+  const { status: positionStatus, requestPosition } = useCurrentPosition();
+  useEffect(() => {
+    void requestPosition().then(position => {
+      if (position && !getValues('pickup')) {
+        setValue('pickup', createLocationChoice('device', position), { shouldValidate: true });
+      }
+    });
+  }, [requestPosition, getValues, setValue]);
+
+  const place: Place | undefined = watch('pickup')?.place;
+  const availability = useGetAmbulanceAvailability(
+    { lat: place?.lat, lng: place?.lng, providerId },
+    { query: { enabled: place !== undefined, gcTime: 0 } },
+  );
+  const request = useCreateMutation(createBooking, { onSuccess });
+
+  // A default that loads between two attempts would change the Idempotency-Key and send a second ambulance.
+  const wasSentWithoutDestination = !request.isIdle && !request.variables.destination;
+  const nearestHospital = availability.data?.hospitals.map(toDestination).at(0);
+  const [chosenDestination, setDestination] = useState<Destination>();
+  const destination =
+    chosenDestination ?? (wasSentWithoutDestination ? undefined : nearestHospital);
+
+  const sendRequest = handleSubmit(({ pickup, ...details }) =>
+    request.mutate({
+      kind: 'ambulance',
+      providerId,
+      pickup: pickup.place,
+      destination,
+      ...details,
+    }),
+  );
+
+  const isLocating = !place && positionStatus !== 'denied' && positionStatus !== 'unavailable';
+  const [isWaitingForPosition, setIsWaitingForPosition] = useState(false);
+  const sendDeferredRequest = useEffectEvent(() => {
+    setIsWaitingForPosition(false);
+    void sendRequest();
+  });
+  useEffect(() => {
+    if (isWaitingForPosition && !isLocating) {
+      sendDeferredRequest();
+    }
+  }, [isWaitingForPosition, isLocating]);
+
+  return {
+    control,
+    positionStatus,
+    availability: place && availability,
+    destination,
+    setDestination,
+    submit: isLocating ? () => setIsWaitingForPosition(true) : sendRequest,
+    isWaitingForPosition,
+    isSending: request.isPending,
+    error: request.error,
+  };
+}
