@@ -56,6 +56,20 @@ export function createFleetLinkSetup(status?: FleetLinkStatus): AppSetup {
   };
 }
 
+export const unverifiedOperatorSetup: AppSetup = {
+  user: ambulanceDriver,
+  prepare(api) {
+    onlineDriver.prepare(api);
+    api.state.ownDriver.type = 'ambulance';
+    api.state.ownDriver.fleetLink = {
+      providerId: 'fetan',
+      providerName: 'Fetan Ambulance',
+      status: 'confirmed',
+      isProviderUnverified: true,
+    };
+  },
+};
+
 const history: AppSetup = { user, route: ['DriverTabs', { screen: 'History' }] };
 const pickedUpJob = createJobSetup(buildActiveJob({ state: 'picked_up' }));
 const fleetRide: AppSetup = { user: buildFleetOwner(), route: ['FleetRide', { rideId: 'ride' }] };
@@ -83,6 +97,7 @@ export const driverScenarios: Scenario[] = [
     ...onlineDriver,
     permissions: { notifications: 'denied' },
   },
+  { name: 'driver/jobs-operator-unverified', ...unverifiedOperatorSetup },
   { name: 'driver/offer', ...createOfferSetup() },
   {
     name: 'driver/offer-ambulance-no-map',

@@ -54,6 +54,7 @@ func toAPIDriver(row db.ListDriverProfilesRow) api.Driver {
 	if driver.FleetProviderID != nil {
 		result.FleetLink = &api.FleetLink{
 			ProviderID: *driver.FleetProviderID, ProviderName: *row.FleetName, Status: *driver.FleetLinkStatus,
+			IsProviderUnverified: lo.EmptyableToPtr(*row.FleetStatus != api.VerificationStatusVerified),
 		}
 	}
 	return result

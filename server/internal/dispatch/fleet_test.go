@@ -114,6 +114,17 @@ func TestFleet_AmbulanceIsListedOnItsOwnOnlyWhileIndependent(t *testing.T) {
 	assert.Equal(t, []string{driver.FullName}, searchAmbulanceNames(server))
 }
 
+func TestFleet_DriverSeesThatItsProviderIsUnverified(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+
+	server.ExecSQL(`UPDATE providers SET status = 'suspended' WHERE id = $1`, operator.ProviderID)
+
+	link := apitest.Decode[api.Driver](driver.Get("/me/driver")).FleetLink
+	assert.Equal(t, new(true), link.IsProviderUnverified)
+}
+
 func createFleet(server *apitest.Server) (*apitest.Provider, *apitest.Driver) {
 	operator, driver := server.CreateProvider(api.CategoryTaxi), server.CreateDriver(taxi)
 	driver.JoinFleet(operator)

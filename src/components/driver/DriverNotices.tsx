@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
 import { usePermission } from '../../hooks/usePermission';
+import { useGetMyDriver } from '../../services/api';
 import { ErrorNotice, type Icon, Notice } from '../common';
 import { useActiveJob, useDevicePosition, usePresence } from './driverQueries';
 
@@ -25,8 +27,32 @@ export function DriverNotices({ switchError }: { switchError: unknown }): ReactE
       {canLocate && !hasNoFix && status === 'unreachable' && (
         <Notice tone="failed" message={t('driver.unreachableHint')} />
       )}
+      {!hasJob && <UnverifiedOperatorNotice />}
       {isWorking && !hasJob && <MissingPermission name="notifications" icon={BellOff} />}
     </>
+  );
+}
+
+function UnverifiedOperatorNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const driver = useGetMyDriver().data;
+  if (
+    driver?.type !== 'ambulance' ||
+    driver.fleetLink?.status !== 'confirmed' ||
+    !driver.fleetLink.isProviderUnverified
+  ) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="failed"
+      message={t('driver.link.unverified', { name: driver.fleetLink.providerName })}
+      action={{
+        label: t('driver.link.confirmed.action'),
+        onPress: () => navigation.navigate('FleetLink'),
+      }}
+    />
   );
 }
 

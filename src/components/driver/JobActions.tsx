@@ -46,7 +46,7 @@ export function AbandonJobButton({ job }: { job: Job }): ReactElement {
   return job.nextStates.includes('searching') ? (
     <WithdrawButton rideId={job.rideId} />
   ) : (
-    <ReportFailureButton rideId={job.rideId} />
+    <ReportFailureButton job={job} />
   );
 }
 
@@ -76,7 +76,7 @@ function WithdrawButton({ rideId }: { rideId: string }): ReactElement {
   );
 }
 
-function ReportFailureButton({ rideId }: { rideId: string }): ReactElement {
+function ReportFailureButton({ job: { rideId, purpose } }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const report = useJobMutation((reason: string) =>
@@ -89,7 +89,9 @@ function ReportFailureButton({ rideId }: { rideId: string }): ReactElement {
       {isSheetOpen && (
         <ReasonSheet
           title={title}
-          message={t('driver.failure.message')}
+          message={t(
+            purpose === 'delivery' ? 'driver.failure.deliveryMessage' : 'driver.failure.message',
+          )}
           submitLabel={t('driver.failure.submit')}
           suggestions={FAILURE_REASONS.map(reason => t(`driver.failure.${reason}`))}
           onSubmit={report.mutateAsync}

@@ -10,7 +10,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { type Booking, retryRide, useSwitchToPickup } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
 import type { BookingWithRide } from '../../utils/rideStatus';
-import { Band, Button, EmergencyCallButton, ErrorNotice, Stack, TitleBlock } from '../common';
+import { Band, Button, EmergencyCallButton, ErrorNotice, Row, Stack, TitleBlock } from '../common';
+import { AnyOperatorButton } from './AnyOperatorButton';
 import { CallButton } from './CallButton';
 
 /** Every way forward after a ride has failed. Render it while the booking allows retry_ride. */
@@ -37,13 +38,19 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
       ) : null}
       {purpose === 'ambulance' && <EmergencyCallButton />}
       <ErrorNotice error={retry.error} />
-      <Button
-        variant="outline"
-        icon={RotateCw}
-        label={t('common.retry')}
-        isBusy={retry.isPending}
-        onPress={() => retry.mutate(booking.id)}
-      />
+      <Row $gap={8}>
+        <Button
+          flex={1}
+          variant="outline"
+          icon={RotateCw}
+          label={t('common.retry')}
+          isBusy={retry.isPending}
+          onPress={() => retry.mutate(booking.id)}
+        />
+        {purpose === 'ambulance' && booking.providerId !== null && (
+          <AnyOperatorButton booking={booking} />
+        )}
+      </Row>
       {booking.allowedActions.includes('switch_to_pickup') && (
         <SwitchToPickupButton order={booking} />
       )}

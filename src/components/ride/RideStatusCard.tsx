@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { colors } from '../../styles/theme';
 import type { BookingWithRide } from '../../utils/rideStatus';
 import { Card, IconTile, Row, TitleBlock } from '../common';
+import { formatVehicle } from './formatVehicle';
 import { useRideSummary } from './useRideSummary';
 
 /** A ride's state, which opens its tracking screen. */
@@ -11,7 +12,7 @@ export function RideStatusCard({ booking }: { booking: BookingWithRide }): React
   const navigation = useNavigation();
   const { icon, tone, title, message } = useRideSummary(booking);
   const { driver } = booking.ride;
-  const vehicle = driver && `${driver.vehicleDescription} · ${driver.plateNumber}`;
+  const vehicle = driver && formatVehicle(driver);
   return (
     <Card
       onPress={() => navigation.navigate('RideTracking', { bookingId: booking.id }, { pop: true })}

@@ -144,7 +144,7 @@ it('can drop a chosen operator that has no free ambulance', async () => {
     prepare: ({ state }) => (state.ambulanceAvailability.items = []),
   });
 
-  await pressButton('Ask all ambulances nearby');
+  await pressButton('Ask all operators');
   await pressButton('Request ambulance now');
 
   await waitFor(() =>

@@ -42,6 +42,7 @@ export function AmbulanceRouteFields({
   const describeLocation = useDescribeLocation();
   const { field, fieldState } = useController({ control, name: 'pickup' });
   const [openSheet, setOpenSheet] = useState<'pickup' | 'destination' | null>(null);
+  const openPickupSheet = (): void => setOpenSheet('pickup');
   const closeSheet = (): void => setOpenSheet(null);
   const pickup: LocationChoice | undefined = field.value;
   const error = fieldState.error?.message;
@@ -59,7 +60,7 @@ export function AmbulanceRouteFields({
           icon={<CircleDot size={18} color={colors.primary} />}
           title={valueText}
           subtitle={note}
-          onPress={() => setOpenSheet('pickup')}
+          onPress={openPickupSheet}
         />
         <Divider />
         <StopButton
@@ -78,7 +79,13 @@ export function AmbulanceRouteFields({
         />
       ) : (
         <>
-          {error ? <Notice tone="failed" message={error} /> : null}
+          {error ? (
+            <Notice
+              tone="failed"
+              message={error}
+              action={{ label: t('location.choose'), onPress: openPickupSheet }}
+            />
+          ) : null}
           {positionStatus === 'denied' && <PermissionNotice permission="location" />}
           {positionStatus === 'unavailable' && (
             <Notice tone="waiting" message={t('location.unavailable')} />

@@ -6,13 +6,26 @@ import {
   buildOffer,
 } from '../../../dev/fake-api/fixtures/drivers';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { createJobSetup, createOfferSetup, onlineDriver } from '../../../dev/scenarios/driver';
+import {
+  createJobSetup,
+  createOfferSetup,
+  onlineDriver,
+  unverifiedOperatorSetup,
+} from '../../../dev/scenarios/driver';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
 const STEP_ROUTE = 'PATCH /rides/{id}/state';
 const user = buildUser('driver');
 
 const listSentSteps = api => api.listRequests(STEP_ROUTE).map(request => request.body);
+
+it('tells an ambulance driver that an unverified operator gets no calls', async () => {
+  await renderApp(unverifiedOperatorSetup);
+
+  expect(
+    await screen.findByText(/no calls while Fetan Ambulance is not verified/),
+  ).toBeOnTheScreen();
+});
 
 describe('online switch', () => {
   it('goes online with the current position', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Band, IconTile, Row, TitleBlock } from '../../components/common';
 import { CallButton } from '../../components/ride/CallButton';
+import { formatVehicle } from '../../components/ride/formatVehicle';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Ride } from '../../services/api';
@@ -12,11 +13,11 @@ export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | 
   if (!driver) {
     return null;
   }
-  const { name, phone, vehicleDescription, plateNumber } = driver;
+  const { name, phone } = driver;
   return (
     <Row>
       <IconTile icon={UserRound} size={48} />
-      <TitleBlock title={name} subtitle={`${vehicleDescription} · ${plateNumber}`} />
+      <TitleBlock title={name} subtitle={formatVehicle(driver)} />
       {phone ? <CallButton isPrimary name={name} phone={phone} /> : null}
     </Row>
   );

@@ -8,7 +8,6 @@ import { RideRecovery } from '../../components/ride/RideRecovery';
 import { useRideSummary } from '../../components/ride/useRideSummary';
 import type { StackParams } from '../../routes/types';
 import { type BookingWithRide, canRetryRide, getRideStatus } from '../../utils/rideStatus';
-import { AnyOperatorButton } from './AnyOperatorButton';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
@@ -19,12 +18,9 @@ export function RideStatusView({ booking, query }: RideViewProps): ReactElement 
   const { ride } = booking;
   const isClient = booking.viewer === 'client';
   const isSearching = ride.state === 'searching';
-  const canAskAnyOperator =
-    booking.kind === 'ambulance' && booking.providerId !== null && canRetryRide(booking);
   return (
     <Screen header={<RideHeader booking={booking} />} query={query} footer={renderActions(booking)}>
       <StateView {...summary} isInProgress={getRideStatus(ride) === 'searching'} />
-      {canAskAnyOperator && <AnyOperatorButton booking={booking} />}
       {(isSearching || ride.state === 'delivered') && (
         <Card>
           <DriverRow ride={ride} />

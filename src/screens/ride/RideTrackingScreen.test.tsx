@@ -121,7 +121,7 @@ it('says why the search restarted after a withdrawal', async () => {
 it('repeats a request that failed at one operator for all of them', async () => {
   const { api } = await renderApp(createRideSetup({ ...failedAmbulance, providerId: 'fetan' }));
 
-  await pressButton('Ask all ambulances nearby');
+  await pressButton('Ask all operators');
 
   await screen.findByText('Finding an ambulance');
   expect(api.listRequests('POST /bookings')[0].body).toEqual({

@@ -169,7 +169,7 @@ export interface NotificationService {
 }
 
 export interface ForegroundTask {
-  /** `location` serves an online driver and `connection` a provider on duty. */
+  /** `location` serves an online driver; `connection` a provider on duty or a client awaiting an ambulance. */
   kind: 'location' | 'connection';
   title: string;
   body: string;

@@ -1,5 +1,5 @@
 -- name: ListDriverProfiles :many
-SELECT sqlc.embed(drivers), users.full_name, users.phone, providers.name AS fleet_name
+SELECT sqlc.embed(drivers), users.full_name, users.phone, providers.name AS fleet_name, providers.status AS fleet_status
 FROM drivers
 JOIN users ON users.id = drivers.user_id
 LEFT JOIN providers ON providers.id = drivers.fleet_provider_id

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useStoreBooking } from '../../hooks/useBooking';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { type Booking, changeBookingState, createBooking } from '../../services/api';
+import { Button } from '../common';
 
 /** Repeats a failed ambulance request without its chosen operator, whose fleet is all that Retry asks. */
 export function AnyOperatorButton({ booking }: { booking: Booking }): ReactElement {
@@ -26,6 +26,7 @@ export function AnyOperatorButton({ booking }: { booking: Booking }): ReactEleme
   });
   return (
     <Button
+      flex={1}
       label={t('ride.ambulance.askAnyOperator')}
       isBusy={request.isPending}
       onPress={() => request.mutate({ kind: 'ambulance', ...booking.ambulance })}
