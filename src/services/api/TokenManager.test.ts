@@ -117,3 +117,11 @@ it("does not retry one user's request with the next user's token", async () => {
 
   await expect(manager.authorize(send)).rejects.toBe(unauthenticated);
 });
+
+it('rejects a response that arrives after sign-out', async () => {
+  const { manager } = await createManager();
+
+  const request = manager.authorize(() => manager.clear().then(() => 'response'));
+
+  await expect(request).rejects.toMatchObject({ code: 'unauthenticated' });
+});

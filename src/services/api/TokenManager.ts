@@ -1,6 +1,6 @@
 import { createRandomId } from '../../utils/randomId';
 import type { SecureStorage } from '../platform/types';
-import { hasErrorCode, hasErrorStatus } from './ApiError';
+import { ApiError, hasErrorCode, hasErrorStatus } from './ApiError';
 
 export interface Tokens {
   accessToken: string;
@@ -8,6 +8,8 @@ export interface Tokens {
   /** The Idempotency-Key of a refresh whose response has not arrived. */
   rotationKey?: string;
 }
+
+type SendRequest<Result> = (headers: Record<string, string>) => Promise<Result>;
 
 interface TokenManagerOptions {
   secureStorage: SecureStorage;
@@ -45,12 +47,10 @@ export class TokenManager {
   }
 
   /** Calls send with the Authorization header, and once more after a refresh if the token is refused. */
-  async authorize<Result>(
-    send: (headers: Record<string, string>) => Promise<Result>,
-  ): Promise<Result> {
+  async authorize<Result>(send: SendRequest<Result>): Promise<Result> {
     const { tokens: sentTokens, signOutCount } = this;
     try {
-      return await send(this.getHeaders());
+      return await this.sendInSession(send);
     } catch (error) {
       if (!sentTokens || !hasErrorCode(error, 'unauthenticated')) {
         throw error;
@@ -62,8 +62,18 @@ export class TokenManager {
       if (this.signOutCount !== signOutCount) {
         throw error;
       }
-      return send(this.getHeaders());
+      return this.sendInSession(send);
     }
+  }
+
+  /** Rejects a response that arrives after sign-out, which its caller would store for the next user. */
+  private async sendInSession<Result>(send: SendRequest<Result>): Promise<Result> {
+    const { signOutCount } = this;
+    const result = await send(this.getHeaders());
+    if (this.signOutCount !== signOutCount) {
+      throw new ApiError(401, 'unauthenticated', 'the user signed out during the request');
+    }
+    return result;
   }
 
   private getHeaders(): Record<string, string> {
