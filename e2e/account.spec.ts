@@ -128,7 +128,7 @@ test('a driver registers with a fleet and gets the Jobs tab on approval', async 
   const page = await openApp();
   const { email, phone } = await fillAccount(page, 'Driver');
   await pressButton(page, 'Next');
-  await fillField(page, 'Make and colour', 'White Toyota Vitz');
+  await fillField(page, 'Make and color', 'White Toyota Vitz');
   await fillField(page, 'Plate number', 'AA 3-45678');
   await pressButton(page, 'Next');
   await fillPosition(page);

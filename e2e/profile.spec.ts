@@ -2,11 +2,7 @@ import { generateContact, PASSWORD, registerAccount } from './support/accounts';
 import { createAcceptedAppointment } from './support/bookings';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
 import { readEmailedCode } from './support/mailbox';
-
-async function pressProfileRow(page, name: string) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, name);
-}
+import { pressProfileRow } from './support/profile';
 
 async function signIn(page, account) {
   await pressButton(page, 'Sign in');
@@ -70,6 +66,22 @@ test('a new email address takes effect with its code', async ({ openApp }) => {
   await page.getByLabel('Verification code').fill(await readEmailedCode(email));
 
   await expect(page.getByRole('button', { name: email })).toBeVisible();
+});
+
+test('a new password signs the other phone out and tells it so', async ({ openApp }) => {
+  const client = await registerAccount();
+  const otherPage = await openApp();
+  await signIn(otherPage, client);
+  await expect(otherPage.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  const page = await openApp(client);
+  await pressProfileRow(page, 'Account');
+
+  await pressButton(page, 'Change password');
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await page.getByLabel('New password').fill('another password');
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(otherPage, 'Your session has ended. Sign in again.')).toBeVisible();
 });
 
 test('a family member’s birth date can be entered in the Ethiopian calendar', async ({

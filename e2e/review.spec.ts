@@ -1,14 +1,20 @@
 import { createAcceptedAppointment } from './support/bookings';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { pressProfileRow } from './support/profile';
+
+async function createCompletedAppointment(position) {
+  const { client, clinic, booking } = await createAcceptedAppointment(position, 1);
+  for (const state of ['in_progress', 'completed']) {
+    await clinic.api.patch(`/bookings/${booking.id}/state`, { state });
+  }
+  return { client, clinic, booking };
+}
 
 test('acceptance 12: the Review button is hidden once a completed booking is reviewed', async ({
   openApp,
   position,
 }) => {
-  const { client, clinic, booking } = await createAcceptedAppointment(position, 1);
-  for (const state of ['in_progress', 'completed']) {
-    await clinic.api.patch(`/bookings/${booking.id}/state`, { state });
-  }
+  const { client } = await createCompletedAppointment(position);
   const page = await openApp(client);
   await page.getByRole('tab', { name: 'Bookings' }).click();
   await page.getByRole('tab', { name: 'Past' }).click();
@@ -22,4 +28,14 @@ test('acceptance 12: the Review button is hidden once a completed booking is rev
   await expect(page.getByRole('img', { name: '4 stars' })).toBeVisible();
   await expect(getVisibleText(page, 'Kind staff and no queue')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Review', exact: true })).toHaveCount(0);
+});
+
+test('a provider reads its reviews from the profile', async ({ openApp, position }) => {
+  const { client, clinic, booking } = await createCompletedAppointment(position);
+  await client.api.post(`/bookings/${booking.id}/review`, { stars: 5, text: 'Very clean' });
+  const page = await openApp(clinic);
+
+  await pressProfileRow(page, 'Client reviews');
+
+  await expect(getVisibleText(page, 'Very clean')).toBeVisible();
 });

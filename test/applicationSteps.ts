@@ -30,7 +30,7 @@ export async function completeProviderSteps() {
 
 /** Fills every step, asking to join providerName, and stops before the last button. */
 export async function completeDriverSteps(providerName: string) {
-  await fillField('Make and colour', 'White Toyota Vitz');
+  await fillField('Make and color', 'White Toyota Vitz');
   await fillField('Plate number', 'AA 3-45678');
   await pressButton('Next');
   await chooseCurrentLocation();

@@ -35,6 +35,7 @@ export const accountScenarios: Scenario[] = [
     name: 'account/welcome-awaiting-code',
     storedState: { registration: { pending: buildPendingRegistration() } },
   },
+  { name: 'account/welcome-session-ended', storedState: { auth: { isSessionRevoked: true } } },
   { name: 'account/sign-in', route: ['SignIn'] },
   { name: 'account/reset-request', route: ['RequestReset', { phone: '0911234567' }] },
   { name: 'account/reset-confirm', route: ['ConfirmReset', { phone: '0911234567' }] },
@@ -47,7 +48,7 @@ export const accountScenarios: Scenario[] = [
   {
     name: 'account/register-provider',
     route: ['Register'],
-    listPresses: t => [t('auth.role.provider')],
+    listPresses: t => [t('profile.role.provider')],
   },
   { name: 'account/verify', route: ['VerifyRegistration', buildPendingRegistration()] },
   { name: 'account/step-business', ...providerSteps },

@@ -19,8 +19,8 @@ export const profileScenarios: Scenario[] = [
     route: ['DriverTabs', { screen: 'Profile' }],
   },
   { name: 'profile/account', ...account },
-  { name: 'profile/account-name', ...account, listPresses: t => [t('profile.account.name')] },
-  { name: 'profile/account-email', ...account, listPresses: t => [t('profile.account.email')] },
+  { name: 'profile/account-name', ...account, listPresses: t => [t('auth.fullName')] },
+  { name: 'profile/account-email', ...account, listPresses: t => [t('auth.email')] },
   {
     name: 'profile/account-password',
     ...account,

@@ -3,9 +3,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Persister } from '@tanstack/react-query-persist-client';
 import { type Persistor, persistStore } from 'redux-persist';
 import { type AppStore, createStore } from '../store';
-import { signedOut, userLoaded } from '../store/authSlice';
+import { sessionRevoked, signedOut, userLoaded } from '../store/authSlice';
 import { applyLanguage } from '../translations';
 import { getMe, logout, refreshSession, type Session } from './api';
+import { serializeCache } from './api/cacheSerializer';
 import { createFileTransfer, type FileTransfer } from './api/fileTransfer';
 import { configureHttpClient } from './api/httpClient';
 import { createQueryClient } from './api/queryClient';
@@ -34,12 +35,19 @@ export function createRuntime(services: PlatformServices): Runtime {
   store.subscribe(() => applyLanguage(store.getState().preferences.language));
   const storePersistor = persistStore(store);
   const queryClient = createQueryClient();
-  const queryPersister = createAsyncStoragePersister({ storage: services.storage, key: 'queries' });
+  const queryPersister = createAsyncStoragePersister({
+    storage: services.storage,
+    key: 'queries',
+    serialize: serializeCache,
+  });
   const tokens = new TokenManager({
     secureStorage: services.secureStorage,
     requestTokens: (refreshToken, idempotencyKey) =>
       refreshSession({ refreshToken }, { idempotencyKey }),
-    onRevoked: purgeUserData,
+    onRevoked() {
+      void purgeUserData();
+      store.dispatch(sessionRevoked());
+    },
   });
   configureHttpClient(services, tokens);
 
@@ -58,10 +66,7 @@ export function createRuntime(services: PlatformServices): Runtime {
 
   /** A refused handshake exposes no status, so an HTTP request refreshes an expired token first. */
   async function getAcceptedAccessToken(): Promise<string> {
-    const user = await getMe();
-    if (store.getState().auth.user?.id === user.id) {
-      store.dispatch(userLoaded(user));
-    }
+    store.dispatch(userLoaded(await getMe()));
     return tokens.getTokens()?.accessToken ?? '';
   }
 

@@ -7,19 +7,10 @@ import { useUser } from '../../contexts/UserContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type AdminUser, releasePhone } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
-import {
-  Button,
-  Card,
-  DetailRow,
-  Notice,
-  ReasonSheet,
-  Row,
-  Stack,
-  Tag,
-  TitleBlock,
-} from '../common';
+import { Button, Card, DetailRow, Notice, ReasonSheet, Row, Stack, Tag } from '../common';
 import { Avatar } from '../profile/Avatar';
 import { SuspensionButton } from './SuspensionButton';
+import { TaggedTitle } from './TaggedTitle';
 import { useAdminWrite } from './useAdminWrite';
 
 export function AccountCard({ account }: { account: AdminUser }): ReactElement {
@@ -32,9 +23,12 @@ export function AccountCard({ account }: { account: AdminUser }): ReactElement {
     <Card>
       <Row>
         <Avatar name={account.fullName} />
-        <TitleBlock title={account.fullName} subtitle={subtitle.join(' · ')} />
-        {account.status === 'suspended' && <Tag label={t('admin.suspension.tag')} tone="failed" />}
-        {isOwnAccount && <Tag label={t('admin.accounts.you')} tone="accepted" />}
+        <TaggedTitle title={account.fullName} subtitle={subtitle.join(' · ')}>
+          {account.status === 'suspended' && (
+            <Tag label={t('admin.suspension.tag')} tone="failed" />
+          )}
+          {isOwnAccount && <Tag label={t('admin.accounts.you')} tone="accepted" />}
+        </TaggedTitle>
       </Row>
       <Stack $gap={6}>
         <DetailRow
@@ -42,7 +36,7 @@ export function AccountCard({ account }: { account: AdminUser }): ReactElement {
           label={t('admin.phone')}
           value={phone ? formatPhone(phone) : t('admin.accounts.released')}
         />
-        <DetailRow icon={Mail} label={t('profile.account.email')} value={account.email} />
+        <DetailRow icon={Mail} label={t('auth.email')} value={account.email} />
         <DetailRow
           icon={CalendarDays}
           label={t('admin.accounts.joined')}

@@ -6,19 +6,9 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useCardAction } from '../../hooks/useCardAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type AdminReport, type AdminUser, type Report, setReportStatus } from '../../services/api';
-import {
-  AppText,
-  Band,
-  Button,
-  Card,
-  IconButton,
-  IconTile,
-  Row,
-  Stack,
-  Tag,
-  TitleBlock,
-} from '../common';
+import { AppText, Band, Button, Card, IconButton, IconTile, Row, Stack, Tag } from '../common';
 import { SuspensionButton } from './SuspensionButton';
+import { TaggedTitle } from './TaggedTitle';
 import { ADMIN_PATHS } from './useAdminWrite';
 
 export function AdminReportCard({ report, reporter, subject }: AdminReport): ReactElement {
@@ -28,16 +18,19 @@ export function AdminReportCard({ report, reporter, subject }: AdminReport): Rea
     <Card>
       <Row>
         <IconTile icon={Flag} tone={report.status === 'open' ? 'waiting' : 'neutral'} />
-        <TitleBlock
+        <TaggedTitle
           title={report.subjectName || t('profile.deletedAccount')}
           subtitle={`${t(`profile.role.${subject.role}`)} · ${formatElapsed(report.createdAt)}`}
-        />
-        {subject.status === 'suspended' && <Tag label={t('admin.suspension.tag')} tone="failed" />}
+        >
+          {subject.status === 'suspended' && (
+            <Tag label={t('admin.suspension.tag')} tone="failed" />
+          )}
+        </TaggedTitle>
       </Row>
       <Band>
         <AppText>{report.reason}</AppText>
       </Band>
-      <Stack $gap={0}>
+      <Stack $gap={8}>
         <ContactRow label={t('admin.reports.reporter')} account={reporter} />
         <ContactRow label={t('admin.reports.subject')} account={subject} />
       </Stack>

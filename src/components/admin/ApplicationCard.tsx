@@ -17,9 +17,9 @@ import {
   Row,
   Stack,
   Tag,
-  TitleBlock,
 } from '../common';
 import { PhotoThumbnail } from '../photo/PhotoThumbnail';
+import { TaggedTitle } from './TaggedTitle';
 import { ADMIN_PATHS, useAdminWrite } from './useAdminWrite';
 
 interface DecisionButtonsProps {
@@ -50,8 +50,9 @@ export function ApplicationCard({
     <Card>
       <Row>
         <CategoryTile category={category} />
-        <TitleBlock title={decisionProps.name} subtitle={`${kindName} · ${city}`} />
-        <Tag label={t('admin.verification.pending')} tone="waiting" />
+        <TaggedTitle title={decisionProps.name} subtitle={`${kindName} · ${city}`}>
+          <Tag label={t('admin.verification.pending')} tone="waiting" />
+        </TaggedTitle>
       </Row>
       <Row>
         <PhotoThumbnail url={licensePhotoUrl} label={t('admin.verification.photo')} size={84} />

@@ -1,5 +1,6 @@
 import { useAlerts } from '../../contexts/AlertContext';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
+import { hasErrorStatus } from '../../services/api';
 
 /** One decision can change the queues, the reports, the accounts and the audit log. */
 export const ADMIN_PATHS = ['/admin'];
@@ -12,7 +13,15 @@ export function useAdminWrite(): (
   const { showToast } = useAlerts();
   const invalidatePaths = useInvalidatePaths();
   return async (request, successMessage) => {
-    await request;
+    try {
+      await request;
+    } catch (error) {
+      // A conflict means that the card is outdated, so a retry from it would fail again.
+      if (hasErrorStatus(error, 409)) {
+        void invalidatePaths(ADMIN_PATHS);
+      }
+      throw error;
+    }
     await invalidatePaths(ADMIN_PATHS);
     showToast(successMessage);
   };

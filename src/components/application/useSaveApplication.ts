@@ -1,15 +1,9 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useRuntime } from '../../contexts/RuntimeContext';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useUser } from '../../contexts/UserContext';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
-import {
-  getGetMeQueryKey,
-  requestFleetLink,
-  saveMyDriver,
-  saveMyProvider,
-  type User,
-} from '../../services/api';
-import { userLoaded } from '../../store/authSlice';
+import { useStoreUser } from '../../hooks/useStoreUser';
+import { requestFleetLink, saveMyDriver, saveMyProvider, type User } from '../../services/api';
+import { useAppDispatch } from '../../store';
 import { registrationEnded } from '../../store/registrationSlice';
 import { toDriverInput, toProviderInput } from './applicationMapping';
 import type { Application, DriverApplication, ProviderApplication } from './applicationSchema';
@@ -19,9 +13,9 @@ type SaveApplication = UseMutationResult<User, unknown, Application> & { uploadP
 
 /** Uploads an application's new photos, saves it and updates the stored user, whose status selects the gate. */
 export function useSaveApplication(): SaveApplication {
-  const { store } = useRuntime();
+  const dispatch = useAppDispatch();
   const user = useUser();
-  const queryClient = useQueryClient();
+  const storeUser = useStoreUser();
   const invalidatePaths = useInvalidatePaths();
   const { progress, uploadPhoto } = usePhotoUpload();
 
@@ -47,14 +41,9 @@ export function useSaveApplication(): SaveApplication {
     mutationFn: application =>
       application.role === 'provider' ? saveProvider(application) : saveDriver(application),
     async onSuccess(savedUser) {
-      // A slower GET /me from before the save would restore the previous status.
-      await queryClient.cancelQueries({ queryKey: getGetMeQueryKey() });
-      const isStillSignedIn = store.getState().auth.user?.id === savedUser.id;
-      if (isStillSignedIn) {
-        store.dispatch(userLoaded(savedUser));
-        store.dispatch(registrationEnded());
-        void invalidatePaths(['/me', '/providers']);
-      }
+      await storeUser(savedUser);
+      dispatch(registrationEnded());
+      void invalidatePaths(['/me', '/providers']);
     },
   });
   return { ...mutation, uploadProgress: progress };

@@ -34,7 +34,7 @@ export function RoleField({ form: { control } }: { form: AccountForm }): ReactEl
           <Chip
             key={role}
             role="radio"
-            label={t(`auth.role.${role}`)}
+            label={t(`profile.role.${role}`)}
             icon={iconByRole[role]}
             isSelected={role === field.value}
             onPress={() => field.onChange(role)}

@@ -11,17 +11,23 @@ import { Chip, Row } from '../common';
 
 const languages = Object.keys(languageNames) as Language[];
 
-const ChipRow = styled(Row)`
-  justify-content: center;
+const ChipRow = styled(Row)<{ $isCentered?: boolean }>`
+  justify-content: ${({ $isCentered }) => ($isCentered ? 'center' : 'flex-start')};
 `;
 
 /** Switches the app's language at once, and stores the choice on the device. */
-export function LanguagePicker(): ReactElement {
+export function LanguagePicker({ isCentered }: { isCentered?: boolean }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const selectedLanguage = useLanguage();
   return (
-    <ChipRow role="radiogroup" aria-label={t('auth.welcome.language')} $wrap $gap={8}>
+    <ChipRow
+      role="radiogroup"
+      aria-label={t('auth.welcome.language')}
+      $wrap
+      $gap={8}
+      $isCentered={isCentered}
+    >
       {languages.map(language => (
         <Chip
           key={language}

@@ -15,20 +15,18 @@ export function FamilyMemberCard({ member }: { member: FamilyMember }): ReactEle
     <Card>
       <Row>
         <Avatar name={member.name} />
-        <TitleBlock
-          title={member.name}
-          subtitle={`${t(`profile.sex.${member.sex}`)} · ${formatAge(member.birthDate)}`}
-        />
+        <TitleBlock title={member.name} subtitle={formatAge(member.birthDate)} />
         <RecordActions
           recordName={member.name}
           deleteTitle={t('profile.deleteRecord', { name: member.name })}
-          deleteMessage={t('profile.deleteRecordHint')}
+          deleteMessage={t('profile.family.deleteHint')}
           stalePaths={['/me/family-members']}
           onEdit={() => setIsEditing(true)}
           deleteRecord={() => deleteFamilyMember(member.id)}
         />
       </Row>
       <Divider />
+      <DetailRow label={t('profile.family.sex')} value={t(`profile.sex.${member.sex}`)} />
       <DetailRow
         label={t('profile.family.birthDate')}
         value={formatFullDate(member.birthDate)}

@@ -78,7 +78,7 @@ export function FamilyMemberSheet({
         name="name"
         kind="name"
         autoComplete="off"
-        label={t('profile.account.name')}
+        label={t('auth.fullName')}
       />
       <Controller
         control={control}

@@ -23,7 +23,7 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
         <RecordActions
           recordName={address.label}
           deleteTitle={t('profile.deleteRecord', { name: address.label })}
-          deleteMessage={t('profile.deleteRecordHint')}
+          deleteMessage={t('profile.address.deleteHint')}
           stalePaths={['/me/addresses']}
           onEdit={() => setIsEditing(true)}
           deleteRecord={() => deleteAddress(address.id)}

@@ -10,7 +10,11 @@ import { createAddressBody } from '../../services/api/generated/validation';
 import { i18n } from '../../translations';
 import { withTrim } from '../../utils/validation';
 import { FormTextField } from '../common';
-import { createSavedLocationChoice, locationChoiceSchema } from '../location/locationChoice';
+import {
+  createSavedLocationChoice,
+  type LocationChoice,
+  locationChoiceSchema,
+} from '../location/locationChoice';
 import { LocationField } from '../location/LocationField';
 import { FormSheet } from './FormSheet';
 
@@ -20,6 +24,12 @@ const addressSchema = z.object({
     error: () => i18n.t('common.validation.required'),
   }),
 });
+
+/** The control then names the position's source, and does not repeat the address's own label. */
+function toEditableLocation(address: Address): LocationChoice {
+  const { place } = createSavedLocationChoice(address);
+  return { source: address.isApproximate ? 'area' : 'pin', place };
+}
 
 interface AddressSheetProps {
   /** The address to edit. The sheet adds one without it. */
@@ -32,7 +42,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
   const invalidatePaths = useInvalidatePaths();
   const { control, formState, handleSubmit } = useZodForm(addressSchema, {
     label: address?.label ?? '',
-    location: address && createSavedLocationChoice(address),
+    location: address && toEditableLocation(address),
   });
   const mutation = useCreateMutation<AddressInput, Address>(
     (input, options) =>
@@ -45,7 +55,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
     },
   );
   // An omitted area would keep the area of the previous position.
-  const submit = handleSubmit(({ label, location: { place } }) =>
+  const submitForm = handleSubmit(({ label, location: { place } }) =>
     mutation.mutate({ ...place, label, area: place.area ?? '' }),
   );
   return (
@@ -53,7 +63,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
       title={t(address ? 'profile.address.edit' : 'profile.address.add')}
       hasUnsavedChanges={formState.isDirty}
       mutation={mutation}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormTextField
@@ -69,6 +79,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
           <LocationField
             label={t('profile.address.location')}
             value={field.value}
+            offersSavedAddresses={false}
             onChange={field.onChange}
             error={fieldState.error?.message}
           />

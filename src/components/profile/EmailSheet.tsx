@@ -21,7 +21,7 @@ export function EmailSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(emailChangeSchema, { email: '', currentPassword: '' });
   const request = useRequestEmailChange();
-  const submit = form.handleSubmit(data => request.mutate({ data }));
+  const submitForm = form.handleSubmit(data => request.mutate({ data }));
   return (
     <Sheet
       title={t('profile.account.changeEmail')}
@@ -48,12 +48,8 @@ export function EmailSheet({ onClose }: { onClose(): void }): ReactElement {
             kind="password"
             label={t('profile.account.currentPassword')}
           />
-          <ErrorNotice error={request.error} onRetry={submit} />
-          <Button
-            label={t('profile.account.sendCode')}
-            isBusy={request.isPending}
-            onPress={submit}
-          />
+          <ErrorNotice error={request.error} onRetry={submitForm} />
+          <Button label={t('auth.reset.send')} isBusy={request.isPending} onPress={submitForm} />
         </>
       )}
     </Sheet>
@@ -71,8 +67,8 @@ function EmailCodeForm({ change, onConfirmed }: EmailCodeFormProps): ReactElemen
   const storeUser = useStoreUser();
   const confirmation = useConfirmEmailChange({
     mutation: {
-      onSuccess(user) {
-        storeUser(user);
+      async onSuccess(user) {
+        await storeUser(user);
         showToast(t('profile.account.emailChanged'));
         onConfirmed();
       },

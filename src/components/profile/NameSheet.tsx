@@ -19,8 +19,8 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
   const form = useZodForm(nameSchema, { fullName });
   const mutation = useUpdateMe({
     mutation: {
-      onSuccess(user) {
-        storeUser(user);
+      async onSuccess(user) {
+        await storeUser(user);
         onClose();
       },
     },
@@ -37,7 +37,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
         control={form.control}
         name="fullName"
         kind="name"
-        label={t('profile.account.name')}
+        label={t('auth.fullName')}
       />
     </FormSheet>
   );

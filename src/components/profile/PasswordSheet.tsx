@@ -40,7 +40,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
         control={form.control}
         name="newPassword"
         kind="newPassword"
-        label={t('profile.account.newPassword')}
+        label={t('auth.newPassword')}
         hint={t('profile.account.newPasswordHint')}
       />
     </FormSheet>

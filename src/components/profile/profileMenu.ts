@@ -9,6 +9,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -24,6 +25,7 @@ export const iconByMenuRoute = {
   Account: UserRound,
   Addresses: MapPin,
   AuditLog: ScrollText,
+  BusinessReviews: MessageSquareText,
   ClientTabs: ShoppingBag,
   EditDriver: CarFront,
   EditProvider: Store,
@@ -42,12 +44,14 @@ export const iconByMenuRoute = {
   ReminderSettings: AlarmClock,
 };
 
-type MenuRoute = keyof typeof iconByMenuRoute;
+export type MenuRoute = keyof typeof iconByMenuRoute;
 
 interface MenuSection {
   name: 'health' | 'business' | 'buying' | 'driving' | 'administration' | 'activity' | 'settings';
   routes: MenuRoute[];
 }
+
+export const settingsRoutes: MenuRoute[] = ['Account', 'Preferences', 'Privacy'];
 
 const clientRecordRoutes: MenuRoute[] = [
   'FamilyMembers',
@@ -62,10 +66,7 @@ const activitySection: MenuSection = {
 };
 
 export function listMenuSections(user: User): MenuSection[] {
-  return [
-    ...listRoleSections(user),
-    { name: 'settings', routes: ['Account', 'Preferences', 'Privacy'] },
-  ];
+  return [...listRoleSections(user), { name: 'settings', routes: settingsRoutes }];
 }
 
 function listRoleSections({ role, provider }: User): MenuSection[] {
@@ -89,7 +90,7 @@ function listRoleSections({ role, provider }: User): MenuSection[] {
 function listBusinessRoutes(category: Category): MenuRoute[] {
   const routes: MenuRoute[] = ['EditProvider'];
   if (bookingKindByCategory[category]) {
-    routes.push('ProviderBookings');
+    routes.push('ProviderBookings', 'BusinessReviews');
   }
   if (!isFleetOperator(category)) {
     routes.push('Fleet');

@@ -6,12 +6,16 @@ import { MyReportsScreen } from '../../screens/profile/MyReportsScreen';
 import { PreferencesScreen } from '../../screens/profile/PreferencesScreen';
 import { PrivacyScreen } from '../../screens/profile/PrivacyScreen';
 import { MyReviewsScreen } from '../../screens/review/MyReviewsScreen';
-import { ProviderReviewsScreen } from '../../screens/review/ProviderReviewsScreen';
+import {
+  BusinessReviewsScreen,
+  ProviderReviewsScreen,
+} from '../../screens/review/ProviderReviewsScreen';
 import type { ScreenGroup } from '../types';
 
 export type ProfileParams = {
   Account: undefined;
   Addresses: undefined;
+  BusinessReviews: undefined;
   DeleteAccount: undefined;
   FamilyMembers: undefined;
   MyReports: undefined;
@@ -24,6 +28,7 @@ export type ProfileParams = {
 export const profileScreens: ScreenGroup<ProfileParams> = {
   Account: AccountScreen,
   Addresses: AddressesScreen,
+  BusinessReviews: BusinessReviewsScreen,
   DeleteAccount: DeleteAccountScreen,
   FamilyMembers: FamilyMembersScreen,
   MyReports: MyReportsScreen,

@@ -37,6 +37,18 @@ it('explains an application that changed meanwhile', async () => {
   expect(await screen.findByText(/changed or already decided/)).toBeOnTheScreen();
 });
 
+it('shows the new license after rejecting an outdated submission', async () => {
+  const { api } = await renderQueue();
+  await pressButton('Reject');
+  await fillField('Reason', 'The stamp is missing');
+  api.state.providerApplications[1].licenseNo = 'OXY-00999';
+  api.failOnce(DECISION_ROUTE, 409, 'application_changed');
+
+  await pressButton('Reject');
+
+  expect(await screen.findByText('OXY-00999', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('shows the empty state after the last driver is approved', async () => {
   await renderQueue();
 

@@ -10,7 +10,7 @@ export function EditDriverScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useGetMyDriver({ query: { select: toDriverApplication } });
   return (
-    <ApplicationEditor title={t('auth.edit.title.driver')} query={query}>
+    <ApplicationEditor title={t('profile.menu.EditDriver')} query={query}>
       <FormSection title={t('auth.step.vehicle')}>
         <VehicleFields />
       </FormSection>

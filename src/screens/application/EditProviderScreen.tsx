@@ -11,7 +11,7 @@ export function EditProviderScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useGetMyProvider({ query: { select: toProviderApplication } });
   return (
-    <ApplicationEditor title={t('auth.edit.title.provider')} query={query}>
+    <ApplicationEditor title={t('profile.menu.EditProvider')} query={query}>
       <FormSection title={t('auth.step.business')}>
         <BusinessFields />
       </FormSection>

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import { navigateTo, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
 it('keeps the chosen language after a restart', async () => {
   const { restartApp } = await renderApp();
@@ -19,4 +20,14 @@ it('calls an emergency number while signed out and offline', async () => {
   await pressButton(/907/);
 
   expect(services.externalApps.callPhone).toHaveBeenCalledWith('907');
+});
+
+it('explains a sign-out that the server forced', async () => {
+  const { api } = await renderApp({ user: buildUser('client') });
+  api.failOnce('GET /me/reports', 401, 'unauthenticated');
+  api.failOnce('POST /auth/refresh', 401, 'unauthenticated');
+
+  await navigateTo('MyReports');
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const pendingRegistration = useAppSelector(state => state.registration.pending);
+  const isSessionRevoked = useAppSelector(state => state.auth.isSessionRevoked);
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
       <WelcomeBanner />
@@ -22,8 +23,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <AppText color="textSecondary" align="center">
             {t('auth.welcome.language')}
           </AppText>
-          <LanguagePicker />
+          <LanguagePicker isCentered />
         </Stack>
+        {isSessionRevoked && !pendingRegistration && (
+          <Notice tone="waiting" message={t('common.errors.unauthenticated')} />
+        )}
         {pendingRegistration && (
           <Notice
             icon={Mail}

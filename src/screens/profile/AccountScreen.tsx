@@ -28,13 +28,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       </Card>
       <MenuRow
         icon={UserRound}
-        title={t('profile.account.name')}
+        title={t('auth.fullName')}
         subtitle={user.fullName}
         onPress={() => setOpenSheet('name')}
       />
       <MenuRow
         icon={Mail}
-        title={t('profile.account.email')}
+        title={t('auth.email')}
         subtitle={user.email}
         onPress={() => setOpenSheet('email')}
       />

@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
       },
     },
   });
-  const submit = form.handleSubmit(async data => {
+  const submitForm = form.handleSubmit(async data => {
     const isConfirmed = await confirm({
       title: t('profile.deletion.confirmTitle'),
       message: t('profile.deletion.confirmMessage'),
@@ -43,7 +43,7 @@ export function DeleteAccountScreen(): ReactElement {
         variant="danger"
         label={t('profile.deletion.submit')}
         isBusy={deletion.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

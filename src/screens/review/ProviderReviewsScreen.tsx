@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Header, Notice, PagedList, Screen } from '../../components/common';
 import { PublicReviewItem } from '../../components/review/PublicReviewItem';
 import { RatingSummary } from '../../components/review/RatingSummary';
+import { useOwnProvider } from '../../contexts/UserContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
 import {
@@ -14,8 +15,16 @@ import {
 } from '../../services/api';
 
 export function ProviderReviewsScreen({ route }: ScreenProps<'ProviderReviews'>): ReactElement {
+  return <ReviewList providerId={route.params.providerId} />;
+}
+
+/** The reviews of the signed-in provider, as clients see them. */
+export function BusinessReviewsScreen(): ReactElement {
+  return <ReviewList providerId={useOwnProvider().id} />;
+}
+
+function ReviewList({ providerId }: { providerId: string }): ReactElement {
   const { t } = useTranslation();
-  const { providerId } = route.params;
   const { data: provider } = useGetProvider(providerId);
   const query = usePagedQuery({
     queryKey: getListProviderReviewsQueryKey(providerId),

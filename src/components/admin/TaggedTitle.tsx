@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, TitleBlock } from '../common';
+
+interface TaggedTitleProps {
+  title: string;
+  subtitle: string;
+  /** The tags. */
+  children: ReactNode;
+}
+
+/** A TitleBlock with tags beside it, which move under it on a narrow screen. */
+export function TaggedTitle({ title, subtitle, children }: TaggedTitleProps): ReactElement {
+  return (
+    <Row $fill $wrap $gap={4}>
+      <Row style={styles.titles}>
+        <TitleBlock title={title} subtitle={subtitle} />
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
