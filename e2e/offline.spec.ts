@@ -1,6 +1,8 @@
 import { createHmac } from 'node:crypto';
+import { registerAccount } from './support/accounts';
 import { createAcceptedAppointment } from './support/bookings';
 import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { pressProfileRow } from './support/profile';
 import { createAgency, openTourismForm, submitTourismForm } from './support/tourism';
 
 /** Returns accessToken with an expiry in the past, signed with the secret that startSystem generated. */
@@ -14,10 +16,17 @@ function expireAccessToken(accessToken: string) {
   return `${content}.${createHmac('sha256', process.env.JWT_SECRET).update(content).digest('base64url')}`;
 }
 
+function waitUntilStored(page, text: string) {
+  return page.waitForFunction(
+    expected => localStorage.getItem('queries')?.includes(expected),
+    text,
+  );
+}
+
 /** The preview itself must still load, so only API requests fail. */
 async function restartOfflineWithExpiredToken(page, { accessToken, refreshToken }) {
   await page.getByRole('tab', { name: 'Bookings' }).click();
-  await page.waitForFunction(() => localStorage.getItem('queries')?.includes('"tab":"past"'));
+  await waitUntilStored(page, '"tab":"past"');
   await page.route(`${process.env.PREVIEW_URL}api/**`, route =>
     route.abort('internetdisconnected'),
   );
@@ -79,4 +88,69 @@ test('the list refetches when the network returns after an offline cold start', 
   await page.unrouteAll();
 
   await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
+});
+
+test('family members are readable after an offline cold start without an earlier visit', async ({
+  openApp,
+}) => {
+  const client = await registerAccount();
+  await client.api.post('/me/family-members', {
+    name: 'Naol Tesfaye',
+    birthDate: '2020-06-14',
+    sex: 'male',
+  });
+  const page = await openApp(client);
+  await waitUntilStored(page, 'Naol Tesfaye');
+  await restartOfflineWithExpiredToken(page, client.session);
+
+  await pressProfileRow(page, 'Family members');
+
+  await expect(getVisibleText(page, 'Naol Tesfaye')).toBeVisible();
+});
+
+test('saved addresses are readable after an offline cold start without an earlier visit', async ({
+  openApp,
+  position,
+}) => {
+  const client = await registerAccount();
+  await client.api.post('/me/addresses', { ...position, label: 'Home', text: 'Behind the school' });
+  const page = await openApp(client);
+  await waitUntilStored(page, 'Behind the school');
+  await restartOfflineWithExpiredToken(page, client.session);
+
+  await pressProfileRow(page, 'Saved addresses');
+
+  await expect(getVisibleText(page, 'Behind the school')).toBeVisible();
+});
+
+test('a change of name is refused and kept after an offline cold start', async ({ openApp }) => {
+  const client = await registerAccount();
+  const page = await openApp(client);
+  await restartOfflineWithExpiredToken(page, client.session);
+  await pressProfileRow(page, 'Account');
+
+  await pressButton(page, /Hana Tesfaye/);
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Hana Girma');
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'No connection; try again')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Hana Girma');
+});
+
+test('a visited provider opens from Home after an offline cold start', async ({
+  openApp,
+  position,
+}) => {
+  await createAgency(position);
+  const client = await registerAccount();
+  const page = await openApp(client);
+  await openTourismForm(page);
+  await waitUntilStored(page, 'Abol Medical Travel');
+  await page.reload();
+  await restartOfflineWithExpiredToken(page, client.session);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await pressButton(page, /Abol Medical Travel/);
+
+  await expect(getVisibleText(page, /Beside the post office/)).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { FavoriteProviders } from '../../components/home/FavoriteProviders';
 import { HomeCategories } from '../../components/home/HomeCategories';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { UpcomingBookings } from '../../components/home/UpcomingBookings';
+import { VisitedProviders } from '../../components/home/VisitedProviders';
 import { RunningRideCard } from '../../components/ride/RunningRideCard';
 import { useBookingList } from '../../hooks/useBookingList';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
       <AmbulanceCard />
       <HomeCategories />
       <UpcomingBookings query={bookings} />
+      {isOffline && <VisitedProviders />}
       <FavoriteProviders />
       <BookAgainSection />
     </Screen>

@@ -1,15 +1,18 @@
 import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { ProviderDetail } from './generated/client.schemas';
 
 /** How long a response stays readable offline. A timer overflows above 24 days. */
 export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 
 const SEARCH_CACHE_MAX_AGE_MS = 5 * 60 * 1000;
 
+const PROVIDER_DETAIL_PATH = /^\/providers\/(?!search)[^/]+$/;
+
 /** Bookings, the profile and visited providers. Searches, slots, offers and admin data are not stored. */
 const PERSISTED_PATHS = [
   /^\/bookings/,
   /^\/me(?!\/driver\/(offers|presence)|\/provider\/(catalog|drivers))/,
-  /^\/providers\/(?!search)[^/]+$/,
+  PROVIDER_DETAIL_PATH,
 ];
 
 /** A generated query key holds its request path; usePagedQuery appends to it. */
@@ -46,6 +49,15 @@ export function shouldPersistQuery(query: Query): boolean {
   return (
     query.state.data !== undefined && PERSISTED_PATHS.some(pattern => pattern.test(getPath(query)))
   );
+}
+
+/** Returns the cached provider pages, most recently fetched first. */
+export function listVisitedProviders(queryClient: QueryClient): ProviderDetail[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate: query => PROVIDER_DETAIL_PATH.test(getPath(query)) })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(query => (query.state.data as ProviderDetail | undefined) ?? []);
 }
 
 /** Refetches the mounted queries whose path starts with one of pathPrefixes, and marks the others stale. */
