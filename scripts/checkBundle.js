@@ -51,7 +51,9 @@ function compileBytecode(bundlePath) {
     HERMESC_BY_HOST[process.platform],
   );
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  // As in a release build, the source map takes the debug information out of the bytecode.
+  const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
+  execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath]);
   return bytecodePath;
 }
 

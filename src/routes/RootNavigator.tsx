@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { NotificationListener } from '../components/inbox/NotificationListener';
 import { AmbulanceListener } from '../components/ride/AmbulanceListener';
 import { AccountListener } from '../components/shell/AccountListener';
 import { RealtimeListener } from '../components/shell/RealtimeListener';
+import { SheetProvider } from '../components/shell/SheetProvider';
 import { useOptionalUser } from '../contexts/UserContext';
 import { colors } from '../styles/theme';
 import { screensByGate, selectGate } from './gates';
@@ -37,7 +37,7 @@ export function RootNavigator(): ReactElement {
       {user && <RealtimeListener />}
       {/* The key discards the previous gate's history and open sheets. */}
       <NavigationContainer key={gate} ref={navigationRef} theme={navigationTheme}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {Object.entries(screensByGate[gate]).map(([name, component]) => (
               <Stack.Screen
@@ -50,7 +50,7 @@ export function RootNavigator(): ReactElement {
           {user?.status === 'active' && <NotificationListener />}
           {gate === 'client' && <AmbulanceListener />}
           {gate === 'driver' && <DriverListener />}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </>
   );

@@ -2,6 +2,7 @@ import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navig
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, type Icon, PopIn, Touchable } from '../components/common';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 
 export function createTabOptions(
@@ -17,13 +18,21 @@ export function createTabOptions(
   };
 }
 
+export function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
 /** Unlike the library's bar, this one grows with its labels, which Ethiopic text and large fonts need. */
-export function renderTabBar({
+function TabBar({
   state,
   descriptors,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (isKeyboardOpen) {
+    return null;
+  }
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -31,10 +40,12 @@ export function renderTabBar({
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
         const handlePress = (): void => {
-          if (
-            !navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
-              .defaultPrevented
-          ) {
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!event.defaultPrevented) {
             navigation.navigate(route.name);
           }
         };

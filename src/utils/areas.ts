@@ -5,7 +5,7 @@ import type { Coordinates } from '../services/platform/types';
 /** A city, or a sub-city of Addis Ababa, with its name in each language. The API stores `en`. */
 export type Area = Coordinates & Record<Language, string>;
 
-export const areas: Area[] = areaList;
+const areas: Area[] = areaList;
 
 /** About 15 km. Near the equator, degrees of latitude and longitude are almost equally long. */
 const MAX_AREA_DISTANCE_DEGREES = 0.135;

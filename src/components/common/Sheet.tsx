@@ -8,6 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -15,6 +16,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetContext } from '../../contexts/SheetContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useConfirmDiscard } from '../../hooks/useDiscardConfirmation';
 import { colors, radii, spacing } from '../../styles/theme';
@@ -42,6 +44,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const registerSheet = useContext(SheetContext);
   const modal = useRef<BottomSheetModal>(null);
 
   // The library remounts its handle and backdrop when their components change, so they read a ref.
@@ -63,6 +66,7 @@ export function Sheet({
     Keyboard.dismiss();
     modal.current?.present();
   }, []);
+  useEffect(() => registerSheet?.(), [registerSheet]);
   useAndroidBack(true, requestClose);
 
   const renderTitleBar = useCallback(

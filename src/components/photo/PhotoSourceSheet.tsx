@@ -58,28 +58,24 @@ export function PhotoSourceSheet({
   }
 
   return (
-    <>
-      <Sheet title={title} onClose={onClose}>
-        {(failure === 'camera' || failure === 'photos') && (
-          <PermissionNotice permission={failure} />
-        )}
-        {(failure === 'cameraFailed' || failure === 'pickFailed') && (
-          <Notice tone="failed" message={t(`photo.${failure}`)} />
-        )}
+    <Sheet title={title} onClose={onClose}>
+      {(failure === 'camera' || failure === 'photos') && <PermissionNotice permission={failure} />}
+      {(failure === 'cameraFailed' || failure === 'pickFailed') && (
+        <Notice tone="failed" message={t(`photo.${failure}`)} />
+      )}
+      <MenuRow
+        icon={Camera}
+        title={t('photo.take')}
+        onPress={() => requestPermission('camera').then(setIsCameraOpen)}
+      />
+      <MenuRow icon={Images} title={t('photo.choose')} onPress={pickPhoto} />
+      {allowsPdf && (
         <MenuRow
-          icon={Camera}
-          title={t('photo.take')}
-          onPress={() => requestPermission('camera').then(setIsCameraOpen)}
+          icon={FileText}
+          title={t('photo.choosePdf')}
+          onPress={() => awaitPicker(pickers.pickDocument('pdf'))}
         />
-        <MenuRow icon={Images} title={t('photo.choose')} onPress={pickPhoto} />
-        {allowsPdf && (
-          <MenuRow
-            icon={FileText}
-            title={t('photo.choosePdf')}
-            onPress={() => awaitPicker(pickers.pickDocument('pdf'))}
-          />
-        )}
-      </Sheet>
+      )}
       {isCameraOpen && (
         <CameraModal
           onCapture={finishWith}
@@ -87,6 +83,6 @@ export function PhotoSourceSheet({
           onClose={() => setIsCameraOpen(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
