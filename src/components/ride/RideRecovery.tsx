@@ -20,6 +20,7 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
   const navigation = useNavigation();
   const storeBooking = useStoreBooking();
   const { purpose, providerName, providerPhone } = booking.ride;
+  const canAskAnyOperator = purpose === 'ambulance' && booking.providerId !== null;
   const retry = useCreateMutation(retryRide, {
     onSuccess: retried => {
       storeBooking(retried);
@@ -42,14 +43,12 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
         <Button
           flex={1}
           variant="outline"
-          icon={RotateCw}
+          icon={canAskAnyOperator ? undefined : RotateCw}
           label={t('common.retry')}
           isBusy={retry.isPending}
           onPress={() => retry.mutate(booking.id)}
         />
-        {purpose === 'ambulance' && booking.providerId !== null && (
-          <AnyOperatorButton booking={booking} />
-        )}
+        {canAskAnyOperator && <AnyOperatorButton booking={booking} />}
       </Row>
       {booking.allowedActions.includes('switch_to_pickup') && (
         <SwitchToPickupButton order={booking} />

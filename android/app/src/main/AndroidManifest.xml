@@ -12,7 +12,7 @@
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.VIBRATE" />
 
-    <!-- An online driver or a provider on duty. -->
+    <!-- An online driver, a provider on duty or a client who waits for an ambulance. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
@@ -87,7 +87,7 @@
             android:stopWithTask="true">
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-                android:value="Keeps a health provider who has switched on duty connected, so that ambulance requests and bookings ring at once." />
+                android:value="Keeps a health provider who has switched on duty, or a client who waits for an ambulance, connected, so that requests and their answers ring at once." />
         </service>
     </application>
 </manifest>
