@@ -32,7 +32,7 @@ var (
 		},
 		api.LanguageOm: {
 			Subject: "Wanza irratti beeksisa hin dubbifamne qabdu",
-			Body:    "Beeksisa keessan dubbisuuf appii Wanza banaatii mallattoo bilbilaa tuqaa.\n\nIccitii eeguuf, bal’inni isaa appii keessatti qofa argama.\n",
+			Body:    "Beeksisa keessan dubbisuuf appii Wanza banaatii mallattoo beeksisaa tuqaa.\n\nIccitii eeguuf, bal’inni isaa appii keessatti qofa argama.\n",
 		},
 	}
 )

@@ -69,7 +69,7 @@ export function FleetLinkScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={<Header title={t('driver.link.title')} />} query={query} footer={footer}>
+    <Screen header={<Header title={t('profile.menu.FleetLink')} />} query={query} footer={footer}>
       <QueryContent query={query} skeleton={<CardSkeleton cardCount={1} />}>
         {() => (
           <StateView

@@ -32,9 +32,10 @@ export function FleetScreen(): ReactElement {
   });
   const refreshControl = useRefreshControl(query.refetch);
   const drivers = sortByStatus(query.data?.items ?? []);
+  const title = t(isTabScreen ? 'common.tabs.fleet' : 'profile.menu.Fleet');
   return (
     <Screen
-      header={<Header title={t('common.tabs.fleet')} action={isTabScreen && <InboxButton />} />}
+      header={<Header title={title} action={isTabScreen && <InboxButton />} />}
       query={query}
       isScrollable={false}
     >

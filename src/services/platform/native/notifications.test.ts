@@ -31,7 +31,7 @@ it("names a channel in the app's language", async () => {
 
   await createNotificationService().show(reminder);
 
-  expect(library.createChannel.mock.lastCall?.[0].name).toBe('የቀጠሮ ማስታወሻዎች');
+  expect(library.createChannel.mock.lastCall?.[0].name).toBe('የቀጠሮ አስታዋሾች');
 });
 
 it('schedules an alarm that fires in Doze', async () => {
