@@ -19,7 +19,23 @@ CREATE TABLE opening_hours (
     slot_minutes integer NOT NULL CHECK (slot_minutes BETWEEN 10 AND 120),
     PRIMARY KEY (schedule_id, weekday, opens_minute) INCLUDE (closes_minute, slot_minutes)
 );
-CREATE INDEX opening_hours_provider ON opening_hours (provider_id, weekday) INCLUDE (opens_minute, closes_minute);
+CREATE INDEX opening_hours_provider ON opening_hours (provider_id);
+
+-- open_minutes is calculate_open_minutes(id), stored so that a search for open providers reads no hours.
+ALTER TABLE providers ADD COLUMN open_minutes int4multirange NOT NULL DEFAULT '{}';
+
+-- Returns the minutes of the week, from Sunday at 00:00, in which any of the provider's schedules is open.
+-- The copy from the previous week carries Saturday's overnight hours into Sunday.
+CREATE FUNCTION calculate_open_minutes(id uuid) RETURNS int4multirange
+LANGUAGE sql STABLE
+RETURN (
+    SELECT coalesce(range_agg(int4range(
+        day_start + opens_minute,
+        day_start + closes_minute + CASE WHEN closes_minute <= opens_minute THEN 1440 ELSE 0 END
+    )), '{}') * '{[0,10080)}'
+    FROM opening_hours, unnest(ARRAY[weekday * 1440, (weekday - 7) * 1440]) AS day_start
+    WHERE provider_id = id
+);
 
 -- hours has four integers per interval, so that a search page reads one row per schedule.
 CREATE VIEW weekly_schedules AS

@@ -25,4 +25,3 @@ CREATE TABLE catalog_items (
 );
 CREATE INDEX catalog_items_provider ON catalog_items (provider_id, lower(name), id);
 CREATE INDEX catalog_items_name ON catalog_items (name_id, provider_id);
-ALTER TABLE catalog_items ALTER COLUMN name_id SET STATISTICS 1000;

@@ -116,6 +116,8 @@ CREATE TABLE rides (
 CREATE INDEX rides_booking ON rides (booking_id, sequence_number);
 CREATE INDEX rides_deadline ON rides (deadline_at) WHERE deadline_at IS NOT NULL;
 CREATE INDEX rides_driver_history ON rides (driver_id, updated_at, sequence_number) WHERE driver_id IS NOT NULL;
+CREATE INDEX rides_client_open ON rides (client_id) WHERE state IN ('searching', 'assigned', 'arrived', 'picked_up');
+CREATE INDEX rides_provider_open ON rides (provider_id) WHERE state IN ('searching', 'assigned', 'arrived', 'picked_up');
 CREATE UNIQUE INDEX rides_one_open_per_booking ON rides (booking_id)
     WHERE state IN ('searching', 'assigned', 'arrived', 'picked_up');
 CREATE UNIQUE INDEX rides_one_job_per_driver ON rides (driver_id) WHERE state IN ('assigned', 'arrived', 'picked_up');

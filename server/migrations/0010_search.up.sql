@@ -1,4 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 -- Package searchindex writes every column here except location.
 ALTER TABLE providers
@@ -8,17 +9,14 @@ ALTER TABLE providers
     ADD COLUMN city_key text COLLATE "C" NOT NULL DEFAULT '',
     ADD COLUMN min_service_price numeric(12, 2);
 
--- One nearest-neighbour scan applies every filter without reading the rows that it rejects.
-CREATE INDEX providers_nearest ON providers
-    USING gist (location, category, home_service, search_words tsvector_ops (siglen = 256))
-    WHERE status = 'verified';
--- Signatures cannot match a prefix; this index can.
-CREATE INDEX providers_search_words ON providers USING gin (search_words) WITH (fastupdate = off)
+CREATE INDEX providers_nearest ON providers USING gist (location, category, home_service) WHERE status = 'verified';
+CREATE INDEX providers_search_words ON providers USING gin (search_words, category) WITH (fastupdate = off)
     WHERE status = 'verified';
 CREATE INDEX providers_by_name ON providers (sort_name, id) WHERE status = 'verified';
 CREATE INDEX providers_by_city ON providers (city_key, sort_name, id) WHERE status = 'verified';
-CREATE INDEX providers_by_category ON providers (category, sort_name, id) INCLUDE (location, city_key, home_service)
+CREATE INDEX providers_by_category ON providers (category, sort_name, id) INCLUDE (location, home_service)
     WHERE status = 'verified';
+CREATE INDEX providers_by_city_and_category ON providers (city_key, category, sort_name, id) WHERE status = 'verified';
 
 -- Every word of providers.search_words. Prefixes and typos are resolved here, once per word and not per provider.
 CREATE TABLE search_vocabulary (
@@ -33,6 +31,8 @@ ALTER TABLE item_names ADD COLUMN search_text text NOT NULL
 CREATE INDEX item_names_trigrams ON item_names USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 64);
 CREATE INDEX item_names_generic_name ON item_names (normalized_generic_name);
 CREATE INDEX catalog_items_cheapest ON catalog_items (name_id, price) INCLUDE (provider_id, id)
+    WHERE active AND kind <> 'service' AND (stock IS NULL OR stock > 0);
+CREATE INDEX catalog_items_by_seller ON catalog_items (provider_id) INCLUDE (name_id, price, id)
     WHERE active AND kind <> 'service' AND (stock IS NULL OR stock > 0);
 
 CREATE TABLE favorites (

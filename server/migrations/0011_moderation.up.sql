@@ -42,7 +42,13 @@ CREATE INDEX audit_entries_subject ON audit_entries (subject_user_id);
 
 -- The account search of admins. Its query must repeat these expressions exactly.
 CREATE INDEX users_account_search ON users
-    USING gin ((full_name || ' ' || email || ' ' || coalesce(phone, '')) gin_trgm_ops);
-CREATE INDEX providers_account_search ON providers USING gin ((name || ' ' || phone) gin_trgm_ops);
+    USING gin ((' ' || full_name || ' ' || email || ' ' || coalesce(phone, '')) gin_trgm_ops);
+CREATE INDEX providers_account_search ON providers USING gin ((' ' || name || ' ' || phone) gin_trgm_ops);
+ALTER INDEX users_account_search ALTER COLUMN 1 SET STATISTICS 1000;
+ALTER INDEX providers_account_search ALTER COLUMN 1 SET STATISTICS 1000;
 CREATE INDEX users_newest ON users (created_at, id);
 CREATE INDEX users_newest_businesses ON users (created_at, id) WHERE role <> 'client';
+
+-- The application queues are counted by merging these two.
+CREATE INDEX users_businesses ON users (role, status, id) WHERE role <> 'client';
+CREATE INDEX providers_owners ON providers (status, owner_user_id);

@@ -38,6 +38,16 @@ func TestSearchUsers_FindsAnAccountByEachOfItsValues(t *testing.T) {
 	}
 }
 
+func TestSearchUsers_MatchesTwoLettersAtTheStartOfAWord(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	expected, other := f.server.CreateUser(api.RoleClient), f.server.CreateUser(api.RoleClient)
+	f.server.ExecSQL(`UPDATE users SET full_name = 'Zewde Tola' WHERE id = $1`, expected.UserID)
+	f.server.ExecSQL(`UPDATE users SET full_name = 'Azeb Tola' WHERE id = $1`, other.UserID)
+
+	assert.Equal(t, []uuid.UUID{expected.UserID}, f.searchUserIDs("ze"))
+}
+
 func TestSearchUsers_TreatsWildcardsAsText(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -13,7 +14,10 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/phone"
+	"wanza.et/server/internal/postgres"
 )
+
+const trigramLength = 3
 
 var (
 	phoneFragmentPattern = regexp.MustCompile(`^[\s+()\-0]*[1-9][\d\s()\-]*$`)
@@ -29,9 +33,14 @@ func (s *Service) SearchUsers(ctx context.Context, params api.SearchUsersParams)
 		return api.AdminUserPage{}, err
 	}
 	after := lo.FromPtr(page.After)
-	rows, err := s.DB.AdminSearchUsers(ctx, db.AdminSearchUsersParams{
-		Pattern:   buildSearchPattern(lo.FromPtr(params.Q)),
-		HasCursor: page.After != nil, AfterTime: after.Time, AfterID: after.ID, RowLimit: page.RowLimit(),
+	rows, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) ([]db.AdminSearchUsersRow, error) {
+		if err := tx.UseCustomPlans(ctx); err != nil {
+			return nil, err
+		}
+		return tx.AdminSearchUsers(ctx, db.AdminSearchUsersParams{
+			Pattern:   buildSearchPattern(lo.FromPtr(params.Q)),
+			HasCursor: page.After != nil, AfterTime: after.Time, AfterID: after.ID, RowLimit: page.RowLimit(),
+		})
 	})
 	if err != nil {
 		return api.AdminUserPage{}, fmt.Errorf("search users: %w", err)
@@ -43,12 +52,18 @@ func (s *Service) SearchUsers(ctx context.Context, params api.SearchUsersParams)
 	return api.AdminUserPage{Items: users, NextCursor: nextCursor}, err
 }
 
-// buildSearchPattern returns a LIKE pattern that matches the words of text in their order.
+// buildSearchPattern returns a LIKE pattern that matches the words of text in their order. A text without
+// a whole trigram must start a word, because the index cannot find it elsewhere.
 func buildSearchPattern(text string) string {
 	if phoneFragmentPattern.MatchString(text) {
-		text = normalizePhoneFragment(text)
+		return "%" + normalizePhoneFragment(text) + "%"
 	}
-	return "%" + strings.Join(strings.Fields(wildcardEscaper.Replace(text)), "%") + "%"
+	words := strings.Fields(text)
+	pattern := strings.Join(lo.Map(words, func(word string, _ int) string { return wildcardEscaper.Replace(word) }), "%") + "%"
+	if len(words) > 0 && lo.EveryBy(words, func(word string) bool { return utf8.RuneCountInString(word) < trigramLength }) {
+		return "% " + pattern
+	}
+	return "%" + pattern
 }
 
 // normalizePhoneFragment returns a whole or partial phone number as it occurs in E.164.

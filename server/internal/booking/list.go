@@ -29,6 +29,11 @@ var conditionByViewer = map[api.Party]string{
 	api.PartyProvider: `provider_id = @provider_id`,
 }
 
+var rideConditionByViewer = map[api.Party]string{
+	api.PartyClient:   `rides.client_id = @user_id`,
+	api.PartyProvider: `rides.provider_id = @provider_id`,
+}
+
 type listKey struct {
 	Time time.Time
 	ID   uuid.UUID
@@ -102,8 +107,8 @@ func buildListConditions(viewer api.Party, params api.ListBookingsParams, args p
 		conditions = append(conditions, `state IN ('requested', 'accepted')`, hasNoRunningRide)
 	case api.BookingTabActive:
 		// With OR in place of the union, PostgreSQL would read a provider's whole history.
-		conditions = append(conditions,
-			`id IN (SELECT id FROM bookings WHERE `+isVisible+` AND state = 'in_progress' UNION ALL `+selectRunningRides+`)`)
+		conditions = append(conditions, `id = ANY (ARRAY(SELECT id FROM bookings WHERE `+isVisible+` AND state = 'in_progress'
+			UNION ALL `+selectRunningRides+` AND `+rideConditionByViewer[viewer]+`))`)
 	case api.BookingTabPast:
 		conditions = append(conditions, `state NOT IN ('requested', 'accepted', 'in_progress')`, hasNoRunningRide)
 	}

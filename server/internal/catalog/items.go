@@ -114,6 +114,10 @@ func (s *Service) DeleteItem(ctx context.Context, caller auth.Principal, itemID 
 // runWithCatalogLock runs write in a transaction that excludes other edits, imports and stock deductions.
 func (s *Service) runWithCatalogLock(ctx context.Context, caller auth.Principal, write func(*db.Queries, api.Category) error) error {
 	return s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
+		// One import can outgrow the plans that were made for the tables before it.
+		if err := tx.UseCustomPlans(ctx); err != nil {
+			return err
+		}
 		category, err := tx.LockCatalog(ctx, caller.ProviderID)
 		if err != nil {
 			return postgres.MapNotFound(err, "provider")

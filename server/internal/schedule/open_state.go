@@ -8,7 +8,7 @@ import (
 
 // calculateOpenState treats adjacent and overlapping intervals as one, so h may combine several schedules.
 func (h weeklyHours) calculateOpenState(now time.Time) api.OpenState {
-	weekMinute := toWeekMinute(now)
+	weekMinute := ToWeekMinute(now)
 	minutesUntilChange := h.countOpenMinutes(weekMinute)
 	isOpen := minutesUntilChange > 0
 	if !isOpen {
@@ -23,7 +23,7 @@ func (h weeklyHours) calculateOpenState(now time.Time) api.OpenState {
 
 // coversRange reports whether h is open during the whole of timeRange.
 func (h weeklyHours) coversRange(timeRange Range) bool {
-	closesAt := addMinutes(timeRange.Start, h.countOpenMinutes(toWeekMinute(timeRange.Start)))
+	closesAt := addMinutes(timeRange.Start, h.countOpenMinutes(ToWeekMinute(timeRange.Start)))
 	return !closesAt.Before(timeRange.End)
 }
 

@@ -43,5 +43,8 @@ func replaceHours(ctx context.Context, tx *postgres.Tx, providerID, scheduleID u
 		params.ClosesMinutes = append(params.ClosesMinutes, entry.closesMinute)
 		params.SlotMinutes = append(params.SlotMinutes, entry.slotMinutes)
 	}
-	return tx.CreateScheduleHours(ctx, params)
+	if err := tx.CreateScheduleHours(ctx, params); err != nil {
+		return err
+	}
+	return tx.RefreshOpenMinutes(ctx, providerID)
 }

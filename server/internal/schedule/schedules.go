@@ -92,10 +92,13 @@ func (s *Service) Delete(ctx context.Context, principal auth.Principal, schedule
 			return apperror.Conflict("schedule_is_default", "the default schedule cannot be deleted")
 		}
 		rowCount, err := tx.DeleteUnusedSchedule(ctx, scheduleID)
-		if err == nil && rowCount == 0 {
+		if err != nil {
+			return err
+		}
+		if rowCount == 0 {
 			return apperror.Conflict("schedule_in_use", "the schedule has requested, accepted or in-progress appointments")
 		}
-		return err
+		return tx.RefreshOpenMinutes(ctx, principal.ProviderID)
 	})
 }
 

@@ -18,8 +18,8 @@ func findWeekStart(instant time.Time) time.Time {
 	return dayStart.Add(-time.Duration(dayStart.Weekday()) * day)
 }
 
-// toWeekMinute returns the whole minutes from the start of instant's week.
-func toWeekMinute(instant time.Time) int {
+// ToWeekMinute returns the whole minutes from the start of instant's week.
+func ToWeekMinute(instant time.Time) int {
 	return int(instant.Sub(findWeekStart(instant)) / time.Minute)
 }
 

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"fmt"
 	"strings"
 	"time"
 
@@ -11,7 +10,7 @@ import (
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
 	"wanza.et/server/internal/geo"
-	"wanza.et/server/internal/localtime"
+	"wanza.et/server/internal/schedule"
 	"wanza.et/server/internal/searchtext"
 )
 
@@ -19,16 +18,6 @@ const (
 	defaultRadiusKm = 10
 	metresPerKm     = 1000
 )
-
-// openNowSQL is a scalar subquery, because the planner turns EXISTS into a join that reads every provider's hours.
-// %s is the column that holds the provider's id.
-const openNowSQL = `(
-	SELECT true FROM opening_hours h
-	WHERE h.provider_id = %s AND (
-		h.weekday = @weekday AND h.opens_minute <= @minute AND (@minute < h.closes_minute OR h.closes_minute <= h.opens_minute)
-		OR h.weekday = @previous_weekday AND h.closes_minute <= h.opens_minute AND @minute < h.closes_minute
-	) LIMIT 1
-)`
 
 // providerFilter holds the parameters that provider search and item search share. An origin overrides City.
 type providerFilter struct {
@@ -57,35 +46,32 @@ func (f providerFilter) hasOrigin() bool {
 	return f.Lat != nil
 }
 
-// buildConditions selects the verified providers p that pass the filter. It binds @lat, @lng and @radius,
-// but leaves the radius and the hours to the caller, since their best position in a statement depends on its order.
-func (f providerFilter) buildConditions() conditions {
-	result := conditions{}.addPredicate("p.status = 'verified'", pgx.NamedArgs{
-		"lat": f.Lat, "lng": f.Lng, "radius": lo.FromPtrOr(f.RadiusKm, defaultRadiusKm) * metresPerKm,
-	})
-	if city := strings.TrimSpace(lo.FromPtr(f.City)); city != "" && !f.hasOrigin() {
-		result = result.addPredicate("p.city_key = @city_key", pgx.NamedArgs{"city_key": searchtext.ResolveCityKey(city)})
-	}
+// buildNationwideConditions selects the verified providers p that pass the filter, wherever they are.
+func (f providerFilter) buildNationwideConditions() conditions {
+	result := conditions{}.addPredicate("p.status = 'verified'", nil)
 	if f.Category != nil {
 		result = result.addPredicate("p.category = @category", pgx.NamedArgs{"category": *f.Category})
 	}
 	if lo.FromPtr(f.HomeService) {
 		result = result.addPredicate("p.home_service", nil)
 	}
+	if lo.FromPtr(f.OpenNow) {
+		result = result.addPredicate(asRowFilter("p.open_minutes @> @week_minute::integer"),
+			pgx.NamedArgs{"week_minute": schedule.ToWeekMinute(f.Now)})
+	}
 	return result
 }
 
-// addOpenNow applies f.OpenNow to the provider in providerIDColumn. It costs one index lookup per row.
-func (f providerFilter) addOpenNow(where conditions, providerIDColumn string) conditions {
-	if !lo.FromPtr(f.OpenNow) {
-		return where
-	}
-	local := f.Now.In(localtime.Zone)
-	return where.addPredicate(fmt.Sprintf(openNowSQL, providerIDColumn), pgx.NamedArgs{
-		"weekday":          int(local.Weekday()),
-		"previous_weekday": int(local.AddDate(0, 0, -1).Weekday()),
-		"minute":           int(local.Sub(localtime.StartOfDay(local)).Minutes()),
+// buildConditions adds the city. It binds @lat, @lng and @radius, but leaves the radius to the caller,
+// since its best position in a statement depends on the order.
+func (f providerFilter) buildConditions() conditions {
+	result := f.buildNationwideConditions().addArgs(pgx.NamedArgs{
+		"lat": f.Lat, "lng": f.Lng, "radius": lo.FromPtrOr(f.RadiusKm, defaultRadiusKm) * metresPerKm,
 	})
+	if city := strings.TrimSpace(lo.FromPtr(f.City)); city != "" && !f.hasOrigin() {
+		return result.addPredicate("p.city_key = @city_key", pgx.NamedArgs{"city_key": searchtext.ResolveCityKey(city)})
+	}
+	return result
 }
 
 // calculateDistanceKm returns nil when the filter has no origin.

@@ -11,6 +11,9 @@ import (
 	"wanza.et/server/internal/searchtext"
 )
 
+// minBrandPrefixLength keeps a prefix that starts hundreds of brands from listing all of their generic names.
+const minBrandPrefixLength = 3
+
 // nameMatch holds the item_names that a text selects.
 type nameMatch struct {
 	// directIDs match every word of the text.
@@ -54,7 +57,7 @@ func (s *Service) matchItemNames(ctx context.Context, text string) (nameMatch, e
 // isBrandMatch reports whether one of words starts the item's name and no word of its generic name.
 func isBrandMatch(words []string, name db.ListSearchItemNamesRow) bool {
 	return name.NormalizedGenericName != "" && slices.ContainsFunc(words, func(word string) bool {
-		return !searchtext.HasDigit(word) && strings.HasPrefix(name.NormalizedName, word) &&
+		return len(word) >= minBrandPrefixLength && !searchtext.HasDigit(word) && strings.HasPrefix(name.NormalizedName, word) &&
 			!strings.Contains(" "+name.NormalizedGenericName, " "+word)
 	})
 }

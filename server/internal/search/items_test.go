@@ -73,7 +73,22 @@ func TestSearchDrugs_OmitsItemsThatCannotBeOrdered(t *testing.T) {
 
 func TestSearchDrugs_OrdersAndFiltersAcrossPages(t *testing.T) {
 	t.Parallel()
+	checkInsulinSearches(t, apitest.NewServer(t))
+}
+
+func TestSearchDrugs_GivesTheSameResultsForACommonDrug(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
+	server.CreateProvider(api.CategoryMedWholesaler).CreateItem(api.CatalogItemInput{Kind: api.ItemKindProduct, Name: "Insulin"})
+	server.ExecSQL(`INSERT INTO catalog_items (id, provider_id, name_id, name, kind, price, stock_updated_at)
+		SELECT gen_random_uuid(), provider_id, name_id, name, kind, price, stock_updated_at
+		FROM catalog_items, generate_series(1, 6000)`)
+
+	checkInsulinSearches(t, server)
+}
+
+func checkInsulinSearches(t *testing.T, server *apitest.Server) {
+	t.Helper()
 	createSeller := func(category api.Category, name string, price int64, options ...apitest.ProviderOption) *apitest.Provider {
 		seller := createProvider(server, category, name, options...)
 		seller.CreateItem(buildDrug("Insulin", "", price))

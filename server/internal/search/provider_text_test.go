@@ -67,6 +67,29 @@ func TestSearchProviders_ListsExactNamesBeforeCloserLookAlikes(t *testing.T) {
 	}
 }
 
+func TestSearchProviders_ListsOnlyLocalMatchesOfACommonWord(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createProvider(server, api.CategoryClinic, "Selam Adama", withDistanceKm(90), apitest.WithCity("Adama"))
+	server.ExecSQL(`WITH owners AS (
+			INSERT INTO users (id, email, full_name, password_hash, role, language, created_at)
+			SELECT gen_random_uuid(), '', '', '', 'provider', 'en', now() FROM generate_series(1, 1500) RETURNING id
+		)
+		INSERT INTO providers (
+			id, owner_user_id, category, name, license_no, lat, lng, city, address_text, phone, home_service, status,
+			submitted_at, search_words, city_key
+		)
+		SELECT owners.id, owners.id, category, name, license_no, lat, lng, city, address_text, phone, home_service, status,
+			submitted_at, search_words, city_key
+		FROM owners, providers`)
+	for distanceKm, name := range []string{"Selam B", "Tana", "Selam A"} {
+		createProvider(server, api.CategoryClinic, name, withDistanceKm(float64(distanceKm)))
+	}
+
+	assert.Equal(t, []string{"Selam B", "Selam A"}, listProviderNames(server, formatTextQuery("selam")+"&limit=1"))
+	assert.Equal(t, []string{"Selam A", "Selam B"}, listProviderNames(server, "city=Addis&q=selam&limit=1"))
+}
+
 func TestSearchProviders_MarksLookAlikes(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

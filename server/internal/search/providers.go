@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
 	"wanza.et/server/api"
@@ -19,16 +18,6 @@ type providerKey struct {
 	Distance       float64 `json:",omitempty"`
 	SortName       string  `json:",omitempty"`
 	ID             uuid.UUID
-}
-
-// providerQuery reads consecutive rows of either the exact or the similar matches.
-type providerQuery struct {
-	filter providerFilter
-	// required and excluded are ignored when they cannot match.
-	required wordAlternatives
-	excluded wordAlternatives
-	after    *providerKey
-	rowLimit int
 }
 
 // SearchProviders returns a page of verified providers: by distance when params has a position, and else by name.
@@ -84,37 +73,4 @@ func (s *Service) findProviders(ctx context.Context, text string, query provider
 		similarRows[index].IsSimilarMatch = true
 	}
 	return append(exactRows, similarRows...), err
-}
-
-func (s *Service) queryProviders(ctx context.Context, query providerQuery) ([]providerRow, error) {
-	where := query.filter.addOpenNow(query.filter.buildConditions(), "p.id")
-	if query.required.canMatch() {
-		where = where.addPredicate("p.search_words @@ @required::tsquery", pgx.NamedArgs{"required": query.required.formatQuery()})
-	}
-	if query.excluded.canMatch() {
-		where = where.addPredicate("NOT p.search_words @@ @excluded::tsquery", pgx.NamedArgs{"excluded": query.excluded.formatQuery()})
-	}
-	buildStatement := lo.Ternary(query.filter.hasOrigin(), query.buildClosestStatement, query.buildByNameStatement)
-	statement, args := buildStatement(where)
-	return queryRows[providerRow](ctx, s.DB, statement, args, query.rowLimit)
-}
-
-func (q providerQuery) buildClosestStatement(where conditions) (string, pgx.NamedArgs) {
-	if q.after != nil {
-		where = where.addPredicate("("+distanceSQL+", p.id) > (@distance, @id)", pgx.NamedArgs{"distance": q.after.Distance, "id": q.after.ID})
-	}
-	if lo.FromPtr(q.filter.OpenNow) {
-		// Hours are not in the index. Without the bounding box, a search at night would read them for the whole country.
-		where = where.addPredicate("p.location <@ cube_enlarge(earth_point(@lat, @lng), @radius, 3)", nil)
-	}
-	selectSQL := "SELECT " + providerColumns + ", " + distanceSQL + " AS distance FROM providers p" + where.formatWhere()
-	return orderByDistance(selectSQL, "id"), where.args
-}
-
-func (q providerQuery) buildByNameStatement(where conditions) (string, pgx.NamedArgs) {
-	if q.after != nil {
-		where = where.addPredicate("(p.sort_name, p.id) > (@sort_name, @id)", pgx.NamedArgs{"sort_name": q.after.SortName, "id": q.after.ID})
-	}
-	return "SELECT " + providerColumns + ", p.sort_name FROM providers p" + where.formatWhere() +
-		" ORDER BY p.sort_name, p.id LIMIT @row_limit", where.args
 }

@@ -87,6 +87,28 @@ func TestSearchProviders_OpenNowFollowsTheHours(t *testing.T) {
 	}
 }
 
+func TestSearchProviders_OpenNowCarriesSaturdayNightIntoSunday(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createProvider(server, api.CategoryClinic, "Night").SetHours(api.OpeningHours{Weekday: 6, Opens: "20:00", Closes: "02:00", SlotMinutes: 60})
+
+	server.Clock.Advance(apitest.GetLocalTime(6, "01:00").Sub(server.Clock.Now()))
+
+	assert.Equal(t, []string{"Night"}, listProviderNames(server, origin+"&openNow=true"))
+}
+
+func TestSearchProviders_OpenNowIgnoresADeletedSchedule(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	clinic := server.CreateProvider(api.CategoryClinic)
+	scheduleID := clinic.AddSchedule("Emergency", apitest.NewDailyHours("00:00", "00:00", 60)...)
+	assert.Len(t, listProviderNames(server, origin+"&openNow=true"), 1)
+
+	clinic.Delete("/me/provider/schedules/" + scheduleID.String())
+
+	assert.Empty(t, listProviderNames(server, origin+"&openNow=true"))
+}
+
 func TestSearchProviders_PagesThroughTiesOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -21,7 +21,7 @@ LIMIT @row_limit::integer;
 
 -- name: AdminCountDrivers :one
 SELECT count(*)::integer FROM drivers
-JOIN users ON users.id = drivers.user_id AND users.status = @user_status
+JOIN users ON users.id = drivers.user_id AND users.role = 'driver' AND users.status = @user_status
 WHERE drivers.status = @status;
 
 -- name: AdminGetProvider :one
@@ -50,7 +50,7 @@ ORDER BY users.created_at DESC, users.id DESC;
 -- Each branch has its own limit, so that a common text walks users_newest and a rare one uses a trigram index.
 (
     SELECT users.id, users.created_at FROM users
-    WHERE (users.full_name || ' ' || users.email || ' ' || coalesce(users.phone, '')) ILIKE @pattern::text
+    WHERE (' ' || users.full_name || ' ' || users.email || ' ' || coalesce(users.phone, '')) ILIKE @pattern::text
       AND users.status <> 'deleted'
       AND (NOT @has_cursor::boolean OR (users.created_at, users.id) < (@after_time::timestamptz, @after_id::uuid))
     ORDER BY users.created_at DESC, users.id DESC
@@ -58,7 +58,7 @@ ORDER BY users.created_at DESC, users.id DESC;
 ) UNION (
     SELECT owners.id, owners.created_at FROM providers
     JOIN users AS owners ON owners.id = providers.owner_user_id
-    WHERE (providers.name || ' ' || providers.phone) ILIKE @pattern::text
+    WHERE (' ' || providers.name || ' ' || providers.phone) ILIKE @pattern::text
       AND owners.status <> 'deleted' AND owners.role <> 'client'
       AND (NOT @has_cursor::boolean OR (owners.created_at, owners.id) < (@after_time::timestamptz, @after_id::uuid))
     ORDER BY owners.created_at DESC, owners.id DESC

@@ -74,7 +74,7 @@ UPDATE drivers SET current_ride_id = @ride_id::uuid
 WHERE drivers.id = (
     SELECT candidate.id
     FROM (
-        SELECT free_drivers.id, free_drivers.location <-> earth_point(@lat::float8, @lng::float8) AS distance_metres
+        SELECT free_drivers.id, free_drivers.location <-> (SELECT earth_point(@lat::float8, @lng::float8)) AS distance_metres
         FROM free_drivers
         WHERE free_drivers.type = @type AND free_drivers.reported_at > @reported_after
           AND free_drivers.lat_band BETWEEN get_lat_band(@lat::float8) - 1 AND get_lat_band(@lat::float8) + 1
@@ -102,7 +102,7 @@ UPDATE drivers SET current_ride_id = NULL WHERE current_ride_id = @ride_id::uuid
 SELECT providers.id, providers.name, nearest.lat, nearest.lng
 FROM (
     SELECT DISTINCT ON (free_drivers.operator_id) free_drivers.operator_id, free_drivers.lat, free_drivers.lng,
-           free_drivers.location <-> earth_point(@lat::float8, @lng::float8) AS distance_metres
+           free_drivers.location <-> (SELECT earth_point(@lat::float8, @lng::float8)) AS distance_metres
     FROM free_drivers
     WHERE free_drivers.type = 'ambulance' AND free_drivers.reported_at > @reported_after
       AND free_drivers.lat_band BETWEEN get_lat_band(@lat::float8) - 1 AND get_lat_band(@lat::float8) + 1

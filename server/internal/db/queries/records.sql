@@ -21,12 +21,15 @@ WITH patient_bookings AS (
     FROM patient_bookings JOIN messages ON messages.booking_id = patient_bookings.id
     WHERE messages.sender = 'provider' AND cardinality(messages.attachment_ids) > 0
 )
-SELECT records.id, records.type, records.booking_id, records.attachment_ids, records.occurred_at,
+SELECT page.id, page.type, page.booking_id, page.attachment_ids, page.occurred_at,
        patient_bookings.title, providers.name AS provider_name, providers.category
-FROM records
-JOIN patient_bookings ON patient_bookings.id = records.booking_id
+FROM (
+    SELECT * FROM records
+    WHERE sqlc.narg(before_occurred_at)::timestamptz IS NULL
+       OR (records.occurred_at, records.id) < (sqlc.narg(before_occurred_at)::timestamptz, @before_id::uuid)
+    ORDER BY records.occurred_at DESC, records.id DESC
+    LIMIT @row_limit::int
+) AS page
+JOIN patient_bookings ON patient_bookings.id = page.booking_id
 JOIN providers ON providers.id = patient_bookings.provider_id
-WHERE sqlc.narg(before_occurred_at)::timestamptz IS NULL
-   OR (records.occurred_at, records.id) < (sqlc.narg(before_occurred_at)::timestamptz, @before_id::uuid)
-ORDER BY records.occurred_at DESC, records.id DESC
-LIMIT @row_limit::int;
+ORDER BY page.occurred_at DESC, page.id DESC;

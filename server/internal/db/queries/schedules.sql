@@ -51,6 +51,9 @@ INSERT INTO opening_hours (schedule_id, provider_id, weekday, opens_minute, clos
 SELECT @schedule_id::uuid, @provider_id::uuid, unnest(@weekdays::integer[]), unnest(@opens_minutes::integer[]),
        unnest(@closes_minutes::integer[]), unnest(@slot_minutes::integer[]);
 
+-- name: RefreshOpenMinutes :exec
+UPDATE providers SET open_minutes = calculate_open_minutes(id) WHERE id = @provider_id;
+
 -- name: ListScheduleAppointments :many
 -- Lists the requested and accepted appointments that end after ends_after.
 SELECT bookings.id, reference, slot_start::timestamptz AS slot_start, slot_end::timestamptz AS slot_end,
