@@ -58,8 +58,9 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 	return &DB{Queries: db.New(pool), Pool: pool}, nil
 }
 
-// registerTypes makes timestamps scan as UTC, whatever the host's time zone.
+// registerTypes adds uuidCodec, and makes timestamps scan as UTC, whatever the host's time zone.
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
