@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
@@ -62,13 +61,11 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
     <Stack accessible $gap={2}>
       <AppText color="textSecondary">{label}</AppText>
       {intervals.map(interval => (
-        <Row key={interval.opens} $spread $gap={8}>
+        <Row key={interval.opens} $spread $wrap $gap={2}>
           <AppText preset="label">{formatInterval(interval, formatEthiopianTime)}</AppText>
-          <View>
-            <AppText preset="caption" color="textSecondary">
-              {formatInterval(interval, format24HourTime)}
-            </AppText>
-          </View>
+          <AppText preset="caption" color="textSecondary">
+            {formatInterval(interval, format24HourTime)}
+          </AppText>
         </Row>
       ))}
     </Stack>
