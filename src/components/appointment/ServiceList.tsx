@@ -2,13 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import {
-  type CatalogItem,
-  getListProviderCatalogQueryKey,
-  listProviderCatalog,
-  type ProviderDetail,
-} from '../../services/api';
+import { useProviderCatalog } from '../../hooks/useProviderCatalog';
+import { type CatalogItem, type ProviderDetail } from '../../services/api';
 import { isService } from '../../utils/appointmentDraft';
 import {
   AppText,
@@ -37,11 +32,7 @@ function ServiceSearch(props: ServiceListProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const params = { q: useDebouncedValue(text.trim()) || undefined };
-  const query = usePagedQuery({
-    queryKey: getListProviderCatalogQueryKey(props.provider.id, params),
-    fetchPage: (cursor, signal) =>
-      listProviderCatalog(props.provider.id, { ...params, cursor }, undefined, signal),
-  });
+  const query = useProviderCatalog(props.provider.id, params);
   return (
     <>
       <SearchField

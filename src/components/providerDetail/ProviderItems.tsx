@@ -3,13 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import {
-  type CatalogItem,
-  getListProviderCatalogQueryKey,
-  listProviderCatalog,
-  type ProviderDetail,
-} from '../../services/api';
+import { useProviderCatalog } from '../../hooks/useProviderCatalog';
+import { type CatalogItem, type ProviderDetail } from '../../services/api';
 import { colors, sizes } from '../../styles/theme';
 import {
   AppText,
@@ -87,9 +82,7 @@ export function ServicePriceList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const query = usePagedQuery({
-    queryKey: getListProviderCatalogQueryKey(provider.id),
-    fetchPage: (cursor, signal) => listProviderCatalog(provider.id, { cursor }, undefined, signal),
+  const query = useProviderCatalog(provider.id, {
     enabled: isExpanded && provider.catalog.nextCursor !== null,
   });
   const loadedServices = query.data?.pages.flatMap(page => page.items) ?? provider.catalog.items;

@@ -14,13 +14,9 @@ import {
 import { CartButton } from '../../components/order/CartButton';
 import { CatalogItemRow } from '../../components/order/CatalogItemRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useProviderCatalog } from '../../hooks/useProviderCatalog';
 import type { ScreenProps } from '../../routes/types';
-import {
-  getListProviderCatalogQueryKey,
-  listProviderCatalog,
-  useGetProvider,
-} from '../../services/api';
+import { useGetProvider } from '../../services/api';
 import { useAppSelector } from '../../store';
 import { selectCartLineCount } from '../../store/cartSlice';
 import { spacing } from '../../styles/theme';
@@ -36,11 +32,7 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
   const q = useDebouncedValue(text.trim() || undefined);
   const hasCart = useAppSelector(selectCartLineCount) > 0;
   const sellerQuery = useGetProvider(providerId);
-  const itemsQuery = usePagedQuery({
-    queryKey: getListProviderCatalogQueryKey(providerId, { q }),
-    fetchPage: (cursor, signal) =>
-      listProviderCatalog(providerId, { q, cursor }, undefined, signal),
-  });
+  const itemsQuery = useProviderCatalog(providerId, { q });
   const skeleton = <CardSkeleton cardCount={5} bodyHeight={0} />;
   const noItems = {
     icon: PackageOpen,
