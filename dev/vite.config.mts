@@ -16,6 +16,8 @@ const workletsPlugin: Plugin = {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
+        // The dependency scan passes source that Vite has not yet transpiled.
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       });
       return result?.code;
