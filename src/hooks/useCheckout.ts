@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { LocationChoice } from '../components/location/locationChoice';
+import { type LocationChoice, toAddressInput } from '../components/location/locationChoice';
 import type { ApiError, BookingInput } from '../services/api';
 import { useAppSelector } from '../store';
 import { sumLines, toLineInputs } from '../utils/orderLines';
@@ -45,9 +45,7 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     providerId,
     lines: toLineInputs(lines),
     fulfilment: values.fulfilment,
-    ...(location?.savedAddress
-      ? { addressId: location.savedAddress.id }
-      : { address: location?.place }),
+    ...toAddressInput(location),
     notes: values.notes.trim(),
     attachmentUrls: prescriptions.urls,
   };

@@ -1,4 +1,4 @@
-import type { LocationChoice } from '../components/location/locationChoice';
+import { type LocationChoice, toAddressInput } from '../components/location/locationChoice';
 import type {
   BookingInput,
   CatalogItem,
@@ -71,9 +71,6 @@ export function toAppointmentInput(
   { service, scheduleId, slotStart, patientId, fulfilment, location, notes }: AppointmentDraft,
   attachmentUrls: string[],
 ): BookingInput {
-  const address = location?.savedAddress
-    ? { addressId: location.savedAddress.id }
-    : { address: location?.place };
   return {
     kind: 'appointment',
     providerId,
@@ -83,7 +80,7 @@ export function toAppointmentInput(
     slotStart,
     patientId,
     fulfilment,
-    ...(fulfilment === 'home' && address),
+    ...(fulfilment === 'home' && toAddressInput(location)),
     notes,
     attachmentUrls,
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Address, Place } from '../../services/api';
+import type { Address, BookingInput, Place } from '../../services/api';
 import type { Coordinates } from '../../services/platform/types';
 import { findNearestArea } from '../../utils/areas';
 
@@ -45,4 +45,11 @@ export function createSavedLocationChoice({
     place: { lat, lng, text, area, isApproximate },
     savedAddress: { id, label },
   };
+}
+
+/** A booking refers to an unedited saved address by its id, and carries any other place itself. */
+export function toAddressInput(
+  choice: LocationChoice | undefined,
+): Pick<BookingInput, 'addressId' | 'address'> {
+  return choice?.savedAddress ? { addressId: choice.savedAddress.id } : { address: choice?.place };
 }
