@@ -23,7 +23,8 @@ type recordKey struct {
 }
 
 // List returns the completed visits, prescriptions and providers' attachments of userID or one of its family
-// members, newest first. Bookings that the client removed are left out.
+// members, newest first. A booking that the client removed loses its visit but keeps its files, which may
+// be the client's only copy.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListPatientRecordsParams) (api.PatientRecordPage, error) {
 	page, err := pagination.ParseRequest[recordKey](params.Cursor, params.Limit)
 	if err != nil {

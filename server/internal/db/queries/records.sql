@@ -5,14 +5,14 @@ SELECT EXISTS (SELECT FROM family_members WHERE id = @id AND user_id = @user_id)
 -- A booking can give both a visit and a prescription, so the prescription's id is derived from the booking's.
 WITH patient_bookings AS (
     SELECT bookings.id, bookings.provider_id, bookings.kind, bookings.state, bookings.attachment_ids, bookings.created_at,
+           bookings.is_removed_by_client,
            coalesce(bookings.slot_start, bookings.updated_at)::timestamptz AS visited_at,
            coalesce(bookings.service_name, bookings.tourism ->> 'treatment', '')::text AS title
     FROM bookings
-    WHERE bookings.client_id = @client_id AND NOT bookings.is_removed_by_client
-      AND bookings.patient_id IS NOT DISTINCT FROM sqlc.narg(patient_id)::uuid
+    WHERE bookings.client_id = @client_id AND bookings.patient_id IS NOT DISTINCT FROM sqlc.narg(patient_id)::uuid
 ), records AS (
     SELECT id, 'visit'::text AS type, id AS booking_id, '{}'::uuid[] AS attachment_ids, visited_at AS occurred_at
-    FROM patient_bookings WHERE state = 'completed' AND kind IN ('appointment', 'tourism')
+    FROM patient_bookings WHERE state = 'completed' AND kind IN ('appointment', 'tourism') AND NOT is_removed_by_client
     UNION ALL
     SELECT md5(id::text)::uuid, 'prescription', id, attachment_ids, created_at
     FROM patient_bookings WHERE attachment_ids <> '{}'
