@@ -99,7 +99,7 @@ func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	}
 	if parties.HasProviderAccount {
 		booking.ProviderUserID = *parties.OwnerUserID
-		booking.AcceptsMessages = parties.ClientStatus != api.UserStatusDeleted
+		booking.AcceptsMessages = !booking.HasInactiveParty
 	} else if row.Kind == api.BookingKindAmbulance {
 		booking.OwnerDriverUserID = parties.OwnerUserID
 	}

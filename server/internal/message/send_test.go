@@ -57,6 +57,22 @@ func TestSendMessage_RefusesInactiveRecipient(t *testing.T) {
 	conversation.Provider.PostMessage(conversation.BookingID, "Hello").RequireError(http.StatusConflict, "recipient_unavailable")
 }
 
+func TestSendMessage_RefusesAProviderThatADriverOwns(t *testing.T) {
+	t.Parallel()
+	server, conversation := apitest.StartConversation(t)
+	server.ExecSQL("UPDATE users SET role = 'driver' WHERE id = $1", conversation.Provider.UserID)
+
+	conversation.Client.PostMessage(conversation.BookingID, "Hello").RequireError(http.StatusConflict, "recipient_unavailable")
+}
+
+func TestMessageAction_IsNotOfferedForASuspendedRecipient(t *testing.T) {
+	t.Parallel()
+	server, conversation := apitest.StartConversation(t)
+	server.ExecSQL("UPDATE users SET status = 'suspended' WHERE id = $1", conversation.Client.UserID)
+
+	assert.NotContains(t, conversation.Provider.GetBooking(conversation.BookingID).AllowedActions, api.BookingActionMessage)
+}
+
 func TestSendMessage_RetryReturnsFirstMessage(t *testing.T) {
 	t.Parallel()
 	_, conversation := apitest.StartConversation(t)

@@ -16,7 +16,8 @@ import (
 	"wanza.et/server/internal/upload"
 )
 
-// participant is one side of a booking. The provider's userID is uuid.Nil until a driver accepts an ambulance request.
+// participant is one side of a booking. The provider's userID is uuid.Nil for an ambulance request without an operator
+// account.
 type participant struct {
 	party    api.Party
 	userID   uuid.UUID

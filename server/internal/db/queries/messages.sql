@@ -1,11 +1,12 @@
 -- name: GetMessageThread :one
+-- The role condition leaves out the driver who owns an independent ambulance.
 SELECT bookings.state, bookings.client_id, clients.full_name AS client_name, clients.status AS client_status,
-       providers.owner_user_id AS provider_user_id, providers.name AS provider_name, owners.status AS provider_user_status
+       owners.id AS provider_user_id, providers.name AS provider_name, owners.status AS provider_user_status
 FROM bookings
 JOIN users AS clients ON clients.id = bookings.client_id
 LEFT JOIN providers ON providers.id = bookings.provider_id
-LEFT JOIN users AS owners ON owners.id = providers.owner_user_id
-WHERE bookings.id = @booking_id AND (bookings.client_id = @user_id OR providers.owner_user_id = @user_id);
+LEFT JOIN users AS owners ON owners.id = providers.owner_user_id AND owners.role = 'provider'
+WHERE bookings.id = @booking_id AND (bookings.client_id = @user_id OR owners.id = @user_id);
 
 -- name: LockMessageThread :exec
 SELECT FROM bookings WHERE id = @booking_id FOR NO KEY UPDATE;
