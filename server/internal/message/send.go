@@ -89,17 +89,12 @@ func (s *Service) checkRateLimit(ctx context.Context, tx *postgres.Tx, conversat
 	return nil
 }
 
-// updateInboxes cancels the sender's pending email about the booking, and replaces the recipient's entry about
-// the thread, so that a conversation takes one row of the inbox.
+// updateInboxes cancels the sender's pending email about the booking, and notifies the recipient.
 func (s *Service) updateInboxes(ctx context.Context, tx *postgres.Tx, conversation thread) error {
 	bookingID, sender, recipient := conversation.bookingID, conversation.caller, conversation.peer
 	err := tx.CancelBookingNotificationEmails(ctx, db.CancelBookingNotificationEmailsParams{UserID: sender.userID, BookingID: bookingID})
 	if err != nil {
 		return fmt.Errorf("cancel emails: %w", err)
-	}
-	err = tx.DeleteMessageNotifications(ctx, db.DeleteMessageNotificationsParams{UserID: recipient.userID, BookingID: bookingID})
-	if err != nil {
-		return fmt.Errorf("delete message notifications: %w", err)
 	}
 	entry := notification.Entry{
 		UserID: recipient.userID, Type: api.NotificationTypeMessageReceived, BookingID: &bookingID, SubjectName: sender.name,

@@ -27,6 +27,7 @@ func isRequestOrAnswer(notificationType api.NotificationType) bool {
 		api.NotificationTypeBookingRequested, api.NotificationTypeBookingConfirmed, api.NotificationTypeBookingRescheduled,
 		api.NotificationTypeBookingAccepted, api.NotificationTypeBookingRejected,
 		api.NotificationTypeBookingCancelled, api.NotificationTypeBookingExpired,
+		api.NotificationTypeEarlierSlot, api.NotificationTypeMessageReceived,
 		api.NotificationTypeQuoteSent, api.NotificationTypeQuoteConfirmed,
 		api.NotificationTypeApplicationApproved, api.NotificationTypeApplicationRejected,
 	}, notificationType)

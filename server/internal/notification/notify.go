@@ -34,7 +34,11 @@ func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) erro
 		SubjectName: lo.EmptyableToPtr(entry.SubjectName), SubjectUserID: entry.SubjectUserID,
 		SlotStart: entry.SlotStart, CreatedAt: s.Clock.Now(),
 	}
-	if isRequestOrAnswer(entry.Type) {
+	isAlreadyEmailed, err := deleteSupersededEntry(ctx, tx, entry)
+	if err != nil {
+		return fmt.Errorf("delete superseded notification: %w", err)
+	}
+	if isRequestOrAnswer(entry.Type) && !isAlreadyEmailed {
 		row.EmailDueAt = new(row.CreatedAt.Add(emailDelay))
 	}
 	if err := tx.InsertNotification(ctx, row); err != nil {
@@ -48,6 +52,17 @@ func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) erro
 		}
 	})
 	return nil
+}
+
+// deleteSupersededEntry gives a booking's messages, and its earlier-slot alerts, one row of the inbox. The result
+// is true when that row is still unread after its email, so that a series of entries causes one email.
+func deleteSupersededEntry(ctx context.Context, tx *postgres.Tx, entry Entry) (bool, error) {
+	if entry.Type != api.NotificationTypeMessageReceived && entry.Type != api.NotificationTypeEarlierSlot {
+		return false, nil
+	}
+	return tx.DeleteSupersededNotifications(ctx, db.DeleteSupersededNotificationsParams{
+		UserID: entry.UserID, BookingID: entry.BookingID, Type: entry.Type,
+	})
 }
 
 // NotifyAdmins adds an entry about subjectUserID to the inbox of every active admin.

@@ -30,8 +30,13 @@ WHERE user_id = @user_id AND read_at IS NULL
 UPDATE notifications SET read_at = @now::timestamptz
 WHERE user_id = @user_id AND booking_id = @booking_id::uuid AND read_at IS NULL AND type = 'message_received';
 
--- name: DeleteMessageNotifications :exec
-DELETE FROM notifications WHERE user_id = @user_id AND booking_id = @booking_id::uuid AND type = 'message_received';
+-- name: DeleteSupersededNotifications :one
+-- Returns true when a deleted entry was unread and had no email pending any more.
+WITH deleted AS (
+    DELETE FROM notifications WHERE user_id = @user_id AND booking_id = @booking_id AND type = @type
+    RETURNING read_at, email_due_at
+)
+SELECT EXISTS (SELECT FROM deleted WHERE read_at IS NULL AND email_due_at IS NULL);
 
 -- name: CancelBookingNotificationEmails :exec
 UPDATE notifications SET email_due_at = NULL
