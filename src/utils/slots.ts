@@ -1,5 +1,6 @@
 import type { SlotPage } from '../services/api';
-import { toLocalDate } from './calendar';
+import { addDays, toInstant, toLocalDate } from './calendar';
+import { MIDNIGHT } from './schedules';
 
 /** The last bookable date is this many days after today. */
 export const BOOKABLE_DAY_COUNT = 60;
@@ -9,8 +10,15 @@ export type SlotStartsByDate = Partial<Record<string, string[]>>;
 
 export function groupSlotStartsByDate({ items }: SlotPage): SlotStartsByDate {
   const startsByDate: SlotStartsByDate = {};
+  let date = '';
+  let dayEnd = 0;
   for (const { start } of items) {
-    (startsByDate[toLocalDate(Date.parse(start))] ??= []).push(start);
+    // A 24-hour schedule has thousands of slots, so only the first of each day is converted.
+    if (Date.parse(start) >= dayEnd) {
+      date = toLocalDate(start);
+      dayEnd = Date.parse(toInstant(addDays(date, 1), MIDNIGHT));
+    }
+    (startsByDate[date] ??= []).push(start);
   }
   return startsByDate;
 }
