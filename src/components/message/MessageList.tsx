@@ -42,6 +42,8 @@ export function MessageList({ booking, query }: MessageListProps): ReactElement 
       query={query}
       inverted={messages.length > 0}
       refreshControl={undefined}
+      // Android cannot select text in a list that removes its clipped rows.
+      removeClippedSubviews={false}
       empty={{
         icon: MessageCircle,
         title: t('message.empty.title'),
