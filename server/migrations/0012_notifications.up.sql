@@ -24,6 +24,8 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_user ON notifications (user_id, sequence_number);
 CREATE INDEX notifications_unread ON notifications (user_id, booking_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_email_due ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
+-- A new message or earlier-slot alert finds the entry that it supersedes.
+CREATE INDEX notifications_booking ON notifications (booking_id) WHERE booking_id IS NOT NULL;
 CREATE INDEX notifications_subject ON notifications (subject_user_id) WHERE subject_user_id IS NOT NULL;
 
 CREATE INDEX users_notified_admins ON users (id) WHERE role = 'admin';
