@@ -73,6 +73,16 @@ it('rings once for an on-duty provider while the app is open', async () => {
   expect(show.mock.calls).toMatchObject([[{ channel: 'urgent' }]]);
 });
 
+it('stops ringing once the request is answered', async () => {
+  const { emitEntry, emitter, listShown } = await renderListener(onDuty);
+  await emitEntry({ type: 'booking_requested' });
+  expect(listShown()).toHaveLength(1);
+
+  await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'accepted' });
+
+  await waitFor(() => expect(listShown()).toEqual([]));
+});
+
 it('rings for a request that arrived while the connection was lost', async () => {
   const { api, emitter, listShown } = await renderListener(onDuty);
   api.state.notifications.unshift(buildNotification({ type: 'booking_requested' }));

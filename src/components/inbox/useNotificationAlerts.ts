@@ -13,6 +13,11 @@ const REQUEST_TYPES: NotificationType[] = ['booking_requested', 'booking_confirm
 
 type AlertedEntry = Pick<Notification, 'id' | 'type' | 'bookingId' | 'slotStart'>;
 
+/** A conversation keeps one notification, however many messages arrive. */
+function getNotificationId({ id, type, bookingId }: AlertedEntry): string {
+  return `${type}:${bookingId ?? id}`;
+}
+
 function useShowAlert(): (entry: AlertedEntry) => void {
   const { t } = useTranslation();
   const { notifications, crashReporter } = useServices();
@@ -25,8 +30,7 @@ function useShowAlert(): (entry: AlertedEntry) => void {
     if (isUrgent || !focusManager.isFocused()) {
       notifications
         .show({
-          // A conversation keeps one notification, however many messages arrive.
-          id: `${type}:${bookingId ?? id}`,
+          id: getNotificationId(entry),
           channel: isUrgent ? 'urgent' : 'updates',
           title,
           body: t('inbox.openForDetails'),
@@ -45,17 +49,27 @@ function useShowAlert(): (entry: AlertedEntry) => void {
   };
 }
 
-/** Alerts once for each new inbox entry, whether an event reports it or a refetch finds it. */
+/** Alerts once for each new inbox entry, whether an event reports it or a refetch finds it, until it is read. */
 export function useNotificationAlerts(): void {
+  const { notifications, crashReporter } = useServices();
   const showAlert = useShowAlert();
   const entries = useInboxPreview()?.items;
   const knownIds = useRef(new Set<string>());
+  const alertedIds = useRef(new Set<string>());
   const hasLoadedInbox = useRef(false);
 
   function alertOnce(entry: AlertedEntry): void {
     if (!knownIds.current.has(entry.id)) {
       knownIds.current.add(entry.id);
+      alertedIds.current.add(entry.id);
       showAlert(entry);
+    }
+  }
+
+  /** An urgent notification rings until it is cancelled. */
+  function cancelAlert(entry: AlertedEntry): void {
+    if (alertedIds.current.delete(entry.id)) {
+      notifications.cancel(getNotificationId(entry)).catch(crashReporter.reportError);
     }
   }
 
@@ -71,6 +85,7 @@ export function useNotificationAlerts(): void {
       hasLoadedInbox.current = true;
       loadedEntries.forEach(entry => knownIds.current.add(entry.id));
     }
+    loadedEntries.filter(entry => entry.readAt).forEach(cancelAlert);
     loadedEntries
       .filter(entry => !entry.readAt)
       .reverse()
