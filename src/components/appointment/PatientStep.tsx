@@ -7,13 +7,12 @@ import { LocationField } from '../location/LocationField';
 import { AttachmentField } from '../photo/AttachmentField';
 import { PatientList } from './PatientList';
 
+/** The address is the only field without a default, so it comes first and stays in view on a small phone. */
 export function PatientStep({ form }: { form: AppointmentForm }): ReactElement {
   const { t } = useTranslation();
   const { draft, updateDraft } = form;
   return (
     <>
-      <SectionHeader title={t('appointment.choosePatient')} />
-      <PatientList value={draft.patientId} onChange={patientId => updateDraft({ patientId })} />
       {draft.fulfilment === 'home' && (
         <LocationField
           offersSavedAddresses
@@ -23,6 +22,8 @@ export function PatientStep({ form }: { form: AppointmentForm }): ReactElement {
           onChange={location => updateDraft({ location })}
         />
       )}
+      <SectionHeader title={t('appointment.choosePatient')} />
+      <PatientList value={draft.patientId} onChange={patientId => updateDraft({ patientId })} />
       <TextField
         isOptional
         multiline
