@@ -22,6 +22,16 @@ it.each([
   expect(english.formatEthiopianTime(`2027-01-12T${time}:00+03:00`)).toBe(expectedText);
 });
 
+it.each([
+  ['14:00', '17:00', '8:00 – 11:00 in the afternoon'],
+  ['09:00', '14:00', '3:00 in the morning – 8:00 in the afternoon'],
+  ['09:00', '08:00', '3:00 in the morning – 2:00 in the morning'],
+])('shows %s to %s as %s on the Ethiopian clock', (start, end, expectedText) => {
+  expect(
+    english.formatEthiopianRange(`2027-01-12T${start}:00+03:00`, `2027-01-12T${end}:00+03:00`),
+  ).toBe(expectedText);
+});
+
 it('shows the 24-hour time beside the Ethiopian time', () => {
   expect(amharic.formatTime('2027-01-12T07:00:00Z')).toBe('ከጠዋቱ 4:00 (10:00)');
 });

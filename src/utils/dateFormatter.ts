@@ -31,8 +31,12 @@ export interface DateFormatter {
   formatRelativeDate(value: DateValue): string;
   /** "10:00" */
   format24HourTime(value: DateValue): string;
+  /** "4:00", for use under a heading that names the day period. */
+  formatEthiopianHour(value: DateValue): string;
   /** "4:00 in the morning" */
   formatEthiopianTime(value: DateValue): string;
+  /** "3:00 – 5:00 in the morning" or "3:00 in the morning – 8:00 in the afternoon" */
+  formatEthiopianRange(start: DateValue, end: DateValue): string;
   /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)". */
   formatTime(value: DateValue): string;
   /** "Today · 10:00" */
@@ -47,9 +51,16 @@ export interface DateFormatter {
   formatAge(birthDate: string): string;
 }
 
-const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
+export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
 const MINUTES_PER_DAY = 24 * 60;
 const MAX_MONTHS_WITHOUT_YEAR = 10;
+
+type DayPeriod = (typeof DAY_PERIODS)[number];
+
+/** The periods start at 00:00, 06:00, 12:00 and 18:00. */
+export function getDayPeriod(value: DateValue): DayPeriod {
+  return DAY_PERIODS[Math.floor(toLocalMoment(value).hour() / 6)];
+}
 
 export function createDateFormatter(
   t: TFunction,
@@ -97,12 +108,25 @@ export function createDateFormatter(
       return names[toLocalDate(value)] ?? formatter.formatDate(value);
     },
     format24HourTime: value => toLocalMoment(value).format('HH:mm'),
-    formatEthiopianTime(value) {
+    formatEthiopianHour(value) {
       const local = toLocalMoment(value);
       // Ethiopian hours count from 06:00 and from 18:00.
-      const hour = (local.hour() + 6) % 12 || 12;
-      const period = DAY_PERIODS[Math.floor(local.hour() / 6)];
-      return t(`date.ethiopianTime.${period}`, { time: `${hour}:${local.format('mm')}` });
+      return `${(local.hour() + 6) % 12 || 12}:${local.format('mm')}`;
+    },
+    formatEthiopianTime: value =>
+      t(`date.ethiopianTime.${getDayPeriod(value)}`, {
+        time: formatter.formatEthiopianHour(value),
+      }),
+    formatEthiopianRange(start, end) {
+      const period = getDayPeriod(start);
+      const isWithinPeriod =
+        getDayPeriod(end) === period &&
+        formatter.format24HourTime(start) < formatter.format24HourTime(end);
+      return isWithinPeriod
+        ? t(`date.ethiopianTime.${period}`, {
+            time: [start, end].map(formatter.formatEthiopianHour).join(' – '),
+          })
+        : [start, end].map(formatter.formatEthiopianTime).join(' – ');
     },
     formatTime: value =>
       clock === 'ethiopian'

@@ -1,6 +1,6 @@
 import type { BlockedTime, OpeningHours, Schedule } from '../services/api';
 import { i18n } from '../translations';
-import { addDays, toInstant, toLocalDate } from './calendar';
+import { addDays, getToday, toInstant, toLocalDate } from './calendar';
 import type { DateFormatter } from './dateFormatter';
 
 export type Interval = Pick<OpeningHours, 'opens' | 'closes'>;
@@ -33,6 +33,14 @@ export function endsNextDay({ opens, closes }: Interval): boolean {
   return closes <= opens && closes !== MIDNIGHT;
 }
 
+export function formatEthiopianInterval(
+  formatter: DateFormatter,
+  { opens, closes }: Interval,
+): string {
+  const today = getToday();
+  return formatter.formatEthiopianRange(toInstant(today, opens), toInstant(today, closes));
+}
+
 /** Returns hours with intervals on each of weekdays, and the other days unchanged. */
 export function replaceDayHours(
   hours: OpeningHours[],
@@ -56,17 +64,27 @@ export function overlapsDate({ start, end }: BlockedTime, date: string): boolean
   return Date.parse(start) < dayEnd && Date.parse(end) > dayStart;
 }
 
+function formatTimeRange(formatter: DateFormatter, start: string, end: string): string {
+  const range = [start, end].map(formatter.format24HourTime).join(' – ');
+  return formatter.clock === 'ethiopian'
+    ? `${formatter.formatEthiopianRange(start, end)} (${range})`
+    : range;
+}
+
 /** "Today · All day", "Mon, 11 Jan – Wed, 13 Jan" or "Today · 12:00 – 14:00". */
 export function formatBlockedRange(
   formatter: DateFormatter,
   { start, end }: Pick<BlockedTime, 'start' | 'end'>,
 ): string {
   const lastDate = toLocalDate(Date.parse(end) - 1);
-  const isOneDay = lastDate === toLocalDate(start);
-  if ([start, end].some(bound => formatter.format24HourTime(bound) !== MIDNIGHT)) {
-    return `${formatter.formatDateTime(start)} – ${isOneDay ? formatter.formatTime(end) : formatter.formatDateTime(end)}`;
+  const isWholeDays = [start, end].every(bound => formatter.format24HourTime(bound) === MIDNIGHT);
+  if (lastDate === toLocalDate(start)) {
+    const times = isWholeDays
+      ? i18n.t('schedule.blocks.allDay')
+      : formatTimeRange(formatter, start, end);
+    return `${formatter.formatRelativeDate(start)} · ${times}`;
   }
-  return isOneDay
-    ? `${formatter.formatRelativeDate(start)} · ${i18n.t('schedule.blocks.allDay')}`
-    : `${formatter.formatDate(start)} – ${formatter.formatDate(lastDate)}`;
+  return isWholeDays
+    ? `${formatter.formatDate(start)} – ${formatter.formatDate(lastDate)}`
+    : `${formatter.formatDateTime(start)} – ${formatter.formatDateTime(end)}`;
 }

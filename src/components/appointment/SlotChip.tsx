@@ -6,7 +6,7 @@ import { AppText, Touchable } from '../common';
 
 interface SlotChipProps {
   slotStart: string;
-  /** Makes the chip a radio option. Omit it for a chip that opens the booking form. */
+  /** Makes the chip a radio option under its day period's heading. Omit it for a chip that opens the booking form. */
   isSelected?: boolean;
   onPress(): void;
 }
@@ -16,18 +16,22 @@ export function SlotChip({ slotStart, isSelected, onPress }: SlotChipProps): Rea
   const formatter = useFormatter();
   const color = isSelected ? 'onPrimary' : 'primary';
   const time = formatter.format24HourTime(slotStart);
+  const isOption = isSelected !== undefined;
+  const isEthiopian = formatter.clock === 'ethiopian';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isOption ? 'radio' : 'button'}
       aria-label={formatter.formatTime(slotStart)}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isEthiopian && styles.multiline, isSelected && styles.selected]}
     >
-      {formatter.clock === 'ethiopian' ? (
+      {isEthiopian ? (
         <>
-          <AppText preset="tag" color={color} align="center">
-            {formatter.formatEthiopianTime(slotStart)}
+          <AppText preset={isOption ? 'heading' : 'tag'} color={color} align="center">
+            {isOption
+              ? formatter.formatEthiopianHour(slotStart)
+              : formatter.formatEthiopianTime(slotStart)}
           </AppText>
           <AppText preset="caption" color={isSelected ? 'onPrimary' : 'textSecondary'}>
             ({time})
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
+  multiline: { borderRadius: radii.control },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -6,18 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/theme';
-import { toLocalMoment } from '../../utils/calendar';
+import { DAY_PERIODS, getDayPeriod } from '../../utils/dateFormatter';
 import { AppText, Card, Row, Stack } from '../common';
 import { SlotChip } from './SlotChip';
 
-const HOURS_PER_PERIOD = 6;
-
-const PERIODS = [
-  { name: 'night', icon: Moon },
-  { name: 'morning', icon: Sunrise },
-  { name: 'afternoon', icon: Sun },
-  { name: 'evening', icon: Sunset },
-] as const;
+const iconByPeriod = { night: Moon, morning: Sunrise, afternoon: Sun, evening: Sunset };
 
 interface SlotGridProps {
   slotStarts: string[];
@@ -28,13 +21,11 @@ interface SlotGridProps {
 /** One day's slots, grouped by the period of the day. */
 export function SlotGrid({ slotStarts, value, onChange }: SlotGridProps): ReactElement {
   const { t } = useTranslation();
-  const periodIndexes = slotStarts.map(start =>
-    Math.floor(toLocalMoment(start).hour() / HOURS_PER_PERIOD),
-  );
-  const groups = PERIODS.map(({ name, icon }, periodIndex) => ({
-    title: t(`appointment.periods.${name}`),
-    PeriodIcon: icon,
-    starts: slotStarts.filter((_start, index) => periodIndexes[index] === periodIndex),
+  const periods = slotStarts.map(getDayPeriod);
+  const groups = DAY_PERIODS.map(period => ({
+    title: t(`appointment.periods.${period}`),
+    PeriodIcon: iconByPeriod[period],
+    starts: slotStarts.filter((_start, index) => periods[index] === period),
   })).filter(({ starts }) => starts.length > 0);
   return (
     <Card>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,15 +6,15 @@ import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { OpeningHours } from '../../services/api';
 import { colors, sizes } from '../../styles/theme';
-import { getToday, toInstant } from '../../utils/calendar';
 import {
   endsNextDay,
+  formatEthiopianInterval,
   type Interval,
   isAllDay,
   listDayIntervals,
   WEEKDAYS,
 } from '../../utils/schedules';
-import { AppText, Card, Divider, Stack, Touchable } from '../common';
+import { AppText, Card, Divider, Row, Stack, Touchable } from '../common';
 
 interface WeeklyHoursCardProps {
   hours: OpeningHours[];
@@ -29,10 +30,10 @@ export function WeeklyHoursCard({ hours, onEditDay }: WeeklyHoursCardProps): Rea
         <Fragment key={weekday}>
           {index > 0 && <Divider />}
           <Touchable onPress={() => onEditDay(weekday)} style={styles.row}>
-            <AppText preset="label">{weekdayNames[weekday]}</AppText>
-            <Stack $fill $gap={0} $align="flex-end">
-              <DayHours intervals={listDayIntervals(hours, weekday)} />
-            </Stack>
+            <DayHours
+              weekdayName={weekdayNames[weekday]}
+              intervals={listDayIntervals(hours, weekday)}
+            />
             <ChevronRight size={20} color={colors.textSecondary} />
           </Touchable>
         </Fragment>
@@ -41,36 +42,46 @@ export function WeeklyHoursCard({ hours, onEditDay }: WeeklyHoursCardProps): Rea
   );
 }
 
-function DayHours({ intervals }: { intervals: Interval[] }): ReactElement {
+interface DayHoursProps {
+  weekdayName: string;
+  intervals: Interval[];
+}
+
+function DayHours({ weekdayName, intervals }: DayHoursProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (intervals.length === 0) {
-    return <AppText color="textSecondary">{t('schedule.hours.closed')}</AppText>;
+  const isClosed = intervals.length === 0;
+  const ranges = intervals.map(interval => formatInterval(interval, t));
+  if (formatter.clock !== 'ethiopian' || isClosed || isAllDay(intervals[0])) {
+    return (
+      <Row $fill $spread $gap={8}>
+        <AppText preset="label">{weekdayName}</AppText>
+        <AppText align="right" color={isClosed ? 'textSecondary' : 'text'}>
+          {isClosed ? t('schedule.hours.closed') : ranges.join('\n')}
+        </AppText>
+      </Row>
+    );
   }
-  if (isAllDay(intervals[0])) {
-    return <AppText>{t('schedule.hours.allDay')}</AppText>;
-  }
-  const ranges = intervals.map(interval => {
-    const range = `${interval.opens} – ${interval.closes}`;
-    return endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
-  });
-  if (formatter.clock !== 'ethiopian') {
-    return <AppText align="right">{ranges.join('\n')}</AppText>;
-  }
-  const formatTime = (time: string): string =>
-    formatter.formatEthiopianTime(toInstant(getToday(), time));
+  // A range on the Ethiopian clock is too long to fit beside weekdayName.
   return (
-    <>
-      <AppText align="right">
-        {intervals
-          .map(({ opens, closes }) => `${formatTime(opens)} – ${formatTime(closes)}`)
-          .join('\n')}
+    <Stack $fill $gap={0}>
+      <AppText preset="label">{weekdayName}</AppText>
+      <AppText>
+        {intervals.map(interval => formatEthiopianInterval(formatter, interval)).join('\n')}
       </AppText>
-      <AppText preset="caption" color="textSecondary" align="right">
+      <AppText preset="caption" color="textSecondary">
         {ranges.join(', ')}
       </AppText>
-    </>
+    </Stack>
   );
+}
+
+function formatInterval(interval: Interval, t: TFunction): string {
+  if (isAllDay(interval)) {
+    return t('schedule.hours.allDay');
+  }
+  const range = `${interval.opens} – ${interval.closes}`;
+  return endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
 }
 
 const styles = StyleSheet.create({
