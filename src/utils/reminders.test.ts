@@ -20,13 +20,27 @@ it('omits a reminder whose time has passed', () => {
   expect(listTimes(appointment, '2027-01-13T07:00:00Z')).toEqual(['2027-01-14T06:30:00.000Z']);
 });
 
-it.each(['requested', 'rejected', 'cancelled'] as const)(
-  'has no reminder for a %s booking',
-  state => {
-    expect(listTimes({ ...appointment, state })).toEqual([]);
-  },
-);
+it.each([
+  { outcome: 'unanswered', state: 'requested' },
+  { outcome: 'rejected', state: 'rejected' },
+  { outcome: 'cancelled or expired', state: 'cancelled' },
+] as const)('has no reminder for a booking that is $outcome', ({ state }) => {
+  expect(listTimes({ ...appointment, state })).toEqual([]);
+});
 
 it('has no reminder for a booking without a slot', () => {
   expect(listTimes({ ...appointment, slotStart: null })).toEqual([]);
+});
+
+it('keeps the 50 earliest reminders', () => {
+  const laterAppointments = Array.from({ length: 30 }, (_value, index) => ({
+    ...appointment,
+    id: `later-${index}`,
+    slotStart: '2027-02-01T07:00:00Z',
+  }));
+
+  const reminders = listReminders([...laterAppointments, appointment], 30, 0);
+
+  expect(reminders).toHaveLength(50);
+  expect(reminders[0].bookingId).toBe('appointment');
 });

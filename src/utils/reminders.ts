@@ -2,6 +2,8 @@ import type { Booking } from '../services/api';
 
 const MINUTES_PER_DAY = 24 * 60;
 const ID_PREFIX = 'reminder:';
+/** iOS keeps 64 scheduled notifications of an app, and Android limits its alarms too. */
+const MAX_REMINDER_COUNT = 50;
 
 export type RemindedBooking = Pick<Booking, 'id' | 'state' | 'slotStart'>;
 
@@ -16,7 +18,7 @@ export function isReminderId(id: string): boolean {
   return id.startsWith(ID_PREFIX);
 }
 
-/** Returns the reminders after now: a day before each accepted appointment, and chosenLeadMinutes before it. */
+/** Returns the next reminders after now: a day before each accepted appointment, and chosenLeadMinutes before it. */
 export function listReminders(
   bookings: RemindedBooking[],
   chosenLeadMinutes: number,
@@ -34,5 +36,7 @@ export function listReminders(
         timestamp: Date.parse(slotStart) - leadMinutes * 60_000,
       }));
     })
-    .filter(reminder => reminder.timestamp > now);
+    .filter(reminder => reminder.timestamp > now)
+    .sort((a, b) => a.timestamp - b.timestamp)
+    .slice(0, MAX_REMINDER_COUNT);
 }

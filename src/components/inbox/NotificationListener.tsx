@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useUser } from '../../contexts/UserContext';
 import { usePermission } from '../../hooks/usePermission';
 import { useAutomaticReadMarks } from './useAutomaticReadMarks';
 import { useCurrentRoute } from './useCurrentRoute';
@@ -18,13 +19,18 @@ function usePermissionPrompt(): void {
   }, [hasJustBooked, requestPermission]);
 }
 
+function ReminderScheduler(): null {
+  useReminders();
+  return null;
+}
+
 /** Connects the inbox and the bookings to the phone's notifications. */
-export function NotificationListener(): null {
+export function NotificationListener(): ReactElement | null {
+  const { role } = useUser();
   useNotificationAlerts();
   useNotificationPresses();
   useAutomaticReadMarks();
-  useReminders();
   useOnDutyService();
   usePermissionPrompt();
-  return null;
+  return role === 'client' || role === 'provider' ? <ReminderScheduler /> : null;
 }

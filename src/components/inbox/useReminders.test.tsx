@@ -3,7 +3,8 @@ import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import type { AppSetup } from '../../../dev/scenarios/types';
-import { navigateTo, pressByRole, renderApp } from '../../../test/renderApp';
+import { navigateTo, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import { ApiError } from '../../services/api';
 
 const getTimestamp = (dayOffset: number, time: string) =>
   Date.parse(getInstantOnDay(dayOffset, time));
@@ -57,6 +58,33 @@ it('removes the reminders of a cancelled appointment', async () => {
   await waitFor(() => expect(listReminders()).toEqual([]));
 });
 
+it('follows a reschedule when the refetch after it fails', async () => {
+  const { api, listTimestamps } = await renderWithReminders({
+    route: ['Reschedule', { bookingId: 'appointment', slotStart: getInstantOnDay(2, '09:00') }],
+  });
+  api.routes['GET /bookings'] = () => {
+    throw new ApiError(500, 'internal', 'GET /bookings failed');
+  };
+
+  await pressButton('Move to this time');
+
+  await waitFor(() =>
+    expect(listTimestamps()).toEqual([getTimestamp(1, '09:00'), getTimestamp(2, '08:00')]),
+  );
+});
+
+it('removes the reminders at sign-out', async () => {
+  const { listReminders } = await renderWithReminders({
+    route: ['ClientTabs', { screen: 'Profile' }],
+  });
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out of Wanza?');
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(listReminders()).toEqual([]));
+});
+
 it('removes the reminders of a suspended user', async () => {
   const { api, emitter, listReminders } = await renderWithReminders();
   api.state.user.status = 'suspended';
@@ -97,7 +125,7 @@ it('reminds of an appointment on a later page', async () => {
       api.routes['GET /bookings'] = ({ query }) =>
         query.cursor
           ? { items: [buildAppointment({ id: 'later' })], nextCursor: null }
-          : { items: [], nextCursor: 'second-page' };
+          : { items: [], nextCursor: query.tab === 'upcoming' ? 'second-page' : null };
     },
   });
 
