@@ -85,7 +85,6 @@ export const accountScenarios: Scenario[] = [
   {
     name: 'account/application-pending',
     user: buildApplicant('provider', 'pending'),
-    hasNetworkStates: true,
   },
   {
     name: 'account/application-pending-bookings',

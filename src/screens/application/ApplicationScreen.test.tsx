@@ -86,3 +86,13 @@ it('leads a pending provider to its open bookings', async () => {
 
   expect(getCurrentRoute()?.name).toBe('ProviderBookings');
 });
+
+it('offers Retry beside the stored status when the server fails', async () => {
+  await renderApp({
+    user: buildApplicant('provider', 'pending'),
+    prepare: api => (api.networkMode = 'error'),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText('Pending Verification')).toBeOnTheScreen();
+});

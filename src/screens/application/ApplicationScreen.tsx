@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ApplicationStatus } from '../../components/application/ApplicationStatus';
 import { ApplicationSubmission } from '../../components/application/ApplicationSubmission';
 import { OpenBookingsRow } from '../../components/application/OpenBookingsRow';
-import { Card, Header, Screen } from '../../components/common';
+import { Card, ErrorNotice, Header, Screen } from '../../components/common';
 import { MenuRows } from '../../components/profile/MenuRows';
 import { settingsRoutes } from '../../components/profile/profileMenu';
 import { SignOutButton } from '../../components/profile/SignOutButton';
@@ -22,6 +22,10 @@ export function ApplicationScreen(): ReactElement {
       header={<Header title={provider?.name ?? t('auth.application.title')} hasBack={false} />}
       query={query}
     >
+      {/* The stored status stays on screen. With a cached response, the banner reports the failure. */}
+      {!query.data && !unsentApplication && (
+        <ErrorNotice error={query.error} onRetry={query.refetch} />
+      )}
       {provider && <OpenBookingsRow />}
       <Card>
         {unsentApplication ? (
