@@ -118,7 +118,7 @@ function TitleBar({ title, onClose }: { title: string; onClose(): void }): React
     <View style={styles.titleBar}>
       <View style={styles.handle} />
       <Row $spread>
-        <AppText role="heading" preset="heading">
+        <AppText role="heading" preset="heading" style={styles.title}>
           {title}
         </AppText>
         <IconButton icon={X} color="text" label={t('common.close')} onPress={onClose} />
@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: colors.controlOff,
   },
+  title: { paddingVertical: 6 },
   scrollView: { backgroundColor: colors.background },
   content: { gap: spacing.gap, padding: spacing.gutter },
 });

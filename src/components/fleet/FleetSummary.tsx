@@ -21,7 +21,7 @@ export function FleetSummary({ drivers }: { drivers: FleetDriver[] }): ReactElem
             >
               {filterByStatus(drivers, status).length}
             </AppText>
-            <AppText color="textSecondary" align="center">
+            <AppText preset="caption" color="textSecondary" align="center">
               {t(`driver.fleet.status.${status}`)}
             </AppText>
           </Stack>

@@ -30,5 +30,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  footer: { gap: 8, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap, paddingTop: 4 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton, type QueryState } from '../../components/common';
@@ -18,7 +18,9 @@ export function RideHeader({ booking }: { booking: BookingWithRide }): ReactElem
   return (
     <Header
       title={t(`ride.purpose.${booking.ride.purpose}`)}
-      action={<IconButton icon={ReceiptText} label={t('ride.viewBooking')} onPress={openDetail} />}
+      action={
+        <IconButton icon={ClipboardList} label={t('ride.viewBooking')} onPress={openDetail} />
+      }
     />
   );
 }
