@@ -7,10 +7,19 @@ import { useUser } from '../../contexts/UserContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type AdminUser, releasePhone } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
-import { Button, Card, DetailRow, Notice, ReasonSheet, Row, Stack, Tag } from '../common';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Notice,
+  ReasonSheet,
+  Row,
+  Stack,
+  Tag,
+  TaggedTitle,
+} from '../common';
 import { Avatar } from '../profile/Avatar';
 import { SuspensionButton } from './SuspensionButton';
-import { TaggedTitle } from './TaggedTitle';
 import { useAdminWrite } from './useAdminWrite';
 
 export function AccountCard({ account }: { account: AdminUser }): ReactElement {

@@ -6,9 +6,19 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useCardAction } from '../../hooks/useCardAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type AdminReport, type AdminUser, type Report, setReportStatus } from '../../services/api';
-import { AppText, Band, Button, Card, IconButton, IconTile, Row, Stack, Tag } from '../common';
+import {
+  AppText,
+  Band,
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  Row,
+  Stack,
+  Tag,
+  TaggedTitle,
+} from '../common';
 import { SuspensionButton } from './SuspensionButton';
-import { TaggedTitle } from './TaggedTitle';
 import { ADMIN_PATHS } from './useAdminWrite';
 
 export function AdminReportCard({ report, reporter, subject }: AdminReport): ReactElement {

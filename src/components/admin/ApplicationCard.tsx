@@ -17,9 +17,9 @@ import {
   Row,
   Stack,
   Tag,
+  TaggedTitle,
 } from '../common';
 import { PhotoThumbnail } from '../photo/PhotoThumbnail';
-import { TaggedTitle } from './TaggedTitle';
 import { ADMIN_PATHS, useAdminWrite } from './useAdminWrite';
 
 interface DecisionButtonsProps {

@@ -38,6 +38,7 @@ export * from './StateView';
 export * from './Stepper';
 export * from './SwitchRow';
 export * from './Tag';
+export * from './TaggedTitle';
 export * from './TextBox';
 export * from './TextField';
 export * from './TitleBlock';

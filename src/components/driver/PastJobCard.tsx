@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Job, RideState } from '../../services/api';
 import type { Tone } from '../../styles/theme';
-import { AppText, Band, Card, IconTile, Row, Tag, TitleBlock } from '../common';
+import { AppText, Band, Card, IconTile, Row, Tag, TaggedTitle } from '../common';
 import { AreaStops } from './AreaStops';
 
 const iconByPurpose = {
@@ -25,11 +25,12 @@ export function PastJobCard({ job }: { job: Job }): ReactElement {
     <Card>
       <Row>
         <IconTile icon={iconByPurpose[job.purpose]} />
-        <TitleBlock
+        <TaggedTitle
           title={t(`driver.purpose.${job.purpose}`)}
           subtitle={formatDateTime(job.updatedAt)}
-        />
-        <Tag label={t(`driver.state.${job.state}`)} tone={toneByState[job.state] ?? 'neutral'} />
+        >
+          <Tag label={t(`driver.state.${job.state}`)} tone={toneByState[job.state] ?? 'neutral'} />
+        </TaggedTitle>
       </Row>
       <AreaStops job={job} />
       <Band accessible $spread>

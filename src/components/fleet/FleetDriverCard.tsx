@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCardAction } from '../../hooks/useCardAction';
 import { confirmFleetDriver, type FleetDriver, removeFleetDriver } from '../../services/api';
@@ -14,7 +14,7 @@ import {
   IconButton,
   Row,
   Tag,
-  TitleBlock,
+  TaggedTitle,
 } from '../common';
 import { CallButton } from '../ride/CallButton';
 import { getFleetStatus, toneByFleetStatus } from './fleetStatus';
@@ -22,14 +22,22 @@ import { getFleetStatus, toneByFleetStatus } from './fleetStatus';
 const FLEET_PATHS = ['/me/provider/drivers'];
 
 /** The vehicle's tile, the name and the plate, for a Row. */
-export function DriverIdentity({ driver }: { driver: FleetDriver }): ReactElement {
+export function DriverIdentity({
+  driver,
+  tag,
+}: {
+  driver: FleetDriver;
+  tag?: ReactNode;
+}): ReactElement {
   return (
     <>
       <CategoryTile category={driver.type} />
-      <TitleBlock
+      <TaggedTitle
         title={driver.fullName}
         subtitle={`${driver.vehicleDescription}\n${driver.plateNumber}`}
-      />
+      >
+        {tag}
+      </TaggedTitle>
     </>
   );
 }
@@ -59,9 +67,11 @@ export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactEleme
 
   return (
     <Card>
-      <Row $align="flex-start">
-        <DriverIdentity driver={driver} />
-        <Tag label={t(`driver.fleet.status.${status}`)} tone={toneByFleetStatus[status]} />
+      <Row>
+        <DriverIdentity
+          driver={driver}
+          tag={<Tag label={t(`driver.fleet.status.${status}`)} tone={toneByFleetStatus[status]} />}
+        />
       </Row>
       <Row $gap={8}>
         {status === 'requested' && (

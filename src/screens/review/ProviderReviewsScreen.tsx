@@ -15,15 +15,17 @@ import {
 } from '../../services/api';
 
 export function ProviderReviewsScreen({ route }: ScreenProps<'ProviderReviews'>): ReactElement {
-  return <ReviewList providerId={route.params.providerId} />;
+  const { t } = useTranslation();
+  return <ReviewList title={t('review.title')} providerId={route.params.providerId} />;
 }
 
 /** The reviews of the signed-in provider, as clients see them. */
 export function BusinessReviewsScreen(): ReactElement {
-  return <ReviewList providerId={useOwnProvider().id} />;
+  const { t } = useTranslation();
+  return <ReviewList title={t('profile.menu.BusinessReviews')} providerId={useOwnProvider().id} />;
 }
 
-function ReviewList({ providerId }: { providerId: string }): ReactElement {
+function ReviewList({ title, providerId }: { title: string; providerId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: provider } = useGetProvider(providerId);
   const query = usePagedQuery({
@@ -37,7 +39,7 @@ function ReviewList({ providerId }: { providerId: string }): ReactElement {
     </Card>
   ) : null;
   return (
-    <Screen header={<Header title={t('review.title')} />} query={query} isScrollable={false}>
+    <Screen header={<Header title={title} />} query={query} isScrollable={false}>
       <PagedList
         query={query}
         // The list holds no control, so a keyboard can scroll it only if it takes the focus.

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, TitleBlock } from '../common';
+import { Row } from './layout';
+import { TitleBlock } from './TitleBlock';
 
 interface TaggedTitleProps {
   title: string;
