@@ -46,10 +46,7 @@ func (s *Service) Create(ctx context.Context, reporterID uuid.UUID, input api.Re
 		if isRetry := insertedCount == 0; err != nil || isRetry {
 			return ToAPIReport(row), err
 		}
-		if err := checkOpenReportLimit(ctx, tx, reporterID); err != nil {
-			return api.Report{}, err
-		}
-		return ToAPIReport(row), s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeReportSubmitted, row.SubjectUserID, row.SubjectName)
+		return ToAPIReport(row), s.submitToAdmins(ctx, tx, row)
 	})
 }
 
@@ -59,11 +56,18 @@ func (s *Service) Update(ctx context.Context, reporterID, id uuid.UUID, input ap
 		return api.Report{}, err
 	}
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.Report, error) {
+		previous, err := tx.GetReport(ctx, id)
+		if err != nil {
+			return api.Report{}, postgres.MapNotFound(err, "report")
+		}
 		if _, err := tx.UpdateReportReason(ctx, db.UpdateReportReasonParams{ID: id, ReporterID: reporterID, Reason: input.Reason}); err != nil {
 			return api.Report{}, postgres.MapNotFound(err, "report")
 		}
 		row, err := tx.GetReport(ctx, id)
-		return ToAPIReport(row), err
+		if isReopened := row.Status != previous.Status; err != nil || !isReopened {
+			return ToAPIReport(row), err
+		}
+		return ToAPIReport(row), s.submitToAdmins(ctx, tx, row)
 	})
 }
 
@@ -118,13 +122,14 @@ func findSubjectUserID(ctx context.Context, tx *postgres.Tx, reporterID uuid.UUI
 	return userID, nil
 }
 
-func checkOpenReportLimit(ctx context.Context, tx *postgres.Tx, reporterID uuid.UUID) error {
-	openCount, err := tx.CountOpenReportsOfReporter(ctx, reporterID)
+// submitToAdmins notifies the admins of a report that has just become open, unless it exceeds its author's limit.
+func (s *Service) submitToAdmins(ctx context.Context, tx *postgres.Tx, row db.NamedReport) error {
+	openCount, err := tx.CountOpenReportsOfReporter(ctx, row.ReporterID)
 	if err != nil {
 		return fmt.Errorf("count open reports: %w", err)
 	}
 	if openCount > maxOpenReportsPerUser {
 		return errTooManyOpen.WithDetail("limit", maxOpenReportsPerUser)
 	}
-	return nil
+	return s.Notifications.NotifyAdmins(ctx, tx, api.NotificationTypeReportSubmitted, row.SubjectUserID, row.SubjectName)
 }

@@ -125,6 +125,18 @@ func TestUpdateReport_ReopensAClosedReport(t *testing.T) {
 	assert.Equal(t, api.ReportStatusOpen, updated.Status)
 }
 
+func TestUpdateReport_NotifiesTheAdminsOfAReopenedReport(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	path := f.createReport()
+	admin := f.server.CreateUser(api.RoleAdmin)
+	admin.Patch("/admin"+path+"/status", api.ReportStatusUpdate{Status: api.ReportStatusClosed}).RequireStatus(http.StatusOK)
+
+	f.client.Patch(path, api.ReportUpdate{Reason: "It happened again"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 1, apitest.Decode[api.NotificationPage](admin.Get("/me/notifications")).UnreadCount)
+}
+
 func TestDeleteReport_RemovesIt(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
