@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Upload, UploadPurpose } from '../../services/api';
+import { createRandomId } from '../../utils/randomId';
 import type { Photo } from './applicationSchema';
 
 interface PhotoUpload {
@@ -13,22 +14,21 @@ interface PhotoUpload {
 export function usePhotoUpload(): PhotoUpload {
   const { fileTransfer } = useRuntime();
   const [progress, setProgress] = useState(0);
-  const [finishedUploads] = useState(() => new Map<string, Upload>());
+  const [attempts] = useState(() => new Map<string, { idempotencyKey: string; upload?: Upload }>());
 
   async function uploadPhoto(photo: Photo, purpose: UploadPurpose): Promise<string> {
     if ('url' in photo) {
       return photo.url;
     }
     const key = `${purpose} ${photo.file.uri}`;
-    const upload =
-      finishedUploads.get(key) ??
-      (await fileTransfer.upload<Upload>('/uploads', {
-        file: photo.file,
-        fields: { purpose },
-        onProgress: setProgress,
-      }));
-    finishedUploads.set(key, upload);
-    return upload.url;
+    const attempt = attempts.get(key) ?? { idempotencyKey: createRandomId() };
+    attempts.set(key, attempt);
+    attempt.upload ??= await fileTransfer.upload<Upload>(
+      '/uploads',
+      { file: photo.file, fields: { purpose }, onProgress: setProgress },
+      { idempotencyKey: attempt.idempotencyKey },
+    );
+    return attempt.upload.url;
   }
 
   return { progress, uploadPhoto };

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
-import { getToday, toInstant } from '../../utils/calendar';
-import { type Interval, isAllDay } from '../../utils/schedules';
+import { formatEthiopianInterval, type Interval, isAllDay } from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
 import { AppText, Card, DetailRow, Row, SectionHeader, Stack } from '../common';
 
@@ -34,16 +33,13 @@ export function ProviderHours({ provider }: { provider: ProviderDetail }): React
   );
 }
 
-function formatInterval(
-  { opens, closes }: Interval,
-  formatTime: (instant: string) => string,
-): string {
-  return [opens, closes].map(time => formatTime(toInstant(getToday(), time))).join(' – ');
+function formatInterval({ opens, closes }: Interval): string {
+  return `${opens} – ${closes}`;
 }
 
 function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): ReactElement {
   const { t } = useTranslation();
-  const { clock, format24HourTime, formatEthiopianTime } = useFormatter();
+  const formatter = useFormatter();
   const weekdayNames = t('date.weekdays', { returnObjects: true });
   const label = [...new Set([weekdayNames[firstWeekday], weekdayNames[lastWeekday]])].join(' – ');
   if (intervals.length === 0) {
@@ -52,8 +48,8 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
   if (intervals.some(isAllDay)) {
     return <DetailRow label={label} value={t('search.openState.always')} />;
   }
-  if (clock !== 'ethiopian') {
-    const lines = intervals.map(interval => formatInterval(interval, format24HourTime));
+  if (formatter.clock !== 'ethiopian') {
+    const lines = intervals.map(formatInterval);
     return <DetailRow label={label} value={lines.join('\n')} />;
   }
   // A range on the Ethiopian clock is too long to fit beside the weekdays.
@@ -62,9 +58,9 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
       <AppText color="textSecondary">{label}</AppText>
       {intervals.map(interval => (
         <Row key={interval.opens} $spread $wrap $gap={2}>
-          <AppText preset="label">{formatInterval(interval, formatEthiopianTime)}</AppText>
+          <AppText preset="label">{formatEthiopianInterval(formatter, interval)}</AppText>
           <AppText preset="caption" color="textSecondary">
-            {formatInterval(interval, format24HourTime)}
+            {formatInterval(interval)}
           </AppText>
         </Row>
       ))}

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AlertContext, type Alerts, type Confirmation } from '../../contexts/AlertContext';
+import { useOptionalUser } from '../../contexts/UserContext';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Dialog } from '../common/Dialog';
 import { Toast, type ToastProps } from '../common/Toast';
@@ -22,6 +23,10 @@ export function AlertProvider({ children }: { children: ReactNode }): ReactEleme
       return () => clearTimeout(timer);
     }
   }, [toast]);
+
+  // A dialog can name a patient, so it must not outlast a forced sign-out.
+  const userId = useOptionalUser()?.id;
+  useEffect(() => setPending(null), [userId]);
 
   const alerts = useMemo<Alerts>(
     () => ({

@@ -31,9 +31,9 @@ export function DashboardScreen(): ReactElement {
           <>
             <SetupPrompts kind={kind} dashboard={dashboard} />
             <RequestSection dashboard={dashboard} />
+            <OnDutySwitch />
             <TodaySection kind={kind} dashboard={dashboard} />
             <OverdueSection dashboard={dashboard} />
-            <OnDutySwitch />
             <MenuRow
               icon={ClipboardList}
               title={t('booking.allBookings')}
