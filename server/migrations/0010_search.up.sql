@@ -14,7 +14,8 @@ CREATE INDEX providers_search_words ON providers USING gin (search_words, catego
     WHERE status = 'verified';
 CREATE INDEX providers_by_name ON providers (sort_name, id) WHERE status = 'verified';
 CREATE INDEX providers_by_city ON providers (city_key, sort_name, id) WHERE status = 'verified';
-CREATE INDEX providers_by_category ON providers (category, sort_name, id) INCLUDE (location, home_service)
+CREATE INDEX providers_by_category ON providers (category, sort_name, id) WHERE status = 'verified';
+CREATE INDEX providers_by_latitude ON providers (category, lat) INCLUDE (id, location, home_service)
     WHERE status = 'verified';
 CREATE INDEX providers_by_city_and_category ON providers (city_key, category, sort_name, id) WHERE status = 'verified';
 

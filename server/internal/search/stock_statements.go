@@ -39,7 +39,7 @@ func (q stockQuery) buildCheapestStatement(sellers conditions) (string, pgx.Name
 	distance := "0::float8"
 	if q.filter.hasOrigin() {
 		distance = distanceSQL
-		sellers = sellers.addPredicate(distanceSQL+" <= @radius", nil)
+		sellers = sellers.addPredicate(withinRadiusSQL, nil)
 	}
 	offersSQL := "SELECT " + offerColumns + fromOffersSQL
 	if q.isCommon {
@@ -50,15 +50,20 @@ func (q stockQuery) buildCheapestStatement(sellers conditions) (string, pgx.Name
 	return addItemColumns(pageSQL, "distance") + " ORDER BY price, distance, id LIMIT @row_limit::integer", where.args
 }
 
-// selectCheapestPerName reads one page per name from the price index. The sellers are one hash table for all names.
+// selectCheapestPerName reads the cheapest offer of each name, and then one page for each of the names that lead.
+// No other name can be on the page. The sellers are a hash table for all names.
 func (q stockQuery) selectCheapestPerName(sellers conditions, distance string) string {
 	offers := conditions{}.
 		addPredicate("i.name_id = matched_name_id AND "+inStockSQL, nil).
-		addPredicate(asRowFilter("i.provider_id IN (SELECT p.id FROM providers p"+sellers.formatWhere()+")"), nil)
+		addPredicate(asRowFilter("i.provider_id IN (TABLE sellers)"), nil)
 	offers = q.addCursor(offers, "i.price >= @price AND (i.price > @price OR "+
 		"((SELECT "+distance+" FROM providers p WHERE p.id = i.provider_id), i.id) > (@distance, @id))")
-	return "SELECT offer.* FROM unnest(@name_ids::bigint[]) AS matched_name_id CROSS JOIN LATERAL (" +
-		"SELECT " + offerColumns + " FROM catalog_items i" + offers.formatWhere() + " ORDER BY price" + firstPageSQL + ") AS offer"
+	offersOfNameSQL := "SELECT " + offerColumns + " FROM catalog_items i" + offers.formatWhere() + " ORDER BY price"
+	return `WITH sellers AS (SELECT p.id FROM providers p` + sellers.formatWhere() + `), leading_names AS (
+		SELECT matched_name_id FROM unnest(@name_ids::bigint[]) AS matched_name_id
+		CROSS JOIN LATERAL (` + offersOfNameSQL + ` LIMIT 1) AS cheapest ORDER BY price` + firstPageSQL + `
+	)
+	SELECT offer.* FROM leading_names CROSS JOIN LATERAL (` + offersOfNameSQL + firstPageSQL + `) AS offer`
 }
 
 // joinOffersAndSellers returns the offers i with their sellers p. For common names it visits the sellers in
