@@ -1,14 +1,16 @@
-import { Fragment } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { ScrollView, View } from 'react-native';
 
 // The real sheet opens only after native layout events. Playwright covers it.
 export function BottomSheetModal({ handleComponent: Handle, children }) {
   return (
-    <View>
-      <Handle />
-      {children}
-    </View>
+    <Portal>
+      <View>
+        <Handle />
+        {children}
+      </View>
+    </Portal>
   );
 }
 
-export { Fragment as BottomSheetModalProvider, ScrollView as BottomSheetScrollView };
+export { PortalProvider as BottomSheetModalProvider, ScrollView as BottomSheetScrollView };
