@@ -140,29 +140,29 @@ test('acceptance 3: the second client to submit a slot sees "Slot just taken"', 
 
 test('a client moves into a cancelled slot from the inbox alert', async ({ openApp, position }) => {
   const doctor = await createBookableProvider(position);
-  const holder = await bookNewClient(doctor, '10:00');
-  const waiter = await bookNewClient(doctor, '15:00');
-  const waiterPage = await openApp(waiter);
-  await pressButton(waiterPage, /Pediatric visit/);
-  const alertSwitch = waiterPage.getByRole('switch', { name: 'Earlier-slot alert' });
+  const slotOwner = await bookNewClient(doctor, '10:00');
+  const subscriber = await bookNewClient(doctor, '15:00');
+  const subscriberPage = await openApp(subscriber);
+  await pressButton(subscriberPage, /Pediatric visit/);
+  const alertSwitch = subscriberPage.getByRole('switch', { name: 'Earlier-slot alert' });
   await alertSwitch.click();
   await expect(alertSwitch).toBeChecked();
   await expect(alertSwitch).toBeEnabled();
-  await pressButton(waiterPage, 'Back');
+  await pressButton(subscriberPage, 'Back');
 
-  const holderPage = await openApp(holder);
-  await pressButton(holderPage, /Pediatric visit/);
-  await pressButton(holderPage, 'Cancel booking');
-  await expect(getVisibleText(holderPage, 'This cannot be undone.')).toBeVisible();
-  await pressButton(holderPage, 'Cancel booking');
+  const slotOwnerPage = await openApp(slotOwner);
+  await pressButton(slotOwnerPage, /Pediatric visit/);
+  await pressButton(slotOwnerPage, 'Cancel booking');
+  await expect(getVisibleText(slotOwnerPage, 'This cannot be undone.')).toBeVisible();
+  await pressButton(slotOwnerPage, 'Cancel booking');
 
-  await pressButton(waiterPage, 'Inbox, 1 unread');
-  await pressButton(waiterPage, /An earlier time is free/);
-  await pressButton(waiterPage, 'Move to this time');
+  await pressButton(subscriberPage, 'Inbox, 1 unread');
+  await pressButton(subscriberPage, /An earlier time is free/);
+  await pressButton(subscriberPage, 'Move to this time');
 
-  await expect(getVisibleText(waiterPage, 'Moved to a new time')).toBeVisible();
-  expect((await waiter.api.get(`/bookings/${waiter.booking.id}`)).slotStart).toBe(
-    holder.booking.slotStart,
+  await expect(getVisibleText(subscriberPage, 'Moved to a new time')).toBeVisible();
+  expect((await subscriber.api.get(`/bookings/${subscriber.booking.id}`)).slotStart).toBe(
+    slotOwner.booking.slotStart,
   );
 });
 

@@ -9,7 +9,7 @@ export const PHOTO_PATH = join(__dirname, 'document.jpg');
 
 /** Returns functions that call the real API, return its JSON and throw on an error status. */
 export function createApi(accessToken?: string) {
-  async function send(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     const isForm = body instanceof FormData;
     const response = await fetch(`http://${process.env.HTTP_ADDR}${path}`, {
       method,
@@ -26,15 +26,15 @@ export function createApi(accessToken?: string) {
     return text ? JSON.parse(text) : undefined;
   }
   return {
-    get: (path: string) => send('GET', path),
-    post: (path: string, body?: unknown) => send('POST', path, body),
-    put: (path: string, body?: unknown) => send('PUT', path, body),
-    patch: (path: string, body: unknown) => send('PATCH', path, body),
+    get: (path: string) => sendRequest('GET', path),
+    post: (path: string, body?: unknown) => sendRequest('POST', path, body),
+    put: (path: string, body?: unknown) => sendRequest('PUT', path, body),
+    patch: (path: string, body: unknown) => sendRequest('PATCH', path, body),
     async uploadPhoto(purpose: string) {
       const form = new FormData();
       form.set('purpose', purpose);
       form.set('file', new Blob([readFileSync(PHOTO_PATH)]), 'document.jpg');
-      return (await send('POST', '/uploads', form)).url;
+      return (await sendRequest('POST', '/uploads', form)).url;
     },
   };
 }

@@ -34,18 +34,18 @@ export function useAttachments(purpose: UploadPurpose, initialUrls: string[] = [
   );
 
   function startUpload(id: string, file: LocalFile): void {
-    const update = (change: Partial<Attachment>): void =>
+    const updateAttachment = (change: Partial<Attachment>): void =>
       setItems(current => current.map(item => (item.id === id ? { ...item, ...change } : item)));
-    update({ progress: 0, error: undefined });
+    updateAttachment({ progress: 0, error: undefined });
     fileTransfer
       .upload<Upload>(
         '/uploads',
-        { file, fields: { purpose }, onProgress: progress => update({ progress }) },
+        { file, fields: { purpose }, onProgress: progress => updateAttachment({ progress }) },
         { idempotencyKey: id },
       )
       .then(
-        ({ url }) => update({ url }),
-        error => update({ error }),
+        ({ url }) => updateAttachment({ url }),
+        error => updateAttachment({ error }),
       );
   }
 

@@ -34,13 +34,13 @@ func TestSimulatedDriver_CompletesAnAmbulanceTrip(t *testing.T) {
 	server := newSeededServer(t)
 	driver, err := signInDriver(t.Context(), server.App.Services, "0933000004")
 	require.NoError(t, err)
-	require.NoError(t, driver.takeStep(t.Context()))
+	require.NoError(t, driver.simulateTick(t.Context()))
 	client := server.CreateUser(api.RoleClient)
 	booking := apitest.Decode[api.Booking](client.Post("/bookings",
 		api.BookingInput{Kind: api.BookingKindAmbulance, Pickup: &api.Place{Lat: 9.018, Lng: 38.77}}))
 
 	for range 6 {
-		require.NoError(t, driver.takeStep(t.Context()))
+		require.NoError(t, driver.simulateTick(t.Context()))
 	}
 
 	assert.Equal(t, api.BookingStateCompleted, apitest.Decode[api.Booking](client.Get("/bookings/"+booking.ID.String())).State)

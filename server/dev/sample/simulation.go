@@ -55,7 +55,7 @@ func signInDriver(ctx context.Context, services *httpapi.Handler, phone string) 
 
 func (d *simulatedDriver) driveUntilDone(ctx context.Context) {
 	for {
-		if err := d.takeStep(ctx); err != nil && ctx.Err() == nil {
+		if err := d.simulateTick(ctx); err != nil && ctx.Err() == nil {
 			slog.Warn("move simulated driver", "error", err)
 		}
 		select {
@@ -66,7 +66,7 @@ func (d *simulatedDriver) driveUntilDone(ctx context.Context) {
 	}
 }
 
-func (d *simulatedDriver) takeStep(ctx context.Context) error {
+func (d *simulatedDriver) simulateTick(ctx context.Context) error {
 	driverID := d.principal.DriverID
 	presence := api.PresenceInput{IsOnline: true, Lat: &d.position.Lat, Lng: &d.position.Lng}
 	if _, err := d.services.Bookings.SavePresence(ctx, driverID, presence); err != nil {

@@ -74,9 +74,9 @@ func (s *Service) createAmbulanceRide(ctx context.Context, tx *postgres.Tx, book
 	return s.Dispatch.CreateRide(ctx, tx, booking.Booking, dispatch.RideRequest{ID: rideID, Purpose: api.RidePurposeAmbulance, Route: route})
 }
 
-// followAmbulanceDriver accepts the booking for the operator of a new driver, and reopens it when the ride
+// syncAmbulanceDriver accepts the booking for the operator of a new driver, and reopens it when the ride
 // loses its driver.
-func (s *Service) followAmbulanceDriver(ctx context.Context, tx *postgres.Tx, booking *record, ride *db.Ride, actor api.Actor) error {
+func (s *Service) syncAmbulanceDriver(ctx context.Context, tx *postgres.Tx, booking *record, ride *db.Ride, actor api.Actor) error {
 	switch ride.State {
 	case api.RideStateAssigned:
 		booking.ProviderID = ride.ProviderID

@@ -54,8 +54,8 @@ func (s *Service) endRideOfFinishedBooking(ctx context.Context, tx *postgres.Tx,
 	return s.Dispatch.CancelRide(ctx, tx, ride)
 }
 
-// followRide moves a booking after its ambulance or delivery ride has changed state.
-func (s *Service) followRide(ctx context.Context, tx *postgres.Tx, booking *record, ride *db.Ride, actor api.Actor) error {
+// syncBookingWithRide moves a booking after its ambulance or delivery ride has changed state.
+func (s *Service) syncBookingWithRide(ctx context.Context, tx *postgres.Tx, booking *record, ride *db.Ride, actor api.Actor) error {
 	switch {
 	case dispatch.IsPassengerRide(ride.Purpose):
 		return nil
@@ -67,7 +67,7 @@ func (s *Service) followRide(ctx context.Context, tx *postgres.Tx, booking *reco
 		}
 		return s.applyChange(ctx, tx, booking, change{State: api.BookingStateCompleted, Actor: actor})
 	case ride.Purpose == api.RidePurposeAmbulance:
-		return s.followAmbulanceDriver(ctx, tx, booking, ride, actor)
+		return s.syncAmbulanceDriver(ctx, tx, booking, ride, actor)
 	default:
 		return nil
 	}

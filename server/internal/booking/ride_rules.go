@@ -58,7 +58,7 @@ func canRetryRide(booking view, now time.Time) bool {
 	}
 }
 
-// canRetryAmbulance reports whether the request is without an ambulance, although its client still wants one.
+// canRetryAmbulance reports whether the request is without an ambulance, although its client has not cancelled it.
 func canRetryAmbulance(booking view, now time.Time) bool {
 	switch booking.State {
 	case api.BookingStateRequested:

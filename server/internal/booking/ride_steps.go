@@ -49,7 +49,7 @@ func (s *Service) applyRideStep(ctx context.Context, tx *postgres.Tx, caller aut
 	if err != nil || ride.State == previousState {
 		return err
 	}
-	return s.followRide(ctx, tx, booking, ride, actor)
+	return s.syncBookingWithRide(ctx, tx, booking, ride, actor)
 }
 
 // DeclineOffer moves the driver's offer to the next driver at once.
@@ -93,7 +93,7 @@ func (s *Service) ReleaseDriver(ctx context.Context, tx *postgres.Tx, driverID u
 	if err := s.Dispatch.FailRide(ctx, tx, ride, api.RideFailureDriverUnavailable); err != nil {
 		return err
 	}
-	return s.followRide(ctx, tx, booking, ride, api.ActorSystem)
+	return s.syncBookingWithRide(ctx, tx, booking, ride, api.ActorSystem)
 }
 
 // CancelClientRides cancels the rides of a suspended or deleted client that outlive their bookings.

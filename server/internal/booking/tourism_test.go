@@ -50,8 +50,8 @@ func (f tourismFixture) sendQuote(amount int64) *apitest.Response {
 	return f.putQuote(api.QuoteInput{Amount: decimal.NewFromInt(amount), Details: "Surgery and flights", ValidUntil: getDateAfter(1)})
 }
 
-func (f tourismFixture) confirmQuote(user *apitest.User, revision int) *apitest.Response {
-	return user.Post(apitest.FormatBookingPath(f.bookingID)+"/quote/confirm", api.QuoteConfirmation{Revision: revision})
+func (f tourismFixture) confirmFirstRevision(user *apitest.User) *apitest.Response {
+	return user.Post(apitest.FormatBookingPath(f.bookingID)+"/quote/confirm", api.QuoteConfirmation{Revision: 1})
 }
 
 func TestCreateTourism_NamesTheInvalidField(t *testing.T) {
@@ -104,7 +104,7 @@ func TestSendQuote_RepeatKeepsConfirmation(t *testing.T) {
 	t.Parallel()
 	f := newTourismFixture(t)
 	f.sendQuote(840_000)
-	f.confirmQuote(f.client, 1)
+	f.confirmFirstRevision(f.client)
 
 	booking := apitest.Decode[api.Booking](f.sendQuote(840_000))
 
@@ -115,7 +115,7 @@ func TestSendQuote_RevisionNeedsNewConfirmation(t *testing.T) {
 	t.Parallel()
 	f := newTourismFixture(t)
 	f.sendQuote(840_000)
-	f.confirmQuote(f.client, 1).RequireStatus(http.StatusOK)
+	f.confirmFirstRevision(f.client).RequireStatus(http.StatusOK)
 
 	f.sendQuote(900_000)
 
@@ -127,7 +127,7 @@ func TestConfirmQuote_SetsTotal(t *testing.T) {
 	f := newTourismFixture(t)
 	f.sendQuote(840_000)
 
-	booking := apitest.Decode[api.Booking](f.confirmQuote(f.client, 1))
+	booking := apitest.Decode[api.Booking](f.confirmFirstRevision(f.client))
 
 	assert.Equal(t, "840000", booking.Total.String())
 }
@@ -137,7 +137,7 @@ func TestConfirmQuote_LetsAgencyStart(t *testing.T) {
 	f := newTourismFixture(t)
 	f.sendQuote(840_000)
 
-	f.confirmQuote(f.client, 1)
+	f.confirmFirstRevision(f.client)
 
 	f.agency.PatchBookingState(f.bookingID, api.BookingStateInProgress).RequireStatus(http.StatusOK)
 }
@@ -148,7 +148,7 @@ func TestConfirmQuote_RefusesOutdatedRevision(t *testing.T) {
 	f.sendQuote(840_000)
 	f.sendQuote(900_000)
 
-	f.confirmQuote(f.client, 1).RequireError(http.StatusConflict, "quote_outdated")
+	f.confirmFirstRevision(f.client).RequireError(http.StatusConflict, "quote_outdated")
 }
 
 func TestConfirmQuote_SucceedsUntilLocalMidnight(t *testing.T) {
@@ -158,7 +158,7 @@ func TestConfirmQuote_SucceedsUntilLocalMidnight(t *testing.T) {
 
 	f.server.AdvanceTime(apitest.GetLocalTime(1, "23:59").Sub(apitest.StartTime))
 
-	f.confirmQuote(f.client, 1).RequireStatus(http.StatusOK)
+	f.confirmFirstRevision(f.client).RequireStatus(http.StatusOK)
 }
 
 func TestConfirmQuote_RefusesExpiredQuote(t *testing.T) {
@@ -168,7 +168,7 @@ func TestConfirmQuote_RefusesExpiredQuote(t *testing.T) {
 
 	f.server.AdvanceTime(apitest.GetLocalTime(2, "00:00").Sub(apitest.StartTime))
 
-	f.confirmQuote(f.client, 1).RequireError(http.StatusConflict, "quote_expired")
+	f.confirmFirstRevision(f.client).RequireError(http.StatusConflict, "quote_expired")
 }
 
 func TestConfirmQuote_RefusesAgency(t *testing.T) {
@@ -176,7 +176,7 @@ func TestConfirmQuote_RefusesAgency(t *testing.T) {
 	f := newTourismFixture(t)
 	f.sendQuote(840_000).RequireStatus(http.StatusOK)
 
-	f.confirmQuote(f.agency.User, 1).RequireError(http.StatusConflict, "action_not_allowed")
+	f.confirmFirstRevision(f.agency.User).RequireError(http.StatusConflict, "action_not_allowed")
 }
 
 func TestAcceptTourism_NeedsQuote(t *testing.T) {

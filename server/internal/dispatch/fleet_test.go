@@ -12,7 +12,7 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
-func TestFleet_RequestNotifiesTheProviderAndHidesPresence(t *testing.T) {
+func TestFleet_RequestHidesPresence(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	operator := server.CreateProvider(api.CategoryTaxi)
@@ -23,6 +23,15 @@ func TestFleet_RequestNotifiesTheProviderAndHidesPresence(t *testing.T) {
 	assert.Equal(t, api.FleetLinkStatusRequested, listed.LinkStatus)
 	assert.False(t, listed.IsOnline)
 	assert.Nil(t, listed.Lat)
+}
+
+func TestFleet_RequestNotifiesTheProvider(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator := server.CreateProvider(api.CategoryTaxi)
+
+	requestLink(server.CreateOnlineDriver(taxi, 1), operator).RequireStatus(http.StatusOK)
+
 	assert.Equal(t, []api.NotificationType{api.NotificationTypeFleetRequested}, listNotificationTypes(operator.User))
 }
 
@@ -81,7 +90,7 @@ func TestFleet_SeesAJobButNotAnotherProvidersBooking(t *testing.T) {
 	assert.Nil(t, job.BookingID)
 }
 
-func TestFleet_RemovalEndsTheLinkAndTellsTheDriver(t *testing.T) {
+func TestFleet_RemovalEndsTheLinkAndNotifiesTheDriver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	operator, driver := createFleet(server)
@@ -96,10 +105,10 @@ func TestFleet_AnotherProvidersDriverIsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	_, driver := createFleet(server)
-	stranger := server.CreateProvider(api.CategoryTaxi)
+	otherOperator := server.CreateProvider(api.CategoryTaxi)
 
-	stranger.Post("/me/provider/drivers/"+driver.DriverID.String()+"/confirm", nil).RequireStatus(http.StatusNotFound)
-	stranger.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNotFound)
+	otherOperator.Post("/me/provider/drivers/"+driver.DriverID.String()+"/confirm", nil).RequireStatus(http.StatusNotFound)
+	otherOperator.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNotFound)
 }
 
 func TestFleet_AmbulanceIsListedOnItsOwnOnlyWhileIndependent(t *testing.T) {

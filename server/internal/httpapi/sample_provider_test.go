@@ -23,15 +23,15 @@ var (
 )
 
 var providerSamples = map[string]sampleBuilder{
-	"searchProviders":     addQuery(fixture.visitClinic, "q=consultation&"+positionQuery),
+	"searchProviders":     addQuery(fixture.buildClinicSample, "q=consultation&"+positionQuery),
 	"searchDrugs":         addQuery(createItem, "q=amoxicillin&"+positionQuery),
-	"getProvider":         fixture.visitClinic,
-	"listSlots":           addQuery(fixture.visitClinic, "fromDate=2027-01-11&toDate=2027-01-17"),
-	"listProviderCatalog": addQuery(fixture.visitClinic, "q=consultation"),
-	"listProviderReviews": fixture.visitClinic,
+	"getProvider":         fixture.buildClinicSample,
+	"listSlots":           addQuery(fixture.buildClinicSample, "fromDate=2027-01-11&toDate=2027-01-17"),
+	"listProviderCatalog": addQuery(fixture.buildClinicSample, "q=consultation"),
+	"listProviderReviews": fixture.buildClinicSample,
 	"listFavorites":       fixture.callAsClient,
-	"addFavorite":         fixture.visitClinic,
-	"removeFavorite":      fixture.visitClinic,
+	"addFavorite":         fixture.buildClinicSample,
+	"removeFavorite":      fixture.buildClinicSample,
 
 	"getMyProvider":        fixture.callAsClinic,
 	"saveMyProvider":       fixture.buildProviderApplication,
@@ -62,8 +62,8 @@ var providerSamples = map[string]sampleBuilder{
 	},
 }
 
-// visitClinic refers to a bookable clinic as a client.
-func (f fixture) visitClinic() sample {
+// buildClinicSample refers to a bookable clinic as a client.
+func (f fixture) buildClinicSample() sample {
 	return sample{caller: f.callAsClient().caller, id: f.CreateBookableProvider(api.CategoryClinic).ProviderID}
 }
 

@@ -92,7 +92,7 @@ func (s *socket) readUntilClosed(connection *websocket.Conn) {
 
 func (s *socket) writeUntilClosed(connection *websocket.Conn) {
 	defer connection.Close()
-	write := func(messageType int, data []byte) error {
+	writeFrame := func(messageType int, data []byte) error {
 		if err := connection.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 			return err
 		}
@@ -103,9 +103,9 @@ func (s *socket) writeUntilClosed(connection *websocket.Conn) {
 	for err := error(nil); err == nil; {
 		select {
 		case frame := <-s.frames:
-			err = write(websocket.TextMessage, frame)
+			err = writeFrame(websocket.TextMessage, frame)
 		case <-pingTicker.C:
-			err = write(websocket.PingMessage, nil)
+			err = writeFrame(websocket.PingMessage, nil)
 		case <-s.closed:
 			s.flushAndWriteClose(connection)
 			return

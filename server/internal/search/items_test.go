@@ -11,12 +11,11 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
-func createPharmacyWithDrugs(server *apitest.Server, names ...string) *apitest.Provider {
+func createPharmacyWithDrugs(server *apitest.Server, names ...string) {
 	pharmacy := server.CreateProvider(api.CategoryPharmacy)
 	for _, name := range names {
 		pharmacy.CreateItem(buildDrug(name, "", 100))
 	}
-	return pharmacy
 }
 
 func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {

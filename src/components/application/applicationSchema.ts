@@ -18,7 +18,7 @@ export const businessSchema = z.object({
   homeService: providerFields.homeService,
 });
 
-export const positionSchema = z.object({
+const positionSchema = z.object({
   location: locationChoiceSchema,
   city: withTrim(providerFields.city),
 });

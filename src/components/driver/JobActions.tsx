@@ -28,7 +28,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement | null {
         : t('driver.fareAtDelivery'),
       confirmLabel: t('driver.job.finish'),
     });
-  const takeStep = async (): Promise<void> => {
+  const advanceJob = async (): Promise<void> => {
     if (state !== 'delivered' || (await confirmDelivery())) {
       step.mutate({ state });
     }
@@ -36,7 +36,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement | null {
   return (
     <>
       <ErrorNotice error={step.error} />
-      <Button label={t(`driver.job.step.${state}`)} isBusy={step.isPending} onPress={takeStep} />
+      <Button label={t(`driver.job.step.${state}`)} isBusy={step.isPending} onPress={advanceJob} />
     </>
   );
 }
@@ -56,7 +56,7 @@ function WithdrawButton({ rideId }: { rideId: string }): ReactElement {
   const withdrawal = useJobMutation(() => changeRideState(rideId, { state: 'searching' }));
   const label = t('driver.job.withdraw');
 
-  async function withdraw(): Promise<void> {
+  async function confirmWithdrawal(): Promise<void> {
     const text = { title: t('driver.job.withdrawTitle'), message: t('driver.job.withdrawMessage') };
     if (await confirm({ ...text, confirmLabel: label, isDestructive: true })) {
       withdrawal.mutate();
@@ -70,7 +70,7 @@ function WithdrawButton({ rideId }: { rideId: string }): ReactElement {
         variant="dangerText"
         label={label}
         isBusy={withdrawal.isPending}
-        onPress={withdraw}
+        onPress={confirmWithdrawal}
       />
     </>
   );

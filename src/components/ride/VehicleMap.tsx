@@ -12,9 +12,9 @@ const FOCUS_STEP_DEGREES = 0.002;
 const RING_RADII = [56, 104, 156, 214];
 
 function snapToFocusStep({ lat, lng }: Coordinates): Coordinates {
-  const snap = (degrees: number): number =>
+  const roundToGrid = (degrees: number): number =>
     Math.round(degrees / FOCUS_STEP_DEGREES) * FOCUS_STEP_DEGREES;
-  return { lat: snap(lat), lng: snap(lng) };
+  return { lat: roundToGrid(lat), lng: roundToGrid(lng) };
 }
 
 interface VehicleMapProps {

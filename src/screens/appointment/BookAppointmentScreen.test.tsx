@@ -155,7 +155,7 @@ it('asks for the patient when the preselected family member is gone', async () =
 });
 
 describe('after "Slot just taken"', () => {
-  async function loseSlot() {
+  async function submitTakenSlot() {
     const { api } = await renderForm(chosenServiceAndSlot);
     await fillField('Notes', 'Fever since Monday');
     await pressButton('Back');
@@ -169,14 +169,14 @@ describe('after "Slot just taken"', () => {
   }
 
   it('no longer offers the slot', async () => {
-    await loseSlot();
+    await submitTakenSlot();
 
     expect(await screen.findByRole('radio', { name: '10:30' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: '10:00' })).toBeNull();
   });
 
   it('keeps the day and the other answers', async () => {
-    const api = await loseSlot();
+    const api = await submitTakenSlot();
 
     await pressByRole('radio', '10:30');
     await pressButton('Next');

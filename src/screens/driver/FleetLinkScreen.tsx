@@ -44,7 +44,7 @@ export function FleetLinkScreen(): ReactElement {
   const name = link?.providerName ?? '';
   const actionLabel = t(`driver.link.${status}.action`);
 
-  async function leave(): Promise<void> {
+  async function confirmLeaveFleet(): Promise<void> {
     const text = {
       title: t('driver.link.leaveTitle', { name }),
       message: t('driver.link.leaveMessage'),
@@ -64,7 +64,7 @@ export function FleetLinkScreen(): ReactElement {
         variant={link ? 'dangerOutline' : 'primary'}
         label={actionLabel}
         isBusy={linkChange.isPending}
-        onPress={link ? leave : () => setIsPickerOpen(true)}
+        onPress={link ? confirmLeaveFleet : () => setIsPickerOpen(true)}
       />
     </>
   );

@@ -58,19 +58,19 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
       },
     },
   );
-  const submit = (): void => place && request.mutate({ purpose, place, scheduledAt });
+  const submitRequest = (): void => place && request.mutate({ purpose, place, scheduledAt });
 
   return (
     <Screen
       header={<Header title={t(`ride.request.${purpose}`)} />}
       footer={
         <>
-          <ErrorNotice error={request.error} onRetry={submit} />
+          <ErrorNotice error={request.error} onRetry={submitRequest} />
           <Button
             label={t('ride.request.submit')}
             isDisabled={!estimate.data}
             isBusy={request.isPending}
-            onPress={submit}
+            onPress={submitRequest}
           />
         </>
       }

@@ -24,7 +24,7 @@ export const sendRequest = <Result>(
   config: AxiosRequestConfig,
   options?: RequestOptions,
 ): Promise<Result> => {
-  const send = async (authorization: Record<string, string>): Promise<Result> => {
+  const sendAttempt = async (authorization: Record<string, string>): Promise<Result> => {
     const headers = {
       ...config.headers,
       ...authorization,
@@ -39,7 +39,7 @@ export const sendRequest = <Result>(
     }
   };
   // The refresh request itself must not wait for a refresh.
-  return config.url?.startsWith('/auth/') ? send({}) : tokenManager.authorize(send);
+  return config.url?.startsWith('/auth/') ? sendAttempt({}) : tokenManager.authorize(sendAttempt);
 };
 
 /** The error type of the generated hooks; orval passes the response body's type. */

@@ -53,7 +53,7 @@ func (m *matcher) applyRow(row itemRow) (*entry, *rejection) {
 	if !isResolved {
 		return nil, &rejection{cause: api.ImportRejectionPackSizeMissing}
 	}
-	m.adoptItemWithoutPackSize(key)
+	m.rekeyItemWithoutPackSize(key)
 	entries := m.entriesByKey[key]
 	if len(entries) == 0 {
 		return m.createEntry(key, row)
@@ -73,9 +73,9 @@ func (m *matcher) resolveKey(key itemKey) (itemKey, bool) {
 	return itemKey{name: key.name, packSize: packSizes[0]}, len(packSizes) == 1
 }
 
-// adoptItemWithoutPackSize moves an item that has no pack size to key, unless the file also lists it without one.
+// rekeyItemWithoutPackSize moves an item that has no pack size to key, unless the file also lists it without one.
 // A file that gains a pack size column would otherwise duplicate the whole catalog.
-func (m *matcher) adoptItemWithoutPackSize(key itemKey) {
+func (m *matcher) rekeyItemWithoutPackSize(key itemKey) {
 	bareKey := itemKey{name: key.name}
 	if len(m.entriesByKey[key]) == 0 && !m.fileKeys[bareKey] {
 		m.entriesByKey[key] = m.entriesByKey[bareKey]
