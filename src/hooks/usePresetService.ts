@@ -1,7 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { type CatalogItem, listProviderCatalog, type ProviderDetail } from '../services/api';
-
-const MAX_PAGE_SIZE = 100;
+import {
+  type CatalogItem,
+  listProviderCatalog,
+  MAX_PAGE_SIZE,
+  type ProviderDetail,
+} from '../services/api';
 
 async function findInLaterPages(
   provider: ProviderDetail,

@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useReportCatalogChange } from '../../hooks/useOwnCatalog';
-import { listMyCatalog, type ListMyCatalogParams, useUpdateCatalogItems } from '../../services/api';
+import {
+  listMyCatalog,
+  type ListMyCatalogParams,
+  MAX_PAGE_SIZE,
+  useUpdateCatalogItems,
+} from '../../services/api';
 import { Button, ErrorNotice, Row } from '../common';
-
-const MAX_PAGE_SIZE = 100;
 
 async function listAllItemIds(filter: ListMyCatalogParams): Promise<string[]> {
   const itemIds: string[] = [];

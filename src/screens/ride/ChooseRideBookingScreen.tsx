@@ -12,9 +12,7 @@ import {
 } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../routes/types';
-import { type Booking, type BookingPage, useListBookings } from '../../services/api';
-
-const MAX_PAGE_SIZE = 100;
+import { type Booking, type BookingPage, MAX_PAGE_SIZE, useListBookings } from '../../services/api';
 
 function selectBookingsWithoutRide(page: BookingPage): Booking[] {
   return page.items.filter(booking => booking.allowedActions.includes('request_ride'));

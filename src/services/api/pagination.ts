@@ -1,0 +1,2 @@
+/** The largest `limit` that a list route accepts. */
+export const MAX_PAGE_SIZE = 100;
