@@ -43,11 +43,11 @@ func startInstanceWithoutSweep(t *testing.T, settings config.Config) *apitest.Se
 	return server
 }
 
-func requestAmbulance(server *apitest.Server) api.Ride {
-	return *server.CreateUser(api.RoleClient).CreateBooking(api.BookingInput{
+func requestAmbulance(server *apitest.Server) {
+	server.CreateUser(api.RoleClient).CreateBooking(api.BookingInput{
 		Kind: api.BookingKindAmbulance, PatientCondition: new("Labour"), ContactPhone: new("0911234567"),
 		Pickup: &api.Place{Lat: apitest.DefaultPosition.Lat, Lng: apitest.DefaultPosition.Lng, Text: "Behind the school"},
-	}).Ride
+	})
 }
 
 // createUnansweredOffer offers a ride to one driver, and returns the driver who is next in line.
