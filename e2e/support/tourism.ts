@@ -25,6 +25,6 @@ export async function submitTourismForm(page) {
   await page.getByLabel('Destination facility').fill('Lotus Hospital, Bangkok');
   await chooseDate(page, /^Departure/, 30);
   await chooseDate(page, /^Return/, 44);
-  await page.getByLabel('Travellers').fill('2');
+  await page.getByLabel('Travelers').fill('2');
   await pressButton(page, 'Send request');
 }

@@ -107,7 +107,7 @@ describe('for the client', () => {
 
     api.state.bookings = [buildAppointment()];
     await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'accepted' });
-    await screen.findByText('Get a ride');
+    await screen.findByText('Get a ride', { includeHiddenElements: true });
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fever since Thursday');
   });

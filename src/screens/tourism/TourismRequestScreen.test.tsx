@@ -18,7 +18,7 @@ async function renderFilledForm() {
   await fillField('Destination facility', ' Lotus Hospital ');
   await chooseDate(/^Departure/, '2027-03-03');
   await chooseDate(/^Return/, '2027-03-17');
-  await fillField('Travellers', '2');
+  await fillField('Travelers', '2');
   return app;
 }
 
@@ -51,7 +51,7 @@ it('refuses a return before the departure', async () => {
 it('names the limit of the party size', async () => {
   await renderFilledForm();
 
-  await fillField('Travellers', '21');
+  await fillField('Travelers', '21');
   await pressButton('Send request');
 
   expect(await screen.findByText('The maximum is 20')).toBeOnTheScreen();
