@@ -1,3 +1,4 @@
+import { i18n } from '.';
 import { am } from './am';
 import { en } from './en';
 import { om } from './om';
@@ -31,4 +32,12 @@ it('translates each error code in one area only', () => {
   const codes = Object.values(en).flatMap(area => Object.keys(area.errors ?? {}));
 
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+});
+
+it.each([
+  ['en', /^ETB\s1,234.50$/],
+  ['am', /^ብር\s1,234.50$/],
+  ['om', /^Br\s1,234.50$/],
+])('puts the currency before the amount in %s', (language, expectedPattern) => {
+  expect(i18n.getFixedT(language)('common.money', { amount: '1,234.50' })).toMatch(expectedPattern);
 });

@@ -7,7 +7,8 @@ import { toCents } from './money';
 
 /** Returns "Booking W-7K4Q2M" or "Order W-7K4Q2M". */
 export function formatReference(t: TFunction, { kind, reference }: Booking): string {
-  return t(kind === 'order' ? 'booking.orderTitle' : 'booking.title', { reference });
+  const hasOwnTitle = kind === 'order' || kind === 'ambulance';
+  return t(hasOwnTitle ? `booking.${kind}Title` : 'booking.title', { reference });
 }
 
 export function formatStatus(t: TFunction, booking: Booking): string {
