@@ -9,7 +9,7 @@ CREATE TABLE uploads (
     file_name text NOT NULL,
     size_bytes integer NOT NULL,
     created_at timestamptz NOT NULL,
-    purge_at timestamptz NOT NULL DEFAULT 'infinity' -- the upload is deleted then, unless a record refers to it
+    purge_at timestamptz NOT NULL -- the upload is deleted then, unless a record refers to it
 );
 CREATE INDEX uploads_owner ON uploads (owner_user_id, created_at);
 CREATE INDEX uploads_purge ON uploads (purge_at);
