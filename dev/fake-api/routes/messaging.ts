@@ -18,7 +18,7 @@ import {
   resultUpload,
 } from '../fixtures/messaging';
 import { getInstantFromNow, getInstantOnDay } from '../fixtures/time';
-import { addRecord, createId, getRecord, toPage, updateRecord } from '../records';
+import { addRecord, createId, toPage, updateRecord } from '../records';
 import type { FakeRequest, FakeRoutes } from '../types';
 
 export interface MessagingState {

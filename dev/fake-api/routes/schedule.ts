@@ -15,7 +15,17 @@ import { addRecord, createId, deleteRecord, toPage, updateRecord } from '../reco
 import type { FakeRequest, FakeRoutes } from '../types';
 
 const FREE_DAY_OFFSETS = [1, 2, 3, 4, 5, 6, 7, 9, 10, 11, 12, 13, 14];
-const FREE_TIMES = ['09:00', '09:30', '10:00', '10:30', '11:00', '11:30', '14:00', '15:30', '16:00'];
+const FREE_TIMES = [
+  '09:00',
+  '09:30',
+  '10:00',
+  '10:30',
+  '11:00',
+  '11:30',
+  '14:00',
+  '15:30',
+  '16:00',
+];
 
 export interface ScheduleState {
   /** The signed-in provider's schedules. */
