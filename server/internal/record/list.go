@@ -19,6 +19,7 @@ type recordRow = db.ListPatientRecordsRow
 
 type recordKey struct {
 	OccurredAt time.Time
+	TypeRank   int16
 	ID         uuid.UUID
 }
 
@@ -35,13 +36,13 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListPat
 	}
 	query := db.ListPatientRecordsParams{ClientID: userID, PatientID: params.PatientID, RowLimit: page.RowLimit()}
 	if page.After != nil {
-		query.BeforeOccurredAt, query.BeforeID = &page.After.OccurredAt, page.After.ID
+		query.BeforeOccurredAt, query.BeforeTypeRank, query.BeforeID = &page.After.OccurredAt, page.After.TypeRank, page.After.ID
 	}
 	rows, err := s.DB.ListPatientRecords(ctx, query)
 	if err != nil {
 		return api.PatientRecordPage{}, fmt.Errorf("list patient records: %w", err)
 	}
-	rows, nextCursor := pagination.Trim(page, rows, func(row recordRow) recordKey { return recordKey{row.OccurredAt, row.ID} })
+	rows, nextCursor := pagination.Trim(page, rows, func(row recordRow) recordKey { return recordKey{row.OccurredAt, row.TypeRank, row.ID} })
 	uploads, err := upload.LoadIndex(ctx, s.DB.Queries, lo.FlatMap(rows, func(row recordRow, _ int) []uuid.UUID { return row.AttachmentIds }))
 	items := lo.Map(rows, func(row recordRow, _ int) api.PatientRecord { return toAPIRecord(row, uploads) })
 	return api.PatientRecordPage{Items: items, NextCursor: nextCursor}, err
