@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 
@@ -51,6 +52,7 @@ func listOperations() []operation {
 			operations = append(operations, operation{Operation: definition, method: method, path: path})
 		}
 	}
+	slices.SortFunc(operations, func(a, b operation) int { return strings.Compare(a.OperationID, b.OperationID) })
 	return operations
 }
 
@@ -60,6 +62,7 @@ func forEachOperation(t *testing.T, check func(t *testing.T, f fixture, target o
 		t.Run(tag, func(t *testing.T) {
 			t.Parallel()
 			f := fixture{apitest.NewServer(t)}
+			f.CreateUser(api.RoleAdmin) // The last admin cannot be deleted, so no caller may be the last.
 			for _, target := range operations {
 				check(t, f, target)
 			}
