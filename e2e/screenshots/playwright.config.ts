@@ -18,6 +18,12 @@ export default defineConfig({
     { name: 'am', metadata: { language: 'am' } },
     { name: 'am-small', metadata: { language: 'am' }, use: { viewport: smallViewport } },
     { name: 'om-small', metadata: { language: 'om' }, use: { viewport: smallViewport } },
+    {
+      name: 'large-text',
+      testMatch: 'captureLargeText.ts',
+      metadata: { language: 'om' },
+      use: { viewport: smallViewport },
+    },
     { name: 'states', testMatch: 'captureStates.ts' },
     { name: 'accessibility', testMatch: 'checkAccessibility.ts' },
   ],
