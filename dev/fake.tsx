@@ -25,6 +25,8 @@ setup.prepare?.(api);
 device.setNetworkMode((parameters.get('network') ?? 'online') as NetworkMode);
 window.addEventListener('offline', () => device.setNetworkMode('offline'));
 window.addEventListener('online', () => device.setNetworkMode('online'));
+// For the browser's console and the screenshots: setNetworkMode('error') fails the next submit.
+Object.assign(window, { setNetworkMode: device.setNetworkMode });
 
 const unsubscribe = navigationRef.addListener('ready', () => {
   unsubscribe();

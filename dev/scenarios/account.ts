@@ -36,10 +36,33 @@ export const accountScenarios: Scenario[] = [
     storedState: { registration: { pending: buildPendingRegistration() } },
   },
   { name: 'account/welcome-session-ended', storedState: { auth: { isSessionRevoked: true } } },
-  { name: 'account/sign-in', route: ['SignIn'] },
-  { name: 'account/reset-request', route: ['RequestReset', { phone: '0911234567' }] },
+  {
+    name: 'account/sign-in',
+    route: ['SignIn'],
+    getForm: t => ({
+      submitLabel: t('auth.signIn.action'),
+      values: { [t('common.phone')]: '0911234567', [t('auth.password')]: 'sample-password' },
+    }),
+  },
+  {
+    name: 'account/reset-request',
+    route: ['RequestReset', { phone: '0911234567' }],
+    getForm: t => ({ submitLabel: t('auth.reset.send') }),
+  },
   { name: 'account/reset-confirm', route: ['ConfirmReset', { phone: '0911234567' }] },
-  { name: 'account/register', route: ['Register'] },
+  {
+    name: 'account/register',
+    route: ['Register'],
+    getForm: t => ({
+      submitLabel: t('auth.register.submit'),
+      values: {
+        [t('auth.fullName')]: 'Hana Tesfaye',
+        [t('common.phone')]: '0911234567',
+        [t('auth.email')]: 'hana@example.com',
+        [t('auth.password')]: 'sample-password',
+      },
+    }),
+  },
   {
     name: 'account/register-errors',
     route: ['Register'],
@@ -96,7 +119,15 @@ export const accountScenarios: Scenario[] = [
     name: 'account/application-rejected',
     user: buildApplicant('provider', 'rejected'),
   },
-  { name: 'account/edit-provider', ...providerEditor, hasNetworkStates: true },
+  {
+    name: 'account/edit-provider',
+    ...providerEditor,
+    hasNetworkStates: true,
+    getForm: t => ({
+      submitLabel: t('common.save'),
+      values: { [t('auth.field.businessName')]: 'Selam Pediatrics' },
+    }),
+  },
   {
     name: 'account/edit-provider-specialties',
     ...providerEditor,
@@ -117,5 +148,9 @@ export const accountScenarios: Scenario[] = [
     user: buildUser('driver'),
     route: ['EditDriver'],
     hasNetworkStates: true,
+    getForm: t => ({
+      submitLabel: t('common.save'),
+      values: { [t('auth.field.vehicle')]: 'White Suzuki Dzire' },
+    }),
   },
 ];

@@ -24,7 +24,15 @@ export const adminScenarios: Scenario[] = [
     listPresses: t => [`${t('admin.verification.drivers')} (1)`],
   },
   { name: 'admin/verification-photo', user, listPresses: t => [t('admin.verification.photo')] },
-  { name: 'admin/verification-reject', user, listPresses: t => [t('admin.verification.reject')] },
+  {
+    name: 'admin/verification-reject',
+    user,
+    listPresses: t => [t('admin.verification.reject')],
+    getForm: t => ({
+      submitLabel: t('admin.verification.reject'),
+      values: { [t('common.reason')]: 'The license photo is cut off' },
+    }),
+  },
   {
     name: 'admin/verification-long',
     user,
@@ -61,6 +69,7 @@ export const adminScenarios: Scenario[] = [
     user,
     route: ['FareSettings'],
     listPresses: t => [t('admin.fare.change')],
+    getForm: t => ({ submitLabel: t('common.save') }),
   },
   { name: 'admin/audit-log', user, route: ['AuditLog'], hasNetworkStates: true },
   {

@@ -91,6 +91,7 @@ export const appointmentScenarios: Scenario[] = [
     name: 'appointment/confirm',
     ...openForm(buildDoctor(), chosenSlot),
     listPresses: t => [t('common.next')],
+    getForm: t => ({ submitLabel: t('appointment.sendRequest') }),
   },
   {
     name: 'appointment/confirm-instant',

@@ -194,6 +194,10 @@ export const bookingScenarios: Scenario[] = [
   createScenario('dashboard', doctor, doctorBookings, { hasNetworkStates: true }),
   createScenario('dashboard-reject', doctor, [incoming], {
     listPresses: t => [t('booking.action.reject')],
+    getForm: t => ({
+      submitLabel: t('booking.action.reject'),
+      values: { [t('common.reason')]: 'I am away until Monday' },
+    }),
   }),
   createScenario('dashboard-overdue', doctor, [
     { ...visitToday, slotStart: getInstantOnDay(-1, '13:00') },
@@ -214,6 +218,13 @@ export const bookingScenarios: Scenario[] = [
   createScenario('dashboard-agency', buildAgencyOwner(), agencyBookings),
   createScenario('dashboard-quote', buildAgencyOwner(), agencyBookings, {
     listPresses: t => [t('tourism.quote.send')],
+    getForm: t => ({
+      submitLabel: t('tourism.quote.send'),
+      values: {
+        [t('tourism.quote.amount')]: '840000',
+        [t('tourism.quote.details')]: 'Surgery, flights and hotel',
+      },
+    }),
   }),
   createScenario('provider-list', doctor, doctorBookings, {
     route: ['ProviderBookings'],

@@ -63,6 +63,7 @@ export const catalogScenarios: Scenario[] = [
     name: 'order/cart',
     route: ['ClientTabs', { screen: 'Cart' }],
     hasNetworkStates: true,
+    getForm: t => ({ submitLabel: t('order.placeOrder') }),
   },
   {
     ...checkout,
@@ -130,7 +131,12 @@ export const catalogScenarios: Scenario[] = [
   },
   { ...stockEditor, name: 'catalog/items', hasNetworkStates: true },
   { ...stockEditor, name: 'catalog/items-empty', prepare: api => setPharmacyItems(api.state, []) },
-  { ...stockEditor, name: 'catalog/item-edit', listPresses: () => ['Paracetamol 500 mg tablet'] },
+  {
+    ...stockEditor,
+    name: 'catalog/item-edit',
+    listPresses: () => ['Paracetamol 500 mg tablet'],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  },
   {
     ...stockEditor,
     name: 'catalog/item-invalid',

@@ -98,7 +98,11 @@ export const driverScenarios: Scenario[] = [
     permissions: { notifications: 'denied' },
   },
   { name: 'driver/jobs-operator-unverified', ...unverifiedOperatorSetup },
-  { name: 'driver/offer', ...createOfferSetup() },
+  {
+    name: 'driver/offer',
+    ...createOfferSetup(),
+    getForm: t => ({ submitLabel: t('driver.offer.accept') }),
+  },
   {
     name: 'driver/offer-ambulance-no-map',
     ...createOfferSetup({
@@ -111,7 +115,11 @@ export const driverScenarios: Scenario[] = [
     user: ambulanceDriver,
     hasMap: false,
   },
-  { name: 'driver/job', ...createJobSetup(buildActiveJob()) },
+  {
+    name: 'driver/job',
+    ...createJobSetup(buildActiveJob()),
+    getForm: t => ({ submitLabel: t('driver.job.step.arrived') }),
+  },
   { name: 'driver/job-picked-up-no-map', ...pickedUpJob, hasMap: false },
   { name: 'driver/job-ambulance', ...createJobSetup(buildAmbulanceJob()), user: ambulanceDriver },
   {
@@ -120,7 +128,15 @@ export const driverScenarios: Scenario[] = [
     listPresses: t => [t('driver.job.withdraw')],
   },
   { name: 'driver/job-finish', ...pickedUpJob, listPresses: t => [t('driver.job.step.delivered')] },
-  { name: 'driver/job-failure', ...pickedUpJob, listPresses: t => [t('driver.failure.title')] },
+  {
+    name: 'driver/job-failure',
+    ...pickedUpJob,
+    listPresses: t => [t('driver.failure.title')],
+    getForm: t => ({
+      submitLabel: t('driver.failure.submit'),
+      values: { [t('common.reason')]: 'A tire burst near Megenagna' },
+    }),
+  },
   { name: 'driver/history', ...history, hasNetworkStates: true },
   { name: 'driver/history-empty', ...history, prepare: ({ state }) => (state.pastJobs = []) },
   { name: 'driver/link', ...createFleetLinkSetup(), hasNetworkStates: true },

@@ -49,7 +49,15 @@ function addUnreadEntries({ state }: FakeApi): void {
 }
 
 export const messagingScenarios: Scenario[] = [
-  { ...thread, name: 'messaging/thread', hasNetworkStates: true },
+  {
+    ...thread,
+    name: 'messaging/thread',
+    hasNetworkStates: true,
+    getForm: t => ({
+      submitLabel: t('message.send'),
+      values: { [t('message.write')]: 'Should he eat before the visit?' },
+    }),
+  },
   { ...thread, name: 'messaging/thread-long', prepare: addLongMessages },
   { ...thread, name: 'messaging/thread-empty', route: ['Messages', { bookingId: 'order' }] },
   { ...thread, name: 'messaging/thread-attach', listPresses: t => [t('message.attach')] },

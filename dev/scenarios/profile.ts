@@ -25,6 +25,13 @@ export const profileScenarios: Scenario[] = [
     name: 'profile/account-password',
     ...account,
     listPresses: t => [t('profile.account.changePassword')],
+    getForm: t => ({
+      submitLabel: t('common.save'),
+      values: {
+        [t('profile.account.currentPassword')]: 'sample-password',
+        [t('auth.newPassword')]: 'another-password',
+      },
+    }),
   },
   { name: 'profile/preferences', user, route: ['Preferences'] },
   { name: 'profile/family', ...family, hasNetworkStates: true },
@@ -33,6 +40,7 @@ export const profileScenarios: Scenario[] = [
     name: 'profile/family-edit',
     ...family,
     listPresses: t => [`${t('common.edit')}: Naol Tesfaye`],
+    getForm: t => ({ submitLabel: t('common.save') }),
   },
   {
     name: 'profile/family-invalid',
@@ -41,7 +49,12 @@ export const profileScenarios: Scenario[] = [
   },
   { name: 'profile/addresses', ...addresses, hasNetworkStates: true },
   { name: 'profile/addresses-empty', ...addresses, prepare: api => (api.state.addresses = []) },
-  { name: 'profile/addresses-edit', ...addresses, listPresses: t => [`${t('common.edit')}: Home`] },
+  {
+    name: 'profile/addresses-edit',
+    ...addresses,
+    listPresses: t => [`${t('common.edit')}: Home`],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  },
   { name: 'profile/privacy', user, route: ['Privacy'] },
   { name: 'profile/delete-account', user, route: ['DeleteAccount'] },
   {

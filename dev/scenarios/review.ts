@@ -31,6 +31,10 @@ export const reviewScenarios: Scenario[] = [
     name: 'review/sheet',
     ...reviewableBooking,
     listPresses: t => [t('review.write'), t('review.stars', { count: 4 })],
+    getForm: t => ({
+      submitLabel: t('review.send'),
+      values: { [t('review.text')]: 'Kind and on time.' },
+    }),
   },
   {
     name: 'review/written',

@@ -56,6 +56,10 @@ export const rideScenarios: Scenario[] = [
     ...ambulanceForm,
     hasNetworkStates: true,
     listPresses: t => [t('ride.ambulance.conditions.labour')],
+    getForm: t => ({
+      submitLabel: t('ride.ambulance.submit'),
+      values: { [t('ride.ambulance.pickupAddress')]: 'Gerji, blue gate' },
+    }),
   },
   {
     name: 'ride/ambulance-destination',
@@ -91,7 +95,11 @@ export const rideScenarios: Scenario[] = [
     listPresses: t => [t('location.current'), t('location.map')],
   },
   { name: 'ride/ambulance-searching', ...createRideSetup(buildAmbulanceRequest()) },
-  { name: 'ride/ambulance-failed', ...createRideSetup(failedAmbulance) },
+  {
+    name: 'ride/ambulance-failed',
+    ...createRideSetup(failedAmbulance),
+    getForm: t => ({ submitLabel: t('common.retry') }),
+  },
   {
     name: 'ride/ambulance-failed-at-operator',
     ...createRideSetup({ ...failedAmbulance, providerId: 'fetan' }),
@@ -119,6 +127,10 @@ export const rideScenarios: Scenario[] = [
       t('location.current'),
       t('ride.request.later'),
     ],
+    getForm: t => ({
+      submitLabel: t('ride.request.submit'),
+      values: { [t('location.text')]: 'Gerji, blue gate' },
+    }),
   },
   {
     name: 'ride/scheduled',

@@ -60,7 +60,12 @@ export const scheduleScenarios: Scenario[] = [
     },
     listPresses: t => [t('schedule.schedules.edit')],
   },
-  { name: 'schedule/day-hours', ...editor, listPresses: t => [getMondayName(t)] },
+  {
+    name: 'schedule/day-hours',
+    ...editor,
+    listPresses: t => [getMondayName(t)],
+    getForm: t => ({ submitLabel: t('schedule.hours.save') }),
+  },
   {
     name: 'schedule/first-hours',
     ...editor,

@@ -25,4 +25,6 @@ export interface Scenario extends AppSetup {
   listPresses?(t: TFunction): string[];
   /** Also captures the screen while loading, after an error and offline. */
   hasNetworkStates?: boolean;
+  /** Also captures the form while it submits and after a failure. `values` is typed first, by field label. */
+  getForm?(t: TFunction): { submitLabel: string; values?: Record<string, string> };
 }

@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 import { scenarios } from '../../dev/scenarios';
-import { openScenario, saveScreenshot, test } from './scenarioPage';
+import { openScenario, saveScreenshot, test, waitForLayout } from './scenarioPage';
 
 const FONT_SCALE = 1.3;
-const RESIZE_DELAY_MS = 300;
 const TEXT_SELECTOR = 'div[dir=auto]';
 
 /** A browser has no font scale setting. Unlike a phone, this ignores maxFontSizeMultiplier. */
@@ -16,7 +15,7 @@ async function enlargeText(page) {
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   }, FONT_SCALE);
-  await page.waitForTimeout(RESIZE_DELAY_MS);
+  await waitForLayout(page);
 }
 
 /** Returns the texts that extend beyond an ancestor, up to the nearest scroll view. */

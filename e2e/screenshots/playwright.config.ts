@@ -25,6 +25,7 @@ export default defineConfig({
       use: { viewport: smallViewport },
     },
     { name: 'states', testMatch: 'captureStates.ts' },
+    { name: 'forms', testMatch: 'captureForms.ts' },
     { name: 'accessibility', testMatch: 'checkAccessibility.ts' },
   ],
 });

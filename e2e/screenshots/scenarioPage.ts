@@ -47,6 +47,10 @@ export async function openScenario(
     }
     await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
   }
+  await waitForLayout(page);
+}
+
+export async function waitForLayout(page: Page) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate('document.fonts.ready');
 }
