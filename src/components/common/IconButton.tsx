@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type ColorName, colors, radii, sizes } from '../../styles/theme';
 import { AppText } from './AppText';
 import type { Icon } from './Icon';
@@ -14,6 +14,8 @@ interface IconButtonProps {
   color?: ColorName;
   fill?: ColorName;
   badgeCount?: number;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   isDisabled?: boolean;
 }
 
@@ -24,16 +26,22 @@ export function IconButton({
   color = 'primary',
   fill = 'transparent',
   badgeCount = 0,
+  isBusy = false,
   isDisabled,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[fill] }, isDisabled && styles.disabled]}
     >
-      <ButtonIcon size={22} color={colors[color]} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <ButtonIcon size={22} color={colors[color]} />
+      )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <AppText preset="tag" color="onPrimary" maxFontSizeMultiplier={1}>

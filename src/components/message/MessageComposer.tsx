@@ -2,19 +2,15 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   sendMessageBodyAttachmentUrlsMax,
   sendMessageBodyTextMax,
 } from '../../services/api/generated/validation';
-import { ErrorNotice, IconButton, type IconProps, Notice, Row, Stack, TextBox } from '../common';
+import { ErrorNotice, IconButton, Notice, Row, Stack, TextBox } from '../common';
 import { AttachmentRow } from '../photo/AttachmentRow';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { useMessageDraft } from './useMessageDraft';
-
-function Spinner({ color }: IconProps): ReactElement {
-  return <ActivityIndicator aria-hidden color={color} />;
-}
 
 export function MessageComposer({ bookingId }: { bookingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -59,10 +55,11 @@ export function MessageComposer({ bookingId }: { bookingId: string }): ReactElem
           />
         </Stack>
         <IconButton
-          icon={draft.isSending ? Spinner : SendHorizontal}
+          icon={SendHorizontal}
           color="onPrimary"
           fill="primary"
           label={t('message.send')}
+          isBusy={draft.isSending}
           isDisabled={!draft.canSend}
           onPress={draft.sendDraft}
         />
