@@ -20,7 +20,7 @@ type auditEntry = db.InsertAuditEntryParams
 
 // ListAuditEntries returns a page of the admins' actions, newest first.
 func (s *Service) ListAuditEntries(ctx context.Context, params api.ListAuditEntriesParams) (api.AuditEntryPage, error) {
-	page, err := pagination.ParseRequest[int64](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[int64](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.AuditEntryPage{}, err
 	}

@@ -16,7 +16,7 @@ import (
 
 // ListProviders returns a page of the providers that have one status, oldest submission first.
 func (s *Service) ListProviders(ctx context.Context, params api.ListProviderApplicationsParams) (api.ProviderPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.ProviderPage{}, err
 	}
@@ -38,7 +38,7 @@ func (s *Service) ListProviders(ctx context.Context, params api.ListProviderAppl
 
 // ListDrivers returns a page of the drivers that have one status, oldest submission first.
 func (s *Service) ListDrivers(ctx context.Context, params api.ListDriverApplicationsParams) (api.DriverPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.DriverPage{}, err
 	}

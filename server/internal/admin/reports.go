@@ -21,7 +21,7 @@ var auditActionByReportStatus = map[api.ReportStatus]api.AuditAction{
 
 // ListReports returns a page of reports with their authors and subjects, newest first.
 func (s *Service) ListReports(ctx context.Context, params api.ListReportsParams) (api.AdminReportPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.AdminReportPage{}, err
 	}

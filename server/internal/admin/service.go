@@ -7,6 +7,7 @@ import (
 	"wanza.et/server/internal/accountlifecycle"
 	"wanza.et/server/internal/dispatch"
 	"wanza.et/server/internal/notification"
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/realtime"
 )
@@ -14,6 +15,7 @@ import (
 // Service holds the package's use cases.
 type Service struct {
 	DB            *postgres.DB
+	Cursors       pagination.Signer
 	Clock         clockwork.Clock
 	Events        *realtime.Hub
 	Notifications *notification.Service

@@ -28,7 +28,7 @@ var (
 // SearchUsers returns a page of the accounts whose name, business name, email or phone contains
 // params.Q, newest first.
 func (s *Service) SearchUsers(ctx context.Context, params api.SearchUsersParams) (api.AdminUserPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.AdminUserPage{}, err
 	}

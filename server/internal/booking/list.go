@@ -4,9 +4,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
@@ -34,28 +32,25 @@ var rideConditionByViewer = map[api.Party]string{
 	api.PartyProvider: `rides.provider_id = @provider_id`,
 }
 
-type listKey struct {
-	Time time.Time
-	ID   uuid.UUID
-}
-
 // listOrder is a sort order in SQL, with the function that reads its key from a row.
 type listOrder struct {
 	orderBy     string
 	afterCursor string
-	getKey      func(row db.Booking) listKey
+	getKey      func(row db.Booking) pagination.TimeKey
 }
 
 var (
 	soonestFirst = listOrder{
 		orderBy:     `coalesce(slot_start, created_at), id`,
 		afterCursor: `(coalesce(slot_start, created_at), id) > (@after_time, @after_id)`,
-		getKey:      func(row db.Booking) listKey { return listKey{lo.FromPtrOr(row.SlotStart, row.CreatedAt), row.ID} },
+		getKey: func(row db.Booking) pagination.TimeKey {
+			return pagination.TimeKey{Time: lo.FromPtrOr(row.SlotStart, row.CreatedAt), ID: row.ID}
+		},
 	}
 	newestFirst = listOrder{
 		orderBy:     `updated_at DESC, id DESC`,
 		afterCursor: `(updated_at, id) < (@after_time, @after_id)`,
-		getKey:      func(row db.Booking) listKey { return listKey{row.UpdatedAt, row.ID} },
+		getKey:      func(row db.Booking) pagination.TimeKey { return pagination.TimeKey{Time: row.UpdatedAt, ID: row.ID} },
 	}
 )
 
@@ -66,7 +61,7 @@ func (s *Service) List(ctx context.Context, caller auth.Principal, params api.Li
 	if viewer == api.PartyProvider && caller.Role != api.RoleProvider {
 		return api.BookingPage{}, apperror.Forbidden("forbidden", "as=provider requires the provider role")
 	}
-	page, err := pagination.ParseRequest[listKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.BookingPage{}, err
 	}

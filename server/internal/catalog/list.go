@@ -32,12 +32,12 @@ func (s *Service) ListPublicItems(ctx context.Context, providerID uuid.UUID, par
 	if !isPublic {
 		return api.CatalogItemPage{}, apperror.NotFound("provider")
 	}
-	return ListActiveItems(ctx, s.DB.Queries, providerID, lo.FromPtr(params.Q), params.Cursor, params.Limit)
+	return s.ListActiveItems(ctx, providerID, lo.FromPtr(params.Q), params.Cursor, params.Limit)
 }
 
 // ListActiveItems returns one page, by name, of the provider's active items that match text. Blank text matches all.
-func ListActiveItems(ctx context.Context, q *db.Queries, providerID uuid.UUID, text string, cursor *string, limit *int) (api.CatalogItemPage, error) {
-	return listItems(ctx, q, db.ListCatalogItemsParams{ProviderID: providerID}, text, cursor, limit)
+func (s *Service) ListActiveItems(ctx context.Context, providerID uuid.UUID, text string, cursor *string, limit *int) (api.CatalogItemPage, error) {
+	return s.listItems(ctx, db.ListCatalogItemsParams{ProviderID: providerID}, text, cursor, limit)
 }
 
 // ListOwnItems returns the caller's items, inactive ones included.
@@ -48,11 +48,11 @@ func (s *Service) ListOwnItems(ctx context.Context, caller auth.Principal, param
 	if lo.FromPtr(params.LowStock) {
 		filter.MaxStock = new(lowStockThreshold)
 	}
-	return listItems(ctx, s.DB.Queries, filter, lo.FromPtr(params.Q), params.Cursor, params.Limit)
+	return s.listItems(ctx, filter, lo.FromPtr(params.Q), params.Cursor, params.Limit)
 }
 
-func listItems(ctx context.Context, q *db.Queries, filter db.ListCatalogItemsParams, text string, cursor *string, limit *int) (api.CatalogItemPage, error) {
-	request, err := pagination.ParseRequest[itemKey](cursor, limit)
+func (s *Service) listItems(ctx context.Context, filter db.ListCatalogItemsParams, text string, cursor *string, limit *int) (api.CatalogItemPage, error) {
+	request, err := pagination.ParseRequest[itemKey](s.Cursors, cursor, limit)
 	if err != nil {
 		return api.CatalogItemPage{}, err
 	}
@@ -64,7 +64,7 @@ func listItems(ctx context.Context, q *db.Queries, filter db.ListCatalogItemsPar
 	}
 	after := lo.FromPtr(request.After)
 	filter.AfterName, filter.AfterID, filter.RowLimit = after.Name, after.ID, request.RowLimit()
-	rows, err := q.ListCatalogItems(ctx, filter)
+	rows, err := s.DB.ListCatalogItems(ctx, filter)
 	rows, nextCursor := pagination.Trim(request, rows, func(row db.CatalogItem) itemKey { return itemKey{row.Name, row.ID} })
 	return api.CatalogItemPage{Items: toAPIItems(rows), NextCursor: nextCursor}, err
 }

@@ -43,7 +43,7 @@ func (s *Service) ListJobs(ctx context.Context, driverID uuid.UUID, params api.L
 		rows, err := s.DB.ListActiveRideJobs(ctx, driverID)
 		return api.JobPage{Items: lo.Map(rows, func(row db.ListActiveRideJobsRow, _ int) api.Job { return toActiveJob(row) })}, err
 	}
-	page, err := pagination.ParseRequest[jobKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[jobKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.JobPage{}, err
 	}

@@ -6,6 +6,7 @@ import (
 
 	"wanza.et/server/internal/jobs"
 	"wanza.et/server/internal/notification"
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/realtime"
 )
@@ -13,6 +14,7 @@ import (
 // Service holds the package's use cases.
 type Service struct {
 	DB            *postgres.DB
+	Cursors       pagination.Signer
 	Clock         clockwork.Clock
 	Events        *realtime.Hub
 	Jobs          *jobs.Scheduler

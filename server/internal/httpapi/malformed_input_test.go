@@ -93,13 +93,13 @@ func TestMalformedInput_RefusesAnArrayPastItsLimit(t *testing.T) {
 	}
 }
 
-func TestMalformedInput_IsHandledInACursor(t *testing.T) {
+func TestMalformedInput_RefusesAForgedCursor(t *testing.T) {
 	t.Parallel()
 	f := fixture{apitest.NewServer(t)}
 	for _, target := range listOperationsWithParameter(openapi3.ParameterInQuery, "cursor") {
 		request := target.buildSample(f)
 		for _, cursor := range listForgedCursors() {
-			assertStatus(t, isHandled, target.sendRequest(request.withParameter("cursor", cursor)), target, "cursor "+cursor)
+			assertStatus(t, isClientError, target.sendRequest(request.withParameter("cursor", cursor)), target, "cursor "+cursor)
 		}
 	}
 }

@@ -5,7 +5,6 @@ import (
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/auth"
-	"wanza.et/server/internal/review"
 )
 
 func (h *Handler) CreateReview(ctx context.Context, request api.CreateReviewRequestObject) (api.CreateReviewResponseObject, error) {
@@ -28,6 +27,6 @@ func (h *Handler) ListMyReviews(ctx context.Context, request api.ListMyReviewsRe
 }
 
 func (h *Handler) ListProviderReviews(ctx context.Context, request api.ListProviderReviewsRequestObject) (api.ListProviderReviewsResponseObject, error) {
-	result, err := review.ListPublic(ctx, h.DB.Queries, request.ID, request.Params.Cursor, request.Params.Limit)
+	result, err := h.Reviews.ListPublic(ctx, request.ID, request.Params.Cursor, request.Params.Limit)
 	return api.ListProviderReviews200JSONResponse(result), err
 }

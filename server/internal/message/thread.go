@@ -55,7 +55,7 @@ func loadThread(ctx context.Context, q *db.Queries, userID, bookingID uuid.UUID)
 
 // List returns a page of a booking's messages, newest first, to its client or provider.
 func (s *Service) List(ctx context.Context, userID, bookingID uuid.UUID, params api.ListMessagesParams) (api.MessagePage, error) {
-	page, err := pagination.ParseRequest[int64](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[int64](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.MessagePage{}, err
 	}

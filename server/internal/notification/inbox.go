@@ -15,7 +15,7 @@ import (
 
 // List returns a page of userID's inbox, newest first, with the unread count of the whole inbox.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListNotificationsParams) (api.NotificationPage, error) {
-	page, err := pagination.ParseRequest[int64](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[int64](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.NotificationPage{}, err
 	}

@@ -8,17 +8,19 @@ import (
 
 	"wanza.et/server/internal/jobs"
 	"wanza.et/server/internal/mail"
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/realtime"
 )
 
 // Service holds the package's use cases.
 type Service struct {
-	DB     *postgres.DB
-	Clock  clockwork.Clock
-	Events *realtime.Hub
-	Jobs   *jobs.Scheduler
-	Mailer mail.Mailer
+	DB      *postgres.DB
+	Cursors pagination.Signer
+	Clock   clockwork.Clock
+	Events  *realtime.Hub
+	Jobs    *jobs.Scheduler
+	Mailer  mail.Mailer
 
 	emailMutex sync.Mutex
 }

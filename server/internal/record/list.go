@@ -27,7 +27,7 @@ type recordKey struct {
 // members, newest first. A booking that the client removed loses its visit but keeps its files, which may
 // be the client's only copy.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListPatientRecordsParams) (api.PatientRecordPage, error) {
-	page, err := pagination.ParseRequest[recordKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[recordKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.PatientRecordPage{}, err
 	}

@@ -2,10 +2,12 @@
 package record
 
 import (
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 )
 
 // Service holds the package's use cases.
 type Service struct {
-	DB *postgres.DB
+	DB      *postgres.DB
+	Cursors pagination.Signer
 }

@@ -79,7 +79,7 @@ func (s *Service) Delete(ctx context.Context, reporterID, id uuid.UUID) error {
 
 // ListOwn returns a page of reporterID's reports, newest first.
 func (s *Service) ListOwn(ctx context.Context, reporterID uuid.UUID, params api.ListMyReportsParams) (api.ReportPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.ReportPage{}, err
 	}

@@ -24,13 +24,13 @@ type publicKey struct {
 }
 
 // ListPublic returns a page of providerID's reviews, newest first, without their authors and days.
-func ListPublic(ctx context.Context, q *db.Queries, providerID uuid.UUID, cursor *string, limit *int) (api.PublicReviewPage, error) {
-	page, err := pagination.ParseRequest[publicKey](cursor, limit)
+func (s *Service) ListPublic(ctx context.Context, providerID uuid.UUID, cursor *string, limit *int) (api.PublicReviewPage, error) {
+	page, err := pagination.ParseRequest[publicKey](s.Cursors, cursor, limit)
 	if err != nil {
 		return api.PublicReviewPage{}, err
 	}
 	after := lo.FromPtr(page.After)
-	rows, err := q.ListPublicReviews(ctx, db.ListPublicReviewsParams{
+	rows, err := s.DB.ListPublicReviews(ctx, db.ListPublicReviewsParams{
 		ProviderID: providerID, HasCursor: page.After != nil, AfterID: after.ID, MonthEnd: after.MonthEnd, RowLimit: page.RowLimit(),
 	})
 	if err != nil {
@@ -60,7 +60,7 @@ func CountStars(ctx context.Context, q *db.Queries, providerID uuid.UUID) ([]int
 
 // ListOwn returns a page of clientID's reviews, newest first.
 func (s *Service) ListOwn(ctx context.Context, clientID uuid.UUID, params api.ListMyReviewsParams) (api.ReviewPage, error) {
-	page, err := pagination.ParseRequest[pagination.TimeKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[pagination.TimeKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.ReviewPage{}, err
 	}

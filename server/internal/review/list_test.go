@@ -49,6 +49,7 @@ func TestListProviderReviews_PagesNewestFirst(t *testing.T) {
 
 func TestListProviderReviews_CursorRevealsOnlyTheMonth(t *testing.T) {
 	t.Parallel()
+	const signatureBytes = 12
 	f := newFixture(t)
 	f.createHourlyReviews(1, 2, 3)
 	page := f.getPublicPage("")
@@ -56,7 +57,7 @@ func TestListProviderReviews_CursorRevealsOnlyTheMonth(t *testing.T) {
 	cursor, err := base64.RawURLEncoding.DecodeString(*page.NextCursor)
 
 	require.NoError(t, err)
-	assert.JSONEq(t, fmt.Sprintf(`{"ID": %q, "MonthEnd": "2027-02-01T00:00:00+03:00"}`, page.Items[1].ID), string(cursor))
+	assert.JSONEq(t, fmt.Sprintf(`{"ID": %q, "MonthEnd": "2027-02-01T00:00:00+03:00"}`, page.Items[1].ID), string(cursor[signatureBytes:]))
 }
 
 func TestListProviderReviews_SkipsNoReviewAfterTheCursorsReviewIsDeleted(t *testing.T) {

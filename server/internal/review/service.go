@@ -4,11 +4,13 @@ package review
 import (
 	"github.com/jonboulle/clockwork"
 
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 )
 
 // Service holds the package's use cases.
 type Service struct {
-	DB    *postgres.DB
-	Clock clockwork.Clock
+	DB      *postgres.DB
+	Cursors pagination.Signer
+	Clock   clockwork.Clock
 }

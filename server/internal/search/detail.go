@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"wanza.et/server/api"
-	"wanza.et/server/internal/catalog"
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/provider"
@@ -30,13 +29,13 @@ func (s *Service) GetProvider(ctx context.Context, providerID uuid.UUID) (api.Pr
 	if detail.Schedules, err = schedule.ListSchedules(ctx, s.DB.Queries, providerID); err != nil {
 		return api.ProviderDetail{}, err
 	}
-	if detail.Catalog, err = catalog.ListActiveItems(ctx, s.DB.Queries, providerID, "", nil, nil); err != nil {
+	if detail.Catalog, err = s.Catalog.ListActiveItems(ctx, providerID, "", nil, nil); err != nil {
 		return api.ProviderDetail{}, err
 	}
 	if detail.RatingDistribution, err = review.CountStars(ctx, s.DB.Queries, providerID); err != nil {
 		return api.ProviderDetail{}, err
 	}
-	reviews, err := review.ListPublic(ctx, s.DB.Queries, providerID, nil, new(detailReviewCount))
+	reviews, err := s.Reviews.ListPublic(ctx, providerID, nil, new(detailReviewCount))
 	detail.Reviews = reviews.Items
 	return detail, err
 }

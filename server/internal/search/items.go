@@ -24,7 +24,7 @@ func (s *Service) SearchItems(ctx context.Context, params api.SearchDrugsParams)
 	if err != nil {
 		return api.DrugResultPage{}, err
 	}
-	page, err := pagination.ParseRequest[stockKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[stockKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.DrugResultPage{}, err
 	}

@@ -29,7 +29,7 @@ func (s *Service) SearchProviders(ctx context.Context, params api.SearchProvider
 	if err := filter.validate(); err != nil {
 		return api.ProviderSummaryPage{}, err
 	}
-	page, err := pagination.ParseRequest[providerKey](params.Cursor, params.Limit)
+	page, err := pagination.ParseRequest[providerKey](s.Cursors, params.Cursor, params.Limit)
 	if err != nil {
 		return api.ProviderSummaryPage{}, err
 	}

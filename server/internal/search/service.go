@@ -4,11 +4,17 @@ package search
 import (
 	"github.com/jonboulle/clockwork"
 
+	"wanza.et/server/internal/catalog"
+	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/review"
 )
 
 // Service holds the package's use cases.
 type Service struct {
-	DB    *postgres.DB
-	Clock clockwork.Clock
+	DB      *postgres.DB
+	Cursors pagination.Signer
+	Clock   clockwork.Clock
+	Catalog *catalog.Service
+	Reviews *review.Service
 }

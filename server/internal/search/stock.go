@@ -26,7 +26,7 @@ type stockRow struct {
 	SortName    string
 }
 
-// stockKey is an item's position in the results. The price is an integer, so that a cursor cannot overflow numeric.
+// stockKey is an item's position in the results.
 type stockKey struct {
 	Distance   float64 `json:",omitempty"`
 	SortName   string  `json:",omitempty"`
