@@ -32,6 +32,17 @@ it.each([
   ).toBe(expectedText);
 });
 
+it('shows a Gregorian month by its name in the Gregorian calendar', () => {
+  expect(english.formatGregorianMonth('2026-12')).toBe('December 2026');
+});
+
+it.each([
+  ['2026-12', 'Sadaasa – Mudde 2019'],
+  ['2026-09', 'Hagayya 2018 – Fulbaana 2019'],
+])('shows the month %s as %s in the Ethiopian calendar', (month, expectedText) => {
+  expect(oromo.formatGregorianMonth(month)).toBe(expectedText);
+});
+
 it('shows the 24-hour time beside the Ethiopian time', () => {
   expect(amharic.formatTime('2027-01-12T07:00:00Z')).toBe('ከጠዋቱ 4:00 (10:00)');
 });

@@ -23,6 +23,8 @@ export interface DateFormatter {
   formatDayAndMonth(value: DateValue, calendar?: CalendarName): string;
   /** "January 2027" */
   formatMonthAndYear(value: DateValue, calendar?: CalendarName): string;
+  /** A `YYYY-MM` month as "December 2026", or as the Ethiopian months that it overlaps: "Hidar – Tahsas 2019". */
+  formatGregorianMonth(month: string): string;
   /** "Tue, 12 Jan", or formatFullDate for a date more than 10 months away. */
   formatDate(value: DateValue): string;
   /** "12 Jan 2027" */
@@ -83,6 +85,19 @@ export function createDateFormatter(
     formatMonthAndYear(value, calendar = userCalendar) {
       const { year, month } = toDateParts(value, calendar);
       return `${formatter.listMonthNames(calendar)[month - 1]} ${year}`;
+    },
+    formatGregorianMonth(month) {
+      const firstDay = `${month}-01`;
+      if (userCalendar === 'gregorian') {
+        return formatter.formatMonthAndYear(firstDay);
+      }
+      const lastDay = toLocalMoment(firstDay).endOf('month').valueOf();
+      const start = toDateParts(firstDay, userCalendar);
+      const startText =
+        start.year === toDateParts(lastDay, userCalendar).year
+          ? formatter.listMonthNames()[start.month - 1]
+          : formatter.formatMonthAndYear(firstDay);
+      return `${startText} – ${formatter.formatMonthAndYear(lastDay)}`;
     },
     formatDate(value) {
       if (Math.abs(toLocalMoment(value).diff(Date.now(), 'months')) > MAX_MONTHS_WITHOUT_YEAR) {

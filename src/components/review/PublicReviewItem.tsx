@@ -5,15 +5,13 @@ import { AppText, Row, Stack } from '../common';
 import { Stars } from './Stars';
 
 export function PublicReviewItem({ review }: { review: PublicReview }): ReactElement {
-  const { formatMonthAndYear } = useFormatter();
-  // The month overlaps two Ethiopian months, so it cannot be converted without the day.
-  const month = formatMonthAndYear(`${review.month}-01`, 'gregorian');
+  const { formatGregorianMonth } = useFormatter();
   return (
     <Stack $gap={6}>
-      <Row $spread>
+      <Row $spread $wrap $gap={4}>
         <Stars count={review.stars} />
         <AppText preset="caption" color="textSecondary">
-          {month}
+          {formatGregorianMonth(review.month)}
         </AppText>
       </Row>
       {review.text ? <AppText>{review.text}</AppText> : null}
