@@ -2,8 +2,9 @@ import {
   type CatalogItem,
   getListProviderCatalogQueryKey,
   listProviderCatalog,
+  type Page,
 } from '../services/api';
-import { type Page, type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 /** Reads a provider's active items, or only those that match the search text q. */
 export function useProviderCatalog(

@@ -6,7 +6,6 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfilePrefetch } from '../components/profile/useProfilePrefetch';
 import { useUser } from '../contexts/UserContext';
 import { BookingsScreen } from '../screens/booking/BookingsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -24,7 +23,6 @@ export function ClientTabs({ navigation }: ScreenProps<'ClientTabs'>): ReactElem
   const { t } = useTranslation();
   const { role } = useUser();
   const cartLineCount = useAppSelector(selectCartLineCount);
-  useProfilePrefetch();
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { DriverListener } from '../components/driver/DriverListener';
 import { NotificationListener } from '../components/inbox/NotificationListener';
+import { OfflinePrefetcher } from '../components/profile/OfflinePrefetcher';
 import { AmbulanceListener } from '../components/ride/AmbulanceListener';
 import { AccountListener } from '../components/shell/AccountListener';
 import { RealtimeListener } from '../components/shell/RealtimeListener';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
     <>
       {user && <AccountListener />}
       {user && <RealtimeListener />}
+      {gate === user?.role && <OfflinePrefetcher />}
       {/* The key discards the previous gate's history and open sheets. */}
       <NavigationContainer key={gate} ref={navigationRef} theme={navigationTheme}>
         <SheetProvider>

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import type { Page, PagedQuery } from '../../hooks/usePagedQuery';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { Page } from '../../services/api';
 import { ErrorNotice } from './Notice';
 import { QueryContent } from './QueryContent';
 import { contentStyle } from './Screen';

@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { CardSkeleton, Header, PagedList, Screen } from '../../components/common';
 import { PastJobCard } from '../../components/driver/PastJobCard';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getListJobsQueryKey, listJobs } from '../../services/api';
+import { pastJobsRequest } from '../../services/api/pagedRequests';
 
 export function JobHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePagedQuery({
-    queryKey: getListJobsQueryKey({ tab: 'past' }),
-    fetchPage: (cursor, signal) => listJobs({ tab: 'past', cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(pastJobsRequest);
   return (
     <Screen
       header={<Header title={t('driver.history.title')} />}

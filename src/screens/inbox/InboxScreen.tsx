@@ -8,21 +8,15 @@ import { openNotificationTarget } from '../../components/inbox/notificationTarge
 import { useAlerts } from '../../contexts/AlertContext';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import {
-  getListNotificationsQueryKey,
-  listNotifications,
-  type Notification,
-} from '../../services/api';
+import type { Notification } from '../../services/api';
+import { inboxRequest } from '../../services/api/pagedRequests';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { showError } = useAlerts();
   const now = useNow(60_000);
   const { mutate: markRead } = useMarkInboxRead();
-  const query = usePagedQuery({
-    queryKey: getListNotificationsQueryKey(),
-    fetchPage: (cursor, signal) => listNotifications({ cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(inboxRequest);
   const unreadCount = query.data?.pages[0].unreadCount ?? 0;
 
   function openEntry(entry: Notification): void {

@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Header, PagedList, Screen } from '../../components/common';
 import { OwnReportCard } from '../../components/report/OwnReportCard';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getListMyReportsQueryKey, listMyReports } from '../../services/api';
+import { ownReportsRequest } from '../../services/api/pagedRequests';
 
 export function MyReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = usePagedQuery({
-    queryKey: getListMyReportsQueryKey(),
-    fetchPage: (cursor, signal) => listMyReports({ cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(ownReportsRequest);
   return (
     <Screen
       header={<Header title={t('profile.menu.MyReports')} />}

@@ -6,15 +6,12 @@ import { PatientChips } from '../../components/record/PatientChips';
 import { RecordCard } from '../../components/record/RecordCard';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
-import { getListPatientRecordsQueryKey, listPatientRecords } from '../../services/api';
+import { createRecordsRequest } from '../../services/api/pagedRequests';
 
 export function FamilyRecordsScreen({ navigation }: ScreenProps<'FamilyRecords'>): ReactElement {
   const { t } = useTranslation();
   const [patientId, setPatientId] = useState<string>();
-  const query = usePagedQuery({
-    queryKey: getListPatientRecordsQueryKey({ patientId }),
-    fetchPage: (cursor, signal) => listPatientRecords({ patientId, cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(createRecordsRequest(patientId));
   return (
     <Screen
       isScrollable={false}

@@ -5,14 +5,11 @@ import { Header, PagedList, Screen } from '../../components/common';
 import { OwnReviewCard } from '../../components/review/OwnReviewCard';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
-import { getListMyReviewsQueryKey, listMyReviews } from '../../services/api';
+import { ownReviewsRequest } from '../../services/api/pagedRequests';
 
 export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): ReactElement {
   const { t } = useTranslation();
-  const query = usePagedQuery({
-    queryKey: getListMyReviewsQueryKey(),
-    fetchPage: (cursor, signal) => listMyReviews({ cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(ownReviewsRequest);
   return (
     <Screen
       header={<Header title={t('profile.menu.MyReviews')} />}

@@ -8,11 +8,8 @@ import { RatingSummary } from '../../components/review/RatingSummary';
 import { useOwnProvider } from '../../contexts/UserContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
-import {
-  getListProviderReviewsQueryKey,
-  listProviderReviews,
-  useGetProvider,
-} from '../../services/api';
+import { useGetProvider } from '../../services/api';
+import { createProviderReviewsRequest } from '../../services/api/pagedRequests';
 
 export function ProviderReviewsScreen({ route }: ScreenProps<'ProviderReviews'>): ReactElement {
   const { t } = useTranslation();
@@ -28,10 +25,7 @@ export function BusinessReviewsScreen(): ReactElement {
 function ReviewList({ title, providerId }: { title: string; providerId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: provider } = useGetProvider(providerId);
-  const query = usePagedQuery({
-    queryKey: getListProviderReviewsQueryKey(providerId),
-    fetchPage: (cursor, signal) => listProviderReviews(providerId, { cursor }, undefined, signal),
-  });
+  const query = usePagedQuery(createProviderReviewsRequest(providerId));
   const summary = provider?.ratingCount ? (
     <Card>
       <RatingSummary provider={provider} />

@@ -13,6 +13,7 @@ const PERSISTED_PATHS = [
   /^\/bookings/,
   /^\/me(?!\/driver\/(offers|presence)|\/provider\/(catalog|drivers))/,
   PROVIDER_DETAIL_PATH,
+  /^\/providers\/[^/]+\/reviews$/,
 ];
 
 /** A generated query key holds its request path; usePagedQuery appends to it. */

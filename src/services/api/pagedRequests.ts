@@ -1,0 +1,73 @@
+import {
+  getListBookingsQueryKey,
+  getListJobsQueryKey,
+  getListMyReportsQueryKey,
+  getListMyReviewsQueryKey,
+  getListNotificationsQueryKey,
+  getListPatientRecordsQueryKey,
+  getListProviderReviewsQueryKey,
+  listBookings,
+  listJobs,
+  listMyReports,
+  listMyReviews,
+  listNotifications,
+  listPatientRecords,
+  listProviderReviews,
+} from './generated/client';
+import type {
+  BookingPage,
+  BookingTab,
+  JobPage,
+  NotificationPage,
+  Party,
+  PatientRecordPage,
+  PublicReviewPage,
+  ReportPage,
+  ReviewPage,
+} from './generated/client.schemas';
+import type { PagedRequest } from './pagination';
+
+// The lists that both a screen and OfflinePrefetcher request.
+
+export const inboxRequest: PagedRequest<NotificationPage> = {
+  queryKey: getListNotificationsQueryKey(),
+  fetchPage: (cursor, signal) => listNotifications({ cursor }, undefined, signal),
+};
+
+export const ownReportsRequest: PagedRequest<ReportPage> = {
+  queryKey: getListMyReportsQueryKey(),
+  fetchPage: (cursor, signal) => listMyReports({ cursor }, undefined, signal),
+};
+
+export const ownReviewsRequest: PagedRequest<ReviewPage> = {
+  queryKey: getListMyReviewsQueryKey(),
+  fetchPage: (cursor, signal) => listMyReviews({ cursor }, undefined, signal),
+};
+
+export const pastJobsRequest: PagedRequest<JobPage> = {
+  queryKey: getListJobsQueryKey({ tab: 'past' }),
+  fetchPage: (cursor, signal) => listJobs({ tab: 'past', cursor }, undefined, signal),
+};
+
+export function createBookingsRequest(tab: BookingTab, party: Party): PagedRequest<BookingPage> {
+  const params = { tab, as: party };
+  return {
+    queryKey: getListBookingsQueryKey(params),
+    fetchPage: (cursor, signal) => listBookings({ ...params, cursor }, undefined, signal),
+  };
+}
+
+export function createProviderReviewsRequest(providerId: string): PagedRequest<PublicReviewPage> {
+  return {
+    queryKey: getListProviderReviewsQueryKey(providerId),
+    fetchPage: (cursor, signal) => listProviderReviews(providerId, { cursor }, undefined, signal),
+  };
+}
+
+/** Without patientId, the records are the user's own. */
+export function createRecordsRequest(patientId?: string): PagedRequest<PatientRecordPage> {
+  return {
+    queryKey: getListPatientRecordsQueryKey({ patientId }),
+    fetchPage: (cursor, signal) => listPatientRecords({ patientId, cursor }, undefined, signal),
+  };
+}
