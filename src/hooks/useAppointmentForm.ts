@@ -2,7 +2,6 @@ import { useState } from 'react';
 import {
   type ApiError,
   type Booking,
-  createBooking,
   type FamilyMember,
   type ProviderDetail,
   type Schedule,
@@ -18,7 +17,6 @@ import {
 } from '../utils/appointmentDraft';
 import { type Attachments, useAttachments } from './useAttachments';
 import { useStoreBooking } from './useBooking';
-import { useCreateMutation } from './useCreateMutation';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import {
   type FreeSlotsQuery,
@@ -29,6 +27,7 @@ import {
 } from './useFreeSlots';
 import { useInvalidatePaths } from './useInvalidatePaths';
 import { type Steps, useSteps } from './useSteps';
+import { useSubmitBooking } from './useSubmitBooking';
 
 export type RequiredField = 'service' | 'schedule' | 'slot' | 'patient' | 'address' | 'attachments';
 
@@ -74,7 +73,7 @@ export function useAppointmentForm(
   const resetSlots = useResetSlots(provider.id);
   const invalidatePaths = useInvalidatePaths();
   const storeBooking = useStoreBooking();
-  const mutation = useCreateMutation(createBooking, {
+  const mutation = useSubmitBooking({
     onSuccess: booking => {
       storeBooking(booking);
       void invalidatePaths(SLOT_PATHS);

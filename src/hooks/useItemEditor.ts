@@ -4,6 +4,7 @@ import {
   type CatalogItem,
   createCatalogItem,
   type ItemKind,
+  updateCatalogItem,
   useDeleteCatalogItem,
   useUpdateCatalogItem,
 } from '../services/api';
@@ -33,14 +34,22 @@ export function useItemEditor(onDone: () => void): ItemEditor {
   }
 
   const saveOptions = { onSuccess: () => finishWrite(t('common.saved')) };
-  const creation = useCreateMutation(createCatalogItem, saveOptions);
+  const creation = useCreateMutation(
+    ({ kind, fields }: { kind: ItemKind; fields: ItemFields }, options) =>
+      createCatalogItem({ ...fields, kind }, options),
+    {
+      ...saveOptions,
+      reconcile: (stored, { fields }) =>
+        updateCatalogItem(stored.id, pickChangedFields(stored, fields)),
+    },
+  );
   const update = useUpdateCatalogItem({ mutation: saveOptions });
   const deletion = useDeleteCatalogItem({
     mutation: { onSuccess: () => finishWrite(t('catalog.deleted')) },
   });
 
   return {
-    createItem: (kind, fields) => creation.mutate({ ...fields, kind }),
+    createItem: (kind, fields) => creation.mutate({ kind, fields }),
     updateItem: (item, fields) =>
       update.mutate({ id: item.id, data: pickChangedFields(item, fields) }),
     async deleteItem({ id, name }) {

@@ -1,17 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { useAlerts } from '../contexts/AlertContext';
-import {
-  type ApiError,
-  type Booking,
-  type BookingInput,
-  createBooking,
-  hasErrorCode,
-} from '../services/api';
-import { useAppDispatch } from '../store';
-import { cartCleared } from '../store/cartSlice';
+import { type ApiError, type Booking, type BookingInput, hasErrorCode } from '../services/api';
+import type { RootState } from '../store';
+import { cartAttemptsSet, cartCleared } from '../store/cartSlice';
 import { useStoreBooking } from './useBooking';
-import { useCreateMutation } from './useCreateMutation';
+import { useSubmitBooking } from './useSubmitBooking';
 import { useFormatter } from './useFormatter';
 
 const CONFLICT_STATUS = 409;
@@ -32,14 +27,19 @@ export function usePlaceOrder({
   const { t } = useTranslation();
   const { confirm } = useAlerts();
   const { formatMoney } = useFormatter();
-  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const storeBooking = useStoreBooking();
 
-  const mutation = useCreateMutation<OrderInput, Booking>(createBooking, {
+  const mutation = useSubmitBooking<OrderInput>({
+    // The cart outlives this screen and a restart, so its unanswered attempts must too.
+    attemptStorage: {
+      getAttempts: () => store.getState().cart.attempts ?? [],
+      setAttempts: attempts => store.dispatch(cartAttemptsSet(attempts)),
+    },
     onSuccess(booking) {
       storeBooking(booking);
       onPlaced(booking.id);
-      dispatch(cartCleared());
+      store.dispatch(cartCleared());
     },
     onError(error, input) {
       if (error.status === CONFLICT_STATUS || error.code === 'prescription_required') {

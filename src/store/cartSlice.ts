@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OrderLine, Seller } from '../services/api';
+import type { CreateAttempt } from '../services/api/createAttempts';
 import { signedOut } from './authSlice';
 
 export type CartSeller = Pick<Seller, 'id' | 'name' | 'category'>;
@@ -11,6 +12,8 @@ export interface CartState {
   /** Null while the cart is empty. */
   seller: CartSeller | null;
   lines: CartLine[];
+  /** The submissions of this cart that got no answer. */
+  attempts?: CreateAttempt[];
 }
 
 const initialState: CartState = { seller: null, lines: [] };
@@ -44,6 +47,9 @@ export const cartSlice = createSlice({
         }
       }
     },
+    cartAttemptsSet(state, { payload: attempts }: PayloadAction<CreateAttempt[]>) {
+      state.attempts = attempts;
+    },
     cartCleared: () => initialState,
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
@@ -54,5 +60,6 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { cartLinesSet, cartLineRemoved, cartRepriced, cartCleared } = cartSlice.actions;
+export const { cartLinesSet, cartLineRemoved, cartRepriced, cartAttemptsSet, cartCleared } =
+  cartSlice.actions;
 export const { selectCartLineCount, selectCartQuantity } = cartSlice.selectors;

@@ -58,6 +58,7 @@ export function FamilyMemberSheet({
     (input, options) =>
       member ? updateFamilyMember(member.id, input) : createFamilyMember(input, options),
     {
+      reconcile: ({ id }, input) => updateFamilyMember(id, input),
       async onSuccess(savedMember) {
         await invalidatePaths(['/me/family-members']);
         onSaved?.(savedMember);

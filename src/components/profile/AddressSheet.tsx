@@ -48,6 +48,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactElem
     (input, options) =>
       address ? updateAddress(address.id, input) : createAddress(input, options),
     {
+      reconcile: ({ id }, input) => updateAddress(id, input),
       async onSuccess() {
         await invalidatePaths(['/me/addresses']);
         onClose();

@@ -45,6 +45,7 @@ export function ReportSheet({
         ? updateReport(report.id, input)
         : createReport({ ...input, providerId, driverId }, options),
     {
+      reconcile: ({ id }, input) => updateReport(id, input),
       async onSuccess() {
         await invalidatePaths(['/me/reports']);
         showToast(t('review.report.sent'));

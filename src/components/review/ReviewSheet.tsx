@@ -46,6 +46,7 @@ export function ReviewSheet({
     (input, options) =>
       review ? updateReview(bookingId, input) : createReview(bookingId, input, options),
     {
+      reconcile: (_stored, input) => updateReview(bookingId, input),
       async onSuccess() {
         await invalidatePaths(REVIEW_PATHS);
         showToast(t(review ? 'common.saved' : 'review.sent'));

@@ -6,7 +6,7 @@ import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { SCHEDULE_PATHS } from '../../hooks/useScheduleWrites';
 import { useZodForm } from '../../hooks/useZodForm';
-import { createBlockedTime, type Schedule } from '../../services/api';
+import { createBlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 import { blockedTimeSchema } from '../../utils/scheduleForms';
 import { DateTimeField, FormTextField, Row, Stack, SwitchRow } from '../common';
@@ -47,6 +47,11 @@ export function BlockTimeSheet({
     reason: '',
   });
   const mutation = useCreateMutation(createBlockedTime, {
+    // A blocked time has no update route.
+    async reconcile({ blockedTime }, input, options) {
+      await deleteBlockedTime(blockedTime.id);
+      return createBlockedTime(input, options);
+    },
     onSuccess: async ({ conflicts }) => {
       await invalidatePaths(SCHEDULE_PATHS);
       if (conflicts.length === 0) {

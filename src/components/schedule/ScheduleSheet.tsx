@@ -32,6 +32,7 @@ export function ScheduleSheet({ schedule, onSaved, onClose }: ScheduleSheetProps
     (input, options) =>
       schedule ? updateSchedule(schedule.id, input) : createSchedule(input, options),
     {
+      reconcile: ({ id }, input) => updateSchedule(id, input),
       onSuccess: saved => {
         storeSchedule(saved);
         onSaved?.(saved);

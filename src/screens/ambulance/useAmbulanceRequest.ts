@@ -2,13 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { QueryState } from '../../components/common';
 import { createLocationChoice } from '../../components/location/locationChoice';
 import { useUser } from '../../contexts/UserContext';
-import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { type PositionStatus, useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import {
   type AmbulanceAvailability,
   type Booking,
-  createBooking,
   type Destination,
   type Place,
   useGetAmbulanceAvailability,
@@ -52,9 +51,9 @@ export function useAmbulanceRequest(
     { lat: place?.lat, lng: place?.lng, providerId },
     { query: { enabled: place !== undefined, gcTime: 0 } },
   );
-  const request = useCreateMutation(createBooking, { onSuccess });
+  const request = useSubmitBooking({ onSuccess });
 
-  // A default that loads between two attempts would change the Idempotency-Key and send a second ambulance.
+  // A default that loads between two attempts would count as an edit that the first one lacks.
   const wasSentWithoutDestination = !request.isIdle && !request.variables.destination;
   const nearestHospital = availability.data?.hospitals.map(toDestination).at(0);
   const [chosenDestination, setDestination] = useState<Destination>();

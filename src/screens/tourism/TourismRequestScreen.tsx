@@ -5,11 +5,11 @@ import { tourismRequestSchema } from '../../components/tourism/schemas';
 import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
 import { useAttachments } from '../../hooks/useAttachments';
 import { useStoreBooking } from '../../hooks/useBooking';
-import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/types';
-import { createBooking, useGetProvider } from '../../services/api';
+import { useGetProvider } from '../../services/api';
 
 export function TourismRequestScreen({
   navigation,
@@ -26,7 +26,7 @@ export function TourismRequestScreen({
     partySize: '1',
     notes: '',
   });
-  const mutation = useCreateMutation(createBooking, {
+  const mutation = useSubmitBooking({
     onSuccess(booking) {
       storeBooking(booking);
       navigation.replace('BookingSuccess', { bookingId: booking.id });
