@@ -3,7 +3,8 @@ import { scenarios } from '../../dev/scenarios';
 import { openScenario, saveScreenshot, test, waitForLayout } from './scenarioPage';
 
 const FONT_SCALE = 1.3;
-const TEXT_SELECTOR = 'div[dir=auto]';
+const TEXT_SELECTOR = ':is(div, h1)[dir=auto]';
+const VISIBLE_TEXT_SELECTOR = `${TEXT_SELECTOR}:not([aria-hidden=true] *):visible`;
 
 /** A browser has no font scale setting. Unlike a phone, this ignores maxFontSizeMultiplier. */
 async function enlargeText(page) {
@@ -20,25 +21,41 @@ async function enlargeText(page) {
 
 /** Returns the texts that extend beyond an ancestor, up to the nearest scroll view. */
 function listOverflowingTexts(page) {
-  return page
-    .locator(`${TEXT_SELECTOR}:not([aria-hidden=true] *):visible`)
-    .evaluateAll(elements => {
-      function overflowsAncestor(element) {
-        const box = element.getBoundingClientRect();
-        for (let parent = element.parentElement; parent; parent = parent.parentElement) {
-          const { overflow } = element.ownerDocument.defaultView.getComputedStyle(parent);
-          if (overflow.includes('auto')) {
-            return false;
-          }
-          const { right, bottom } = parent.getBoundingClientRect();
-          if (parent.offsetHeight > 0 && (box.right > right + 1 || box.bottom > bottom + 1)) {
-            return true;
-          }
+  return page.locator(VISIBLE_TEXT_SELECTOR).evaluateAll(elements => {
+    function overflowsAncestor(element) {
+      const box = element.getBoundingClientRect();
+      for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+        const { overflow } = element.ownerDocument.defaultView.getComputedStyle(parent);
+        if (overflow.includes('auto')) {
+          return false;
         }
-        return false;
+        const { right, bottom } = parent.getBoundingClientRect();
+        if (parent.offsetHeight > 0 && (box.right > right + 1 || box.bottom > bottom + 1)) {
+          return true;
+        }
       }
-      return elements.filter(overflowsAncestor).map(element => element.textContent);
-    });
+      return false;
+    }
+    return elements.filter(overflowsAncestor).map(element => element.textContent);
+  });
+}
+
+/** Returns the words that a line break splits because their box is too narrow. */
+function listSplitWords(page) {
+  return page.locator(VISIBLE_TEXT_SELECTOR).evaluateAll(elements =>
+    elements
+      .flatMap(element => [...element.childNodes].filter(node => node.nodeName === '#text'))
+      .flatMap(node =>
+        [...node.data.matchAll(/(?<!\S)[\p{L}’]+/gu)]
+          .filter(({ 0: word, index }) => {
+            const range = node.ownerDocument.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getClientRects().length > 1;
+          })
+          .map(([word]) => word),
+      ),
+  );
 }
 
 for (const scenario of scenarios) {
@@ -48,5 +65,6 @@ for (const scenario of scenarios) {
     await saveScreenshot(page, scenario, project.name);
 
     expect(await listOverflowingTexts(page)).toEqual([]);
+    expect(await listSplitWords(page)).toEqual([]);
   });
 }
