@@ -1,7 +1,7 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type Icon, PopIn, Touchable } from '../components/common';
+import { AppText, equalColumnStyle, type Icon, PopIn, Touchable } from '../components/common';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 
@@ -88,7 +88,14 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 7 },
+  tab: {
+    ...equalColumnStyle,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 9,
+    paddingBottom: 7,
+  },
   badge: {
     position: 'absolute',
     top: 3,

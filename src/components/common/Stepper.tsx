@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
+import { equalColumnStyle } from './layout';
 
 interface StepperProps {
   labels: string[];
@@ -46,7 +47,13 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
                 ]}
               />
             </View>
-            <AppText preset="caption" weight="SemiBold" color={color} align="center">
+            <AppText
+              preset="caption"
+              weight="SemiBold"
+              color={color}
+              align="center"
+              style={styles.label}
+            >
               {label}
             </AppText>
           </View>
@@ -58,7 +65,8 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', paddingBottom: spacing.gap },
-  step: { flex: 1, gap: 2 },
+  step: { ...equalColumnStyle, gap: 2 },
+  label: { paddingHorizontal: 2 },
   track: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   line: { flex: 1, height: 2, backgroundColor: colors.border },
   circle: {
