@@ -1546,8 +1546,15 @@ paths:
     get:
       operationId: listFleetDrivers
       tags: [ fleet ]
-      summary: List linked drivers and join requests
+      summary: List join requests, then the drivers on a job, online and offline
       x-access: provider
+      parameters:
+        - name: rideId
+          in: query
+          description: Lists only the driver of this running ride.
+          schema: { type: string, format: uuid }
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
       responses:
         '200':
           description: OK
@@ -3517,12 +3524,21 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         positionAt: { type: string, format: date-time }
         job: { $ref: '#/components/schemas/FleetJob' }
+    FleetCounts:
+      type: object
+      description: The confirmed drivers of the whole fleet. Each is in one count.
+      required: [ onJob, online, offline ]
+      properties:
+        onJob: { type: integer }
+        online: { type: integer }
+        offline: { type: integer }
     FleetDriverPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [ items, nextCursor, counts ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/FleetDriver' } }
         nextCursor: { type: string, nullable: true }
+        counts: { $ref: '#/components/schemas/FleetCounts' }
     UploadPurpose:
       type: string
       enum: [ license, prescription, attachment, profile ]

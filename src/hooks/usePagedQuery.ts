@@ -10,7 +10,11 @@ export type PagedQuery<ResultPage> = UseInfiniteQueryResult<InfiniteData<ResultP
 /** Reads a cursor-paginated route, for PagedList. */
 export function usePagedQuery<ResultPage extends Page<unknown>>({
   enabled,
+  refetchInterval,
   ...request
-}: PagedRequest<ResultPage> & { enabled?: boolean }): PagedQuery<ResultPage> {
-  return useInfiniteQuery({ ...toPagedQueryOptions(request), enabled });
+}: PagedRequest<ResultPage> & {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+}): PagedQuery<ResultPage> {
+  return useInfiniteQuery({ ...toPagedQueryOptions(request), enabled, refetchInterval });
 }

@@ -1,7 +1,10 @@
+import { getFleetStatus } from '../../../src/components/fleet/fleetStatus';
 import type {
   Driver,
   DriverInput,
+  FleetCounts,
   FleetDriver,
+  FleetDriverPage,
   FleetLinkRequest,
   Job,
   JobOffer,
@@ -79,6 +82,19 @@ function storeRideState(
   return { rideId: id, bookingId, state: body.state, driverLat: null, driverLng: null };
 }
 
+function listFleetDrivers({ query }: FakeRequest, { fleetDrivers }: FakeState): FleetDriverPage {
+  const countDrivers = (status: keyof FleetCounts): number =>
+    fleetDrivers.filter(driver => getFleetStatus(driver) === status).length;
+  return {
+    ...toPage(fleetDrivers.filter(({ job }) => !query.rideId || job?.rideId === query.rideId)),
+    counts: {
+      onJob: countDrivers('onJob'),
+      online: countDrivers('online'),
+      offline: countDrivers('offline'),
+    },
+  };
+}
+
 export const driverRoutes: FakeRoutes = {
   'GET /me/driver': (_, state): Driver => ({ ...state.ownDriver, ...state.user.driver }),
   'PUT /me/driver': ({ body }: FakeRequest<DriverInput>, state): Driver => {
@@ -111,7 +127,7 @@ export const driverRoutes: FakeRoutes = {
   'PATCH /rides/{id}/state': storeRideState,
   'GET /me/driver/jobs': ({ query }, state) =>
     toPage(query.tab === 'active' ? state.activeJobs : state.pastJobs),
-  'GET /me/provider/drivers': (_, state) => toPage(state.fleetDrivers),
+  'GET /me/provider/drivers': listFleetDrivers,
   'POST /me/provider/drivers/{id}/confirm': ({ id }, state) => {
     updateRecord(state.fleetDrivers, id, { linkStatus: 'confirmed' });
   },

@@ -90,6 +90,52 @@ func TestFleet_SeesAJobButNotAnotherProvidersBooking(t *testing.T) {
 	assert.Nil(t, job.BookingID)
 }
 
+// createMixedFleet returns an operator whose drivers are, in this order, requesting, on a job, online and offline.
+func createMixedFleet(server *apitest.Server) (*apitest.Provider, []api.ID) {
+	operator, offline := createFleet(server)
+	online, onJob := server.CreateOnlineDriver(taxi, 5), server.CreateOnlineDriver(taxi, 1)
+	online.JoinFleet(operator)
+	onJob.JoinFleet(operator)
+	onJob.DriveUntil(acceptBooking(submitDelivery(server)).rideID, api.RideStateAssigned)
+	requesting := server.CreateDriver(taxi)
+	requestLink(requesting, operator).RequireStatus(http.StatusOK)
+	return operator, []api.ID{requesting.DriverID, onJob.DriverID, online.DriverID, offline.DriverID}
+}
+
+func getDriverIDs(drivers []api.FleetDriver) []api.ID {
+	return lo.Map(drivers, func(driver api.FleetDriver, _ int) api.ID { return driver.ID })
+}
+
+func TestFleet_PagesFollowTheStatusOrder(t *testing.T) {
+	t.Parallel()
+	operator, expectedIDs := createMixedFleet(apitest.NewServer(t))
+
+	firstPage := apitest.Decode[api.FleetDriverPage](operator.Get("/me/provider/drivers?limit=2"))
+	secondPage := apitest.Decode[api.FleetDriverPage](operator.Get("/me/provider/drivers?cursor=" + *firstPage.NextCursor))
+
+	assert.Equal(t, expectedIDs[:2], getDriverIDs(firstPage.Items))
+	assert.Equal(t, expectedIDs[2:], getDriverIDs(secondPage.Items))
+}
+
+func TestFleet_CountsIncludeDriversBeyondThePage(t *testing.T) {
+	t.Parallel()
+	operator, _ := createMixedFleet(apitest.NewServer(t))
+
+	page := apitest.Decode[api.FleetDriverPage](operator.Get("/me/provider/drivers?limit=1"))
+
+	assert.Equal(t, api.FleetCounts{OnJob: 1, Online: 1, Offline: 1}, page.Counts)
+}
+
+func TestFleet_RideIDSelectsItsDriver(t *testing.T) {
+	t.Parallel()
+	operator, _ := createMixedFleet(apitest.NewServer(t))
+	onJob := listFleet(operator)[1]
+
+	page := apitest.Decode[api.FleetDriverPage](operator.Get("/me/provider/drivers?rideId=" + onJob.Job.RideID.String()))
+
+	assert.Equal(t, []api.ID{onJob.ID}, getDriverIDs(page.Items))
+}
+
 func TestFleet_RemovalEndsTheLinkAndNotifiesTheDriver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -42,8 +42,8 @@ func (h *Handler) ListJobs(ctx context.Context, request api.ListJobsRequestObjec
 	return api.ListJobs200JSONResponse(result), err
 }
 
-func (h *Handler) ListFleetDrivers(ctx context.Context, _ api.ListFleetDriversRequestObject) (api.ListFleetDriversResponseObject, error) {
-	result, err := h.Dispatch.ListFleetDrivers(ctx, auth.FromContext(ctx).ProviderID)
+func (h *Handler) ListFleetDrivers(ctx context.Context, request api.ListFleetDriversRequestObject) (api.ListFleetDriversResponseObject, error) {
+	result, err := h.Dispatch.ListFleetDrivers(ctx, auth.FromContext(ctx).ProviderID, request.Params)
 	return api.ListFleetDrivers200JSONResponse(result), err
 }
 

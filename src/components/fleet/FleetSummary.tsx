@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FleetDriver } from '../../services/api';
+import type { FleetCounts } from '../../services/api';
 import { tones } from '../../styles/theme';
 import { AppText, Card, Row, Stack } from '../common';
-import { filterByStatus, toneByFleetStatus } from './fleetStatus';
+import { toneByFleetStatus } from './fleetStatus';
 
 const COUNTED_STATUSES = ['onJob', 'online', 'offline'] as const;
 
-export function FleetSummary({ drivers }: { drivers: FleetDriver[] }): ReactElement {
+export function FleetSummary({ counts }: { counts: FleetCounts }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
@@ -19,7 +19,7 @@ export function FleetSummary({ drivers }: { drivers: FleetDriver[] }): ReactElem
               align="center"
               style={{ color: tones[toneByFleetStatus[status]].text }}
             >
-              {filterByStatus(drivers, status).length}
+              {counts[status]}
             </AppText>
             <AppText preset="caption" color="textSecondary" align="center">
               {t(`driver.fleet.status.${status}`)}

@@ -25,8 +25,8 @@ import { type FleetDriver, type FleetJob, useListFleetDrivers } from '../../serv
 
 export function FleetRideScreen({ route, navigation }: ScreenProps<'FleetRide'>): ReactElement {
   const { t } = useTranslation();
-  const query = useListFleetDrivers();
-  const driver = query.data?.items.find(({ job }) => job?.rideId === route.params.rideId);
+  const query = useListFleetDrivers({ rideId: route.params.rideId });
+  const driver = query.data?.items[0];
   const skeleton = (
     <View style={contentStyle}>
       <CardSkeleton cardCount={1} bodyHeight={160} />

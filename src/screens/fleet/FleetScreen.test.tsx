@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildFleetOwner } from '../../../dev/fake-api/fixtures/drivers';
 import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -21,6 +21,23 @@ it('removes a driver after a confirmation', async () => {
   await pressButton('Remove');
 
   await waitFor(() => expect(screen.queryByText('Liya Alemu')).toBeNull());
+});
+
+it('loads the next page at the end of the list', async () => {
+  await renderApp({
+    user,
+    prepare({ routes, state }) {
+      routes['GET /me/provider/drivers'] = ({ query }) => ({
+        items: query.cursor ? state.fleetDrivers.slice(2) : state.fleetDrivers.slice(0, 2),
+        nextCursor: query.cursor ? null : 'next',
+        counts: { onJob: 1, online: 1, offline: 1 },
+      });
+    },
+  });
+
+  fireEvent(await screen.findByText('Dawit Girma'), 'endReached');
+
+  expect(await screen.findByText('Yonas Kebede')).toBeOnTheScreen();
 });
 
 it("moves the driver's marker with ride:updated", async () => {

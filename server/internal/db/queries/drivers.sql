@@ -59,13 +59,32 @@ WHERE providers.id = @provider_id AND providers.status = 'verified' AND users.ro
 SELECT sqlc.embed(drivers), users.full_name, users.phone,
        positions.is_online, positions.lat, positions.lng, positions.reported_at,
        rides.id AS ride_id, rides.booking_id, rides.provider_id AS ride_provider_id, rides.purpose, rides.state,
-       rides.pickup_area, rides.drop_area
+       rides.pickup_area, rides.drop_area, ranking.status_rank::int AS status_rank
 FROM drivers
 JOIN users ON users.id = drivers.user_id
 LEFT JOIN driver_positions AS positions ON positions.driver_id = drivers.id
 LEFT JOIN rides ON rides.id = drivers.current_ride_id AND rides.driver_id = drivers.id
+CROSS JOIN LATERAL (
+    SELECT CASE
+        WHEN drivers.fleet_link_status = 'requested' THEN 1
+        WHEN rides.id IS NOT NULL THEN 2
+        WHEN positions.is_online AND positions.reported_at > @reported_after::timestamptz THEN 3
+        ELSE 4
+    END AS status_rank
+) AS ranking
 WHERE drivers.fleet_provider_id = @provider_id::uuid
-ORDER BY drivers.fleet_link_status, users.full_name, drivers.id;
+  AND (sqlc.narg(ride_id)::uuid IS NULL OR rides.id = sqlc.narg(ride_id))
+  AND (ranking.status_rank, users.full_name, drivers.id) > (@after_status_rank::int, @after_full_name::text, @after_id::uuid)
+ORDER BY ranking.status_rank, users.full_name, drivers.id
+LIMIT @row_limit::integer;
+
+-- name: CountFleetDrivers :one
+SELECT count(*)::int AS total, count(rides.id)::int AS on_job,
+       (count(*) FILTER (WHERE rides.id IS NULL AND positions.is_online AND positions.reported_at > @reported_after::timestamptz))::int AS online
+FROM drivers
+LEFT JOIN driver_positions AS positions ON positions.driver_id = drivers.id
+LEFT JOIN rides ON rides.id = drivers.current_ride_id AND rides.driver_id = drivers.id
+WHERE drivers.fleet_provider_id = @provider_id::uuid AND drivers.fleet_link_status = 'confirmed';
 
 -- name: ClaimNearestDriver :one
 -- The outer check of current_ride_id and status is the one that PostgreSQL repeats on the locked row.
