@@ -15,6 +15,7 @@ function fitRange(values: number[]): { start: number; span: number } {
 export function BrowserMap({
   pins,
   focusPoints,
+  topInset = 0,
   bottomInset = 0,
   onPinPress,
   onMapPress,
@@ -50,7 +51,7 @@ export function BrowserMap({
       <div
         className="map-pins"
         data-testid="map"
-        style={{ bottom: bottomInset }}
+        style={{ top: topInset, bottom: bottomInset }}
         onClick={handleMapClick}
       >
         {pins.map(pin => (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useServices } from '../../contexts/RuntimeContext';
@@ -9,6 +9,7 @@ import { MapMarker } from '../location/MapMarker';
 
 /** About 220 m. The camera follows a moving vehicle in such steps, so the user can pan in between. */
 const FOCUS_STEP_DEGREES = 0.002;
+const MIN_MAP_HEIGHT = 120;
 const RING_RADII = [56, 104, 156, 214];
 
 function snapToFocusStep({ lat, lng }: Coordinates): Coordinates {
@@ -34,24 +35,30 @@ export function VehicleMap({
   children,
 }: VehicleMapProps): ReactElement {
   const { MapView } = useServices();
+  const [overlayHeight, setOverlayHeight] = useState(0);
   const focusPoints = pins.length === 0 && defaultCenter ? [defaultCenter] : pins;
-  const map = MapView && focusPoints.length > 0 && (
-    <View style={StyleSheet.absoluteFill}>
-      <MapView
-        pins={pins}
-        focusPoints={focusPoints.map(snapToFocusStep)}
-        bottomInset={radii.sheet}
-      />
-    </View>
-  );
-  // Several pins spread to the map's edges, where the overlay would cover one.
-  const isMapBehindOverlay = pins.length <= 1;
   return (
     <View style={styles.area}>
-      {isMapBehindOverlay && map}
-      <View style={styles.overlay}>{children}</View>
-      {map ? (
-        <View style={styles.mapWindow}>{!isMapBehindOverlay && map}</View>
+      <View
+        style={styles.overlay}
+        onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+      {MapView && focusPoints.length > 0 ? (
+        <View
+          style={[
+            styles.map,
+            { marginTop: -overlayHeight, minHeight: overlayHeight + MIN_MAP_HEIGHT },
+          ]}
+        >
+          <MapView
+            pins={pins}
+            focusPoints={focusPoints.map(snapToFocusStep)}
+            topInset={overlayHeight}
+            bottomInset={radii.sheet}
+          />
+        </View>
       ) : (
         <View aria-hidden style={styles.drawing}>
           <VehicleRings vehicleType={vehicleType} />
@@ -78,7 +85,7 @@ function VehicleRings({ vehicleType }: { vehicleType: VehicleType }): ReactEleme
 const styles = StyleSheet.create({
   area: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.primaryTint },
   overlay: { zIndex: 1 },
-  mapWindow: { flexGrow: 1, minHeight: 120, pointerEvents: 'box-none' },
+  map: { flexGrow: 1 },
   drawing: {
     flexGrow: 1,
     minHeight: 56,

@@ -130,6 +130,8 @@ export interface MapViewProps {
   pins: MapPin[];
   /** The camera fits these points, at least one, and moves again only when their values change. */
   focusPoints: Coordinates[];
+  /** Height of a card that covers the top of the map. */
+  topInset?: number;
   /** Height of a panel that covers the bottom of the map. */
   bottomInset?: number;
   onPinPress?(pinId: string): void;

@@ -25,6 +25,14 @@ it('does not pad the map before it has loaded', () => {
   expect(screen.root.props.mapPadding).toBeUndefined();
 });
 
+it('pads the loaded map by its insets', () => {
+  renderMap({ topInset: 80, bottomInset: 20 });
+
+  finishLoading();
+
+  expect(screen.root.props.mapPadding).toMatchObject({ top: 80, bottom: 20 });
+});
+
 it('shows the neighbourhood of a single point', () => {
   const map = renderMap();
 

@@ -25,6 +25,7 @@ function fitRegion(points: Coordinates[]): Region {
 export function MapView({
   pins,
   focusPoints,
+  topInset = 0,
   bottomInset = 0,
   onPinPress,
   onMapPress,
@@ -33,7 +34,7 @@ export function MapView({
   const [isLoaded, setIsLoaded] = useState(false);
   const [height, setHeight] = useState(0);
   // Google Maps throws when it is padded before it has loaded, or moved while it has no visible area.
-  const isReady = isLoaded && height > bottomInset;
+  const isReady = isLoaded && height > topInset + bottomInset;
   const region = fitRegion(focusPoints);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
@@ -41,13 +42,13 @@ export function MapView({
     if (isReady) {
       map.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
-  }, [isReady, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [isReady, topInset, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <NativeMap
       ref={map}
       initialRegion={region}
-      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      mapPadding={isReady ? { top: topInset, right: 0, bottom: bottomInset, left: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
