@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { MenuRow } from './MenuRow';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Row } from './layout';
 import { Sheet } from './Sheet';
+import { TitleBlock } from './TitleBlock';
 
 const EMERGENCY_NUMBERS = [
   { service: 'redCross', phone: '907' },
@@ -19,14 +22,17 @@ export function EmergencyCallSheet({ onClose }: { onClose(): void }): ReactEleme
   return (
     <Sheet title={t('common.emergency.title')} onClose={onClose}>
       {EMERGENCY_NUMBERS.map(({ service, phone }) => (
-        <MenuRow
-          key={phone}
-          isDestructive
-          icon={Phone}
-          title={phone}
-          subtitle={t(`common.emergency.${service}`)}
-          onPress={() => callPhone(phone)}
-        />
+        <Card key={phone} onPress={() => callPhone(phone)}>
+          <Row>
+            <TitleBlock
+              preset="display"
+              color="danger"
+              title={phone}
+              subtitle={t(`common.emergency.${service}`)}
+            />
+            <IconTile icon={Phone} size={48} tone="failed" />
+          </Row>
+        </Card>
       ))}
       <AppText color="textSecondary" align="center">
         {t('common.emergency.hint')}

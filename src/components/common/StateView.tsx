@@ -12,7 +12,7 @@ import { Button } from './Button';
 import type { Icon } from './Icon';
 import { Illustration } from './Illustration';
 import { Stack } from './layout';
-import { PopIn, Pulse } from './motion';
+import { PopIn } from './motion';
 import type { LabeledAction } from './SectionHeader';
 
 const Container = styled.View`
@@ -33,26 +33,16 @@ export interface StateViewProps {
   message?: string;
   tone?: Tone;
   action?: LabeledAction;
-  /** Pulses the illustration. */
-  isInProgress?: boolean;
 }
 
 /** An empty, pending, success or failed state, centred in the free space. */
-export function StateView({
-  icon,
-  title,
-  message,
-  tone,
-  action,
-  isInProgress,
-}: StateViewProps): ReactElement {
+export function StateView({ icon, title, message, tone, action }: StateViewProps): ReactElement {
   useAnnouncement(title);
-  const Motion = isInProgress ? Pulse : PopIn;
   return (
     <Container>
-      <Motion>
+      <PopIn>
         <Illustration icon={icon} tone={tone} />
-      </Motion>
+      </PopIn>
       <Stack $gap={4}>
         <AppText role="heading" preset="title" align="center">
           {title}

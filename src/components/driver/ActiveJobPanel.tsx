@@ -29,10 +29,10 @@ export function ActiveJobPanel({ job, notices }: { job: Job; notices: ReactNode 
     <MapPanel footer={<NextStepButton key={job.state} job={job} />}>
       <NextStopRow job={job} />
       {notices}
-      {nextStop.isApproximate && <Notice tone="waiting" message={t('driver.job.approximate')} />}
       {job.patientCondition ? (
         <Notice tone="failed" icon={HeartPulse} message={job.patientCondition} />
       ) : null}
+      {nextStop.isApproximate && <Notice tone="waiting" message={t('driver.job.approximate')} />}
       <RouteStops
         pickup={toRouteStop(job.pickup?.text, pickupArea)}
         drop={toRouteStop(

@@ -13,6 +13,7 @@ import type { BookingWithRide } from '../../utils/rideStatus';
 import { Band, Button, EmergencyCallButton, ErrorNotice, Row, Stack, TitleBlock } from '../common';
 import { AnyOperatorButton } from './AnyOperatorButton';
 import { CallButton } from './CallButton';
+import { useOpenBookingDetail } from './useOpenBookingDetail';
 
 /** Every way forward after a ride has failed. Render it while the booking allows retry_ride. */
 export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactElement {
@@ -59,7 +60,7 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
 
 function SwitchToPickupButton({ order }: { order: Booking }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openDetail = useOpenBookingDetail(order.id);
   const { formatMoney } = useFormatter();
   const { confirm, showError } = useAlerts();
   const storeBooking = useStoreBooking();
@@ -68,7 +69,7 @@ function SwitchToPickupButton({ order }: { order: Booking }): ReactElement {
       onError: showError,
       onSuccess: switched => {
         storeBooking(switched);
-        navigation.navigate('BookingDetail', { bookingId: order.id }, { pop: true });
+        openDetail();
       },
     },
   });

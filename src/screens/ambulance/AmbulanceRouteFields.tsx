@@ -6,6 +6,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Button,
   Card,
   Divider,
   Notice,
@@ -79,13 +80,10 @@ export function AmbulanceRouteFields({
         />
       ) : (
         <>
-          {error ? (
-            <Notice
-              tone="failed"
-              message={error}
-              action={{ label: t('location.choose'), onPress: openPickupSheet }}
-            />
-          ) : null}
+          {error ? <Notice tone="failed" message={error} /> : null}
+          {(positionStatus === 'denied' || positionStatus === 'unavailable') && (
+            <Button icon={MapPin} label={t('location.choose')} onPress={openPickupSheet} />
+          )}
           {positionStatus === 'denied' && <PermissionNotice permission="location" />}
           {positionStatus === 'unavailable' && (
             <Notice tone="waiting" message={t('location.unavailable')} />

@@ -65,7 +65,14 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
       header={<Header title={t(`ride.request.${purpose}`)} />}
       footer={
         <>
+          <ErrorNotice error={estimate.error} onRetry={estimate.refetch} />
           <ErrorNotice error={request.error} onRetry={submitRequest} />
+          {estimate.isLoading && (
+            <Skeleton>
+              <SkeletonBlock $height={50} />
+            </Skeleton>
+          )}
+          {estimate.data && <Fare estimate={estimate.data} />}
           <Button
             label={t('ride.request.submit')}
             isDisabled={!estimate.data}
@@ -89,14 +96,7 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
               value={scheduledAt}
               onChange={setScheduledAt}
             />
-            {!place && <Notice message={t('ride.request.choosePlace')} />}
-            {estimate.isLoading && (
-              <Skeleton>
-                <SkeletonBlock $height={50} />
-              </Skeleton>
-            )}
-            <ErrorNotice error={estimate.error} onRetry={estimate.refetch} />
-            {estimate.data && <Fare estimate={estimate.data} />}
+            <Notice message={t(place ? 'ride.request.payment' : 'ride.request.choosePlace')} />
           </>
         )}
       </QueryContent>
@@ -130,18 +130,13 @@ function Fare({ estimate }: { estimate: RideEstimate }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatter();
   return (
-    <>
-      <Band accessible $spread>
-        <AppText preset="label">
-          {t('ride.fareWithDistance', { distance: formatDistance(estimate.distanceKm) })}
-        </AppText>
-        <AppText preset="title" color="primary">
-          {formatMoney(estimate.fare)}
-        </AppText>
-      </Band>
-      <AppText preset="caption" color="textSecondary">
-        {t('ride.request.payment')}
+    <Band accessible $spread>
+      <AppText preset="label">
+        {t('ride.fareWithDistance', { distance: formatDistance(estimate.distanceKm) })}
       </AppText>
-    </>
+      <AppText preset="title" color="primary">
+        {formatMoney(estimate.fare)}
+      </AppText>
+    </Band>
   );
 }

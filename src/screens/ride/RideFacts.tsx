@@ -1,9 +1,8 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Band, IconTile, Row, TitleBlock } from '../../components/common';
+import { AppText, Band, IconTile, Row, Stack, Tag } from '../../components/common';
 import { CallButton } from '../../components/ride/CallButton';
-import { formatVehicle } from '../../components/ride/formatVehicle';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Ride } from '../../services/api';
@@ -13,11 +12,17 @@ export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | 
   if (!driver) {
     return null;
   }
-  const { name, phone } = driver;
+  const { name, phone, vehicleDescription, plateNumber } = driver;
   return (
     <Row>
       <IconTile icon={UserRound} size={48} />
-      <TitleBlock title={name} subtitle={formatVehicle(driver)} />
+      <Stack $fill $gap={0}>
+        <AppText preset="heading">{name}</AppText>
+        <Row $wrap $gap={6}>
+          <AppText color="textSecondary">{vehicleDescription}</AppText>
+          <Tag label={plateNumber} tone="neutral" />
+        </Row>
+      </Stack>
       {phone ? <CallButton isPrimary name={name} phone={phone} /> : null}
     </Row>
   );

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton, type QueryState } from '../../components/common';
+import { useOpenBookingDetail } from '../../components/ride/useOpenBookingDetail';
 import type { BookingWithRide } from '../../utils/rideStatus';
 
 export interface RideViewProps {
@@ -12,9 +12,7 @@ export interface RideViewProps {
 
 export function RideHeader({ booking }: { booking: BookingWithRide }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openDetail = (): void =>
-    navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true });
+  const openDetail = useOpenBookingDetail(booking.id);
   return (
     <Header
       title={t(`ride.purpose.${booking.ride.purpose}`)}

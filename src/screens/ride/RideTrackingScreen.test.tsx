@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
 import {
   buildAmbulanceRequest,
@@ -65,6 +65,23 @@ it('names the stops on a phone without a map', async () => {
   await renderDelivery({ hasMap: false });
 
   expect(screen.getByText('Gerji, behind the school')).toBeOnTheScreen();
+});
+
+it('shows the pickup and the destination on the map during the search', async () => {
+  await renderApp(createRideSetup(buildAmbulanceRequest()));
+
+  expect(await screen.findByLabelText('pin: Pickup')).toBeOnTheScreen();
+  expect(screen.getByLabelText('pin: Destination')).toBeOnTheScreen();
+});
+
+it('leads from a delivered ride to its booking', async () => {
+  await renderApp(
+    createRideSetup(buildOrder({ state: 'completed', ride: buildRide({ state: 'delivered' }) })),
+  );
+
+  fireEvent.press(await screen.findByText('View details'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('BookingDetail'));
 });
 
 it('offers another driver once positions have stopped', async () => {

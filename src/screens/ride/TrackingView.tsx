@@ -4,7 +4,7 @@ import { Divider, EmergencyCallButton, Notice, Screen, Stack } from '../../compo
 import { MapPanel } from '../../components/ride/MapPanel';
 import { RideStepper } from '../../components/ride/RideStepper';
 import { TrackingTitle } from '../../components/ride/TrackingTitle';
-import { type DriverPosition, useDriverPosition } from '../../components/ride/useDriverPosition';
+import { useDriverPosition } from '../../components/ride/useDriverPosition';
 import { useRideSummary } from '../../components/ride/useRideSummary';
 import { VehicleMap } from '../../components/ride/VehicleMap';
 import { useAlerts } from '../../contexts/AlertContext';
@@ -12,12 +12,12 @@ import { useServices } from '../../contexts/RuntimeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { type Ride, useChangeRideState } from '../../services/api';
-import type { MapPin } from '../../services/platform/types';
+import { useChangeRideState } from '../../services/api';
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
+import { useRidePins } from './useRidePins';
 
 const NO_POSITION_REFETCH_MS = 30_000;
 
@@ -61,18 +61,6 @@ export function TrackingView({ booking, query }: RideViewProps): ReactElement {
         <CancelRideButton booking={booking} />
       </MapPanel>
     </Screen>
-  );
-}
-
-function useRidePins(ride: Ride, { driverLat, driverLng }: DriverPosition): MapPin[] {
-  const { t } = useTranslation();
-  const candidates = [
-    { kind: 'pickup', label: t('ride.pickup'), lat: ride.pickupLat, lng: ride.pickupLng },
-    { kind: 'destination', label: t('ride.destination'), lat: ride.dropLat, lng: ride.dropLng },
-    { kind: ride.type, label: t('ride.tracking.driver'), lat: driverLat, lng: driverLng },
-  ] as const;
-  return candidates.flatMap(({ kind, label, lat, lng }) =>
-    lat === null || lng === null ? [] : { id: kind, kind, label, lat, lng },
   );
 }
 

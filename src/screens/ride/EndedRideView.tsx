@@ -5,27 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, EmergencyCallButton, Screen, StateView } from '../../components/common';
 import { ReportSheet } from '../../components/report/ReportSheet';
 import { RideRecovery } from '../../components/ride/RideRecovery';
+import { useOpenBookingDetail } from '../../components/ride/useOpenBookingDetail';
 import { useRideSummary } from '../../components/ride/useRideSummary';
 import type { StackParams } from '../../routes/types';
-import { type BookingWithRide, canRetryRide, getRideStatus } from '../../utils/rideStatus';
-import { CancelRideButton } from './CancelRideButton';
+import { type BookingWithRide, canRetryRide } from '../../utils/rideStatus';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
 
-/** A ride that has no driver on the road: scheduled, searching, failed, cancelled or delivered. */
-export function RideStatusView({ booking, query }: RideViewProps): ReactElement {
+/** A ride that has failed, was cancelled or was delivered. */
+export function EndedRideView({ booking, query }: RideViewProps): ReactElement {
   const summary = useRideSummary(booking);
   const { ride } = booking;
   const isClient = booking.viewer === 'client';
-  const isSearching = ride.state === 'searching';
   return (
-    <Screen header={<RideHeader booking={booking} />} query={query} footer={renderActions(booking)}>
-      <StateView {...summary} isInProgress={getRideStatus(ride) === 'searching'} />
-      {(isSearching || ride.state === 'delivered') && (
+    <Screen
+      header={<RideHeader booking={booking} />}
+      query={query}
+      footer={<NextActions booking={booking} />}
+    >
+      <StateView {...summary} />
+      {ride.state === 'delivered' && (
         <Card>
+          <AmountDue booking={booking} />
           <DriverRow ride={ride} />
           <RideRoute ride={ride} />
-          <AmountDue booking={booking} />
         </Card>
       )}
       {isClient && ride.driverId && ride.driver ? (
@@ -35,29 +38,28 @@ export function RideStatusView({ booking, query }: RideViewProps): ReactElement 
   );
 }
 
-function renderActions(booking: BookingWithRide): ReactElement | null {
+function NextActions({ booking }: { booking: BookingWithRide }): ReactElement {
+  const { t } = useTranslation();
+  const openDetail = useOpenBookingDetail(booking.id);
   const { purpose, state } = booking.ride;
   if (canRetryRide(booking)) {
     return <RideRecovery booking={booking} />;
   }
-  if (booking.viewer !== 'client' || purpose === 'delivery' || state === 'delivered') {
-    return null;
+  if (booking.viewer === 'client' && purpose !== 'delivery' && state !== 'delivered') {
+    if (purpose === 'ambulance') {
+      return (
+        <>
+          <EmergencyCallButton />
+          <NewAmbulanceButton />
+        </>
+      );
+    }
+    const action = purpose === 'outbound' ? 'request_ride' : 'request_return_ride';
+    if (booking.allowedActions.includes(action)) {
+      return <NewRideButton bookingId={booking.id} purpose={purpose} />;
+    }
   }
-  if (purpose === 'ambulance') {
-    return (
-      <>
-        <EmergencyCallButton />
-        {state === 'searching' ? <CancelRideButton booking={booking} /> : <NewAmbulanceButton />}
-      </>
-    );
-  }
-  if (state === 'searching') {
-    return <CancelRideButton booking={booking} />;
-  }
-  const action = purpose === 'outbound' ? 'request_ride' : 'request_return_ride';
-  return booking.allowedActions.includes(action) ? (
-    <NewRideButton bookingId={booking.id} purpose={purpose} />
-  ) : null;
+  return <Button label={t('ride.viewBooking')} onPress={openDetail} />;
 }
 
 function NewAmbulanceButton(): ReactElement {

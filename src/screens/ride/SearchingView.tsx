@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import {
+  AppText,
+  EmergencyCallButton,
+  IconTile,
+  Pulse,
+  Row,
+  Screen,
+  Stack,
+} from '../../components/common';
+import { MapPanel } from '../../components/ride/MapPanel';
+import { useRideSummary } from '../../components/ride/useRideSummary';
+import { VehicleMap } from '../../components/ride/VehicleMap';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { isRideRunning } from '../../utils/rideStatus';
+import { CancelRideButton } from './CancelRideButton';
+import { AmountDue, RideRoute } from './RideFacts';
+import { RideHeader, type RideViewProps } from './RideHeader';
+import { useRidePins } from './useRidePins';
+
+/** A ride that has no driver yet: scheduled or searching. */
+export function SearchingView({ booking, query }: RideViewProps): ReactElement {
+  const { ride, viewer } = booking;
+  const { icon, title, message } = useRideSummary(booking);
+  const pins = useRidePins(ride, ride);
+  useAnnouncement(title);
+  const tile = <IconTile icon={icon} size={48} />;
+  return (
+    <Screen
+      isScrollable={false}
+      header={<RideHeader booking={booking} />}
+      query={query}
+      footer={viewer === 'client' && ride.purpose === 'ambulance' && <EmergencyCallButton />}
+    >
+      <VehicleMap vehicleType={ride.type} pins={pins} />
+      <MapPanel>
+        <Row>
+          {isRideRunning(ride) ? <Pulse>{tile}</Pulse> : tile}
+          <Stack $fill $gap={0}>
+            <AppText role="heading" preset="title">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{message}</AppText>
+          </Stack>
+        </Row>
+        <RideRoute ride={ride} />
+        <AmountDue booking={booking} />
+        <CancelRideButton booking={booking} />
+      </MapPanel>
+    </Screen>
+  );
+}
