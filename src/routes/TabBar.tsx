@@ -1,7 +1,7 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, equalColumnStyle, type Icon, PopIn, Touchable } from '../components/common';
+import { AppText, labeledColumnStyles, type Icon, PopIn, Touchable } from '../components/common';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 
@@ -62,6 +62,8 @@ function TabBar({
               preset="caption"
               weight="SemiBold"
               color={color}
+              align="center"
+              style={labeledColumnStyles.label}
               numberOfLines={1}
               maxFontSizeMultiplier={1.15}
             >
@@ -89,8 +91,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tab: {
-    ...equalColumnStyle,
-    paddingHorizontal: 2,
+    ...labeledColumnStyles.column,
+
     alignItems: 'center',
     gap: 2,
     paddingTop: 9,

@@ -48,6 +48,7 @@ export function Button({
       style={[
         styles.button,
         { flex, backgroundColor: colors[fill], borderColor: colors[border] },
+        flex !== undefined && styles.inRow,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
       ]}
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  inRow: { alignSelf: 'stretch' },
   compact: { minHeight: sizes.touchTarget },
   disabled: { opacity: 0.45 },
 });

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     borderWidth: 1,

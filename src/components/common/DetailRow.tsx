@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { colors } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import type { Icon } from './Icon';
-import { Row, Stack } from './layout';
-
-const Label = styled(Row)`
-  max-width: 55%;
-`;
+import { Row } from './layout';
 
 interface DetailRowProps {
   label: string;
@@ -17,14 +13,15 @@ interface DetailRowProps {
   icon?: Icon;
 }
 
+/** A label and its value, which moves under the label when one line cannot hold both. */
 export function DetailRow({ label, value, note, icon: LabelIcon }: DetailRowProps): ReactElement {
   return (
-    <Row accessible $align="flex-start">
-      <Label $gap={8}>
+    <View accessible style={styles.row}>
+      <Row $gap={8} style={styles.label}>
         {LabelIcon && <LabelIcon size={16} color={colors.primary} />}
         <AppText color="textSecondary">{label}</AppText>
-      </Label>
-      <Stack $fill $gap={0}>
+      </Row>
+      <View style={styles.value}>
         <AppText preset="label" align="right">
           {value}
         </AppText>
@@ -33,7 +30,13 @@ export function DetailRow({ label, value, note, icon: LabelIcon }: DetailRowProp
             {note}
           </AppText>
         ) : null}
-      </Stack>
-    </Row>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.gap },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

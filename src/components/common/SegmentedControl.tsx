@@ -53,9 +53,11 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    columnGap: 6,
     minHeight: sizes.touchTarget,
     padding: 4,
     borderWidth: 1,

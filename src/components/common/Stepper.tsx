@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
-import { equalColumnStyle } from './layout';
+import { labeledColumnStyles } from './layout';
 
 interface StepperProps {
   labels: string[];
@@ -52,7 +52,7 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
               weight="SemiBold"
               color={color}
               align="center"
-              style={styles.label}
+              style={labeledColumnStyles.label}
             >
               {label}
             </AppText>
@@ -65,8 +65,7 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', paddingBottom: spacing.gap },
-  step: { ...equalColumnStyle, gap: 2 },
-  label: { paddingHorizontal: 2 },
+  step: { ...labeledColumnStyles.column, gap: 2 },
   track: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   line: { flex: 1, height: 2, backgroundColor: colors.border },
   circle: {

@@ -4,7 +4,7 @@ import { radii, type Tone, tones } from '../../styles/theme';
 import { AppText } from './AppText';
 
 const Fill = styled.View<{ $tone: Tone }>`
-  max-width: 132px;
+  max-width: 168px;
   padding: 2px 8px;
   border-radius: ${radii.tag}px;
   background-color: ${({ $tone }) => tones[$tone].fill};

@@ -13,7 +13,7 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 const propsByKind = {
   text: {},
   name: { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false },
-  phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '09XX XXX XXX' },
+  phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '09X XXX XXXX' },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../styles/theme';
 import { AppText } from './AppText';
+import { labeledColumnStyles } from './layout';
 import type { ChoiceProps } from './SegmentedControl';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,12 @@ export function TopTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <AppText preset="label" align="center" color={isSelected ? 'primary' : 'textSecondary'}>
+            <AppText
+              preset="label"
+              align="center"
+              style={labeledColumnStyles.label}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -36,7 +42,7 @@ export function TopTabs<Value extends string>({
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
   tab: {
-    flex: 1,
+    ...labeledColumnStyles.column,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: 4,

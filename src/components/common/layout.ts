@@ -1,9 +1,12 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { colors, radii, spacing } from '../../styles/theme';
 
-/** For up to five columns of a row, which are equally wide until a label needs more. */
-export const equalColumnStyle: ViewStyle = { flexGrow: 1, flexShrink: 1, minWidth: '19%' };
+/** Columns of a row that are equally wide until a label needs more than its minWidth. */
+export const labeledColumnStyles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1 },
+  label: { minWidth: 56, maxWidth: '100%', paddingHorizontal: 1 },
+});
 
 /** A column. `$fill` takes the free space of its parent. */
 export const Stack = styled.View<{

@@ -67,7 +67,7 @@ function NextStopRow({ job }: { job: Job }): ReactElement {
       <TitleBlock
         preset="title"
         title={contact?.name ?? purpose}
-        subtitle={`${purpose} · ${job.reference}`}
+        subtitle={`${job.reference} · ${purpose}`}
       />
       {contact && <CallButton {...contact} />}
       {position && (
