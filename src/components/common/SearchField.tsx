@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlerts } from '../../contexts/AlertContext';
 import { colors } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -15,8 +16,18 @@ interface SearchFieldProps extends TextBoxProps {
   onChangeText(text: string): void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ onChangeText, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { showToast } = useAlerts();
+
+  function handleChangeText(text: string): void {
+    const characters = [...text];
+    if (characters.length > MAX_SEARCH_LENGTH) {
+      showToast(t('common.validation.tooLong', { limit: MAX_SEARCH_LENGTH }), 'error');
+    }
+    onChangeText(characters.slice(0, MAX_SEARCH_LENGTH).join(''));
+  }
+
   return (
     <TextBox
       role="searchbox"
@@ -25,7 +36,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       // The keyboard must not turn one drug's name into another's.
       autoCorrect={false}
       enterKeyHint="search"
-      maxLength={MAX_SEARCH_LENGTH}
+      onChangeText={handleChangeText}
       leading={<Search size={18} color={colors.textSecondary} />}
       trailing={
         props.value !== '' && (
@@ -33,7 +44,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
             icon={X}
             color="textSecondary"
             label={t('common.clear')}
-            onPress={() => props.onChangeText('')}
+            onPress={() => onChangeText('')}
           />
         )
       }

@@ -78,6 +78,14 @@ describe('provider results', () => {
     expect(api.listRequests(PROVIDER_ROUTE).map(({ query }) => query.q)).not.toContain('sel');
   });
 
+  it('names the limit when the text exceeds 100 characters', async () => {
+    await renderSearch();
+
+    await fillField('Search', 'a'.repeat(101));
+
+    expect(await screen.findByText('Use at most 100 characters')).toBeOnTheScreen();
+  });
+
   it('applies the filters of the sheet', async () => {
     const { api } = await renderSearch();
 
