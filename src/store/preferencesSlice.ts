@@ -3,6 +3,7 @@ import type { Language } from '../services/api';
 import type { Coordinates } from '../services/platform/types';
 import type { CalendarName } from '../utils/calendar';
 import type { ClockName } from '../utils/dateFormatter';
+import { LEAD_MINUTES_OPTIONS } from '../utils/reminders';
 import { signedOut, userLoaded } from './authSlice';
 
 /** Where searches start: the device's last position, a chosen area, or a typed city. */
@@ -28,7 +29,7 @@ const initialState: PreferencesState = {
   calendar: null,
   clock: null,
   searchOrigin: null,
-  reminderLeadMinutes: 60,
+  reminderLeadMinutes: LEAD_MINUTES_OPTIONS[0],
   isOnDuty: false,
 };
 

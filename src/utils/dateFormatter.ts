@@ -39,7 +39,7 @@ export interface DateFormatter {
   formatEthiopianTime(value: DateValue): string;
   /** "3:00 – 5:00 in the morning" or "3:00 in the morning – 8:00 in the afternoon" */
   formatEthiopianRange(start: DateValue, end: DateValue): string;
-  /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)". */
+  /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)", with no line break before "(". */
   formatTime(value: DateValue): string;
   /** "Today · 10:00" */
   formatDateTime(value: DateValue): string;
@@ -145,7 +145,7 @@ export function createDateFormatter(
     },
     formatTime: value =>
       clock === 'ethiopian'
-        ? `${formatter.formatEthiopianTime(value)} (${formatter.format24HourTime(value)})`
+        ? `${formatter.formatEthiopianTime(value)}\u00a0(${formatter.format24HourTime(value)})`
         : formatter.format24HourTime(value),
     formatDateTime: value =>
       `${formatter.formatRelativeDate(value)} · ${formatter.formatTime(value)}`,

@@ -5,6 +5,12 @@ const ID_PREFIX = 'reminder:';
 /** iOS keeps 64 scheduled notifications of an app, and Android limits its alarms too. */
 const MAX_REMINDER_COUNT = 50;
 
+/**
+ * From Android 12, an alarm fires up to 60 min late, so a shorter lead time could end after the visit starts.
+ * The first option is the default.
+ */
+export const LEAD_MINUTES_OPTIONS = [120, 180, 240];
+
 export type RemindedBooking = Pick<Booking, 'id' | 'state' | 'slotStart'>;
 
 export interface Reminder {

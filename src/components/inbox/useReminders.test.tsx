@@ -35,7 +35,7 @@ it('gives both clocks in Amharic', async () => {
     storedState: { preferences: { language: 'am' } },
   });
 
-  expect(listReminders()[0].body).toContain('ከጠዋቱ 4:00 (10:00)');
+  expect(listReminders()[0].body).toContain('ከጠዋቱ 4:00\u00a0(10:00)');
 });
 
 it('moves the reminders of a rescheduled appointment', async () => {
@@ -45,7 +45,7 @@ it('moves the reminders of a rescheduled appointment', async () => {
   await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'accepted' });
 
   await waitFor(() =>
-    expect(listTimestamps()).toEqual([getTimestamp(4, '14:00'), getTimestamp(5, '13:00')]),
+    expect(listTimestamps()).toEqual([getTimestamp(4, '14:00'), getTimestamp(5, '12:00')]),
   );
 });
 
@@ -69,7 +69,7 @@ it('follows a reschedule when the refetch after it fails', async () => {
   await pressButton('Move to this time');
 
   await waitFor(() =>
-    expect(listTimestamps()).toEqual([getTimestamp(1, '09:00'), getTimestamp(2, '08:00')]),
+    expect(listTimestamps()).toEqual([getTimestamp(1, '09:00'), getTimestamp(2, '07:00')]),
   );
 });
 
@@ -100,10 +100,10 @@ it('follows a lead time that is chosen offline', async () => {
   });
   await setNetworkMode('offline');
 
-  await pressByRole('radio', '2 h before');
+  await pressByRole('radio', '3 h before');
 
   await waitFor(() =>
-    expect(listTimestamps()).toEqual([getTimestamp(2, '10:00'), getTimestamp(3, '08:00')]),
+    expect(listTimestamps()).toEqual([getTimestamp(2, '10:00'), getTimestamp(3, '07:00')]),
   );
 });
 

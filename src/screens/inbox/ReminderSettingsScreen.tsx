@@ -21,8 +21,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { preferencesChanged } from '../../store/preferencesSlice';
-
-const LEAD_MINUTES_OPTIONS = [15, 30, 60, 120, 180];
+import { LEAD_MINUTES_OPTIONS } from '../../utils/reminders';
 
 export function ReminderSettingsScreen(): ReactElement {
   const { t } = useTranslation();
