@@ -66,8 +66,8 @@ export const searchScenarios: Scenario[] = [
   {
     name: 'search/home-origin-sheet',
     user,
-    storedState: { preferences: { searchOrigin: { kind: 'city', city: 'Adama' } } },
-    listPresses: () => ['Adama'],
+    storedState: { preferences: { searchOrigin: { kind: 'city', city: 'Wukro' } } },
+    listPresses: () => ['Wukro'],
   },
   { name: 'search/providers', ...doctorSearch, hasNetworkStates: true },
   { name: 'search/providers-map', ...doctorSearch, listPresses: t => [t('search.results.map')] },

@@ -20,14 +20,18 @@ export function findNearestArea(position: Coordinates): Area | undefined {
   return getDistance(nearest) <= MAX_AREA_DISTANCE_DEGREES ? nearest : undefined;
 }
 
-/** Returns the English name of the area's city. */
-export function getCityName(area: Area): string {
-  return area.en.replace(/^.*, /, '');
+/** Returns the area's name without its sub-city. */
+export function getCityName(area: Area, language: Language = 'en'): string {
+  return area[language].replace(/^.*[,፣] /, '');
 }
 
-/** Translates an area name from the API. An unknown name stays as it is. */
+/** Translates an area or city name from the API. An unknown name stays as it is. */
 export function translateAreaName(englishName: string, language: Language): string {
-  return areas.find(area => area.en === englishName)?.[language] ?? englishName;
+  const area = areas.find(entry => [entry.en, getCityName(entry)].includes(englishName));
+  if (!area) {
+    return englishName;
+  }
+  return area.en === englishName ? area[language] : getCityName(area, language);
 }
 
 export function searchAreas(text: string): Area[] {

@@ -68,10 +68,10 @@ export function listAddressLines(booking: Booking, language: Language): string[]
   if (kind === 'ambulance' || kind === 'tourism') {
     return [];
   }
-  const lines = isAtProvider(booking)
+  const [text, areaName] = isAtProvider(booking)
     ? [provider?.addressText, provider?.city]
-    : [address?.text, translateAreaName(address?.area ?? '', language)];
-  return lines.flatMap(line => line || []);
+    : [address?.text, address?.area];
+  return [text, translateAreaName(areaName ?? '', language)].flatMap(line => line || []);
 }
 
 /** Returns the total, or the quote for tourism. It is empty while a booking has no price. */

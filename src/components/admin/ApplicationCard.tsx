@@ -2,8 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCardAction } from '../../hooks/useCardAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Category, Driver, Provider, VerificationDecision } from '../../services/api';
 import { colors } from '../../styles/theme';
+import { translateAreaName } from '../../utils/areas';
 import { formatPhone } from '../../utils/phone';
 import {
   AppText,
@@ -45,12 +47,16 @@ export function ApplicationCard({
 }: ApplicationCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatter();
+  const language = useLanguage();
   const { city, licenseNo, licensePhotoUrl, phone, submittedAt } = decisionProps.application;
   return (
     <Card>
       <Row>
         <CategoryTile category={category} />
-        <TaggedTitle title={decisionProps.name} subtitle={`${kindName} · ${city}`}>
+        <TaggedTitle
+          title={decisionProps.name}
+          subtitle={`${kindName} · ${translateAreaName(city, language)}`}
+        >
           <Tag label={t('admin.verification.pending')} tone="waiting" />
         </TaggedTitle>
       </Row>

@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/UserContext';
 import type { AppointmentForm } from '../../hooks/useAppointmentForm';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
+import { translateAreaName } from '../../utils/areas';
 import { ValueBand } from '../booking/ValueBand';
 import { Card, DetailRow, Notice } from '../common';
 import { SlotBand } from './SlotBand';
@@ -40,11 +42,12 @@ function DraftDetails({ form }: { form: AppointmentForm }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const user = useUser();
+  const language = useLanguage();
   const { provider, draft, schedule, familyMember, attachments } = form;
   const place =
     draft.fulfilment === 'home'
       ? { value: t('appointment.atHome'), note: draft.location?.place.text }
-      : { value: provider.addressText, note: provider.city };
+      : { value: provider.addressText, note: translateAreaName(provider.city, language) };
   return (
     <>
       {schedule?.name ? (

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLanguage } from '../../hooks/useLanguage';
 import { type ProviderSummary, useSearchProviders } from '../../services/api';
+import { translateAreaName } from '../../utils/areas';
 import {
   AppText,
   Card,
@@ -40,6 +42,7 @@ export function ProviderPickerSheet({ onSelect, onClose }: ProviderPickerSheetPr
 
 function ProviderSearch({ onSelect }: Pick<ProviderPickerSheetProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const query = useSearchProviders(
@@ -53,7 +56,7 @@ function ProviderSearch({ onSelect }: Pick<ProviderPickerSheetProps, 'onSelect'>
         <CategoryTile category={provider.category} size={44} />
         <TitleBlock
           title={provider.name}
-          subtitle={`${t(`category.name.${provider.category}`)} · ${provider.city}`}
+          subtitle={`${t(`category.name.${provider.category}`)} · ${translateAreaName(provider.city, language)}`}
         />
       </Row>
     </Card>

@@ -4,10 +4,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCallPhone } from '../../hooks/useCallPhone';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { ProviderDetail } from '../../services/api';
 import { colors } from '../../styles/theme';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
+import { translateAreaName } from '../../utils/areas';
 import { AppText, Band, Button, Card, Row, Stack } from '../common';
 import { NextSlots } from '../search/NextSlots';
 import { ProviderOverview } from '../search/ProviderOverview';
@@ -16,6 +18,7 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
   const { t } = useTranslation();
   const callPhone = useCallPhone();
   const openMap = useOpenMap();
+  const language = useLanguage();
   const { specialties } = provider;
   const instantConfirmation = listBookableSchedules(provider).some(
     schedule => schedule.instantConfirmation,
@@ -33,7 +36,9 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
       <Band $gap={8}>
         <MapPin size={16} color={colors.primary} />
         <Stack $fill>
-          <AppText preset="label">{provider.addressText || provider.city}</AppText>
+          <AppText preset="label">
+            {provider.addressText || translateAreaName(provider.city, language)}
+          </AppText>
         </Stack>
       </Band>
       <Row $gap={8}>

@@ -6,12 +6,13 @@ import styled from 'styled-components/native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { type ColorName, colors, sizes } from '../../styles/theme';
-import { findNearestArea } from '../../utils/areas';
+import { findNearestArea, translateAreaName } from '../../utils/areas';
 import { AppText, Touchable } from '../common';
 
 // The negative margin keeps the 44 dp touch target from adding to the height of its line.
 const Container = styled(Touchable)`
   flex-shrink: 1;
+  max-width: 100%;
   flex-direction: row;
   align-items: center;
   gap: 4px;
@@ -27,7 +28,7 @@ function useOriginName(): string {
     return t(isLocating ? 'location.locating' : 'search.origin.choose');
   }
   if (origin.kind === 'city') {
-    return origin.city;
+    return translateAreaName(origin.city, language);
   }
   return findNearestArea(origin.position)?.[language] ?? t('location.current');
 }

@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
 import type { ProviderSummary } from '../../services/api';
 import { type ColorName, colors } from '../../styles/theme';
+import { translateAreaName } from '../../utils/areas';
 import { AppText, CategoryTile, type Icon, Row, Stack, Tag } from '../common';
 
 interface ProviderOverviewProps {
@@ -26,10 +28,13 @@ export function ProviderOverview({
 }: ProviderOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatter();
+  const language = useLanguage();
   const details = [
     t(`category.name.${provider.category}`),
     ...provider.specialties.slice(0, 1).map(specialty => t(`category.specialty.${specialty}`)),
-    provider.distanceKm === undefined ? provider.city : formatDistance(provider.distanceKm),
+    provider.distanceKm === undefined
+      ? translateAreaName(provider.city, language)
+      : formatDistance(provider.distanceKm),
   ];
   return (
     <Stack $gap={8}>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
+import { translateAreaName } from '../../utils/areas';
 import type { SellerStock } from '../../utils/searchResults';
 import { Card, CategoryTile, Divider, Notice, Row, TitleBlock, Touchable } from '../common';
 import { CatalogItemRow } from '../order/CatalogItemRow';
@@ -12,9 +14,12 @@ export const SellerCard = memo(({ seller, results }: Omit<SellerStock, 'id'>): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance } = useFormatter();
+  const language = useLanguage();
   const getOpenStateLabel = useOpenStateLabel();
   const location =
-    seller.distanceKm === undefined ? seller.city : formatDistance(seller.distanceKm);
+    seller.distanceKm === undefined
+      ? translateAreaName(seller.city, language)
+      : formatDistance(seller.distanceKm);
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('ProviderDetail', { providerId: seller.id })}>
