@@ -4,6 +4,7 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -14,7 +15,9 @@ import (
 )
 
 const (
-	connectTimeout = 5 * time.Second
+	// With pgxpool's default of one connection per core, the cores idle while connections wait for a reply or a commit.
+	defaultMaxConnections = 16
+	connectTimeout        = 5 * time.Second
 	// pgxpool pings an idle connection before it hands it out, by default without a timeout.
 	pingTimeout = 2 * time.Second
 )
@@ -30,6 +33,9 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultMaxConnections
 	}
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	poolConfig.PingTimeout = pingTimeout
