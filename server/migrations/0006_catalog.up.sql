@@ -24,4 +24,3 @@ CREATE TABLE catalog_items (
     active boolean NOT NULL DEFAULT true
 );
 CREATE INDEX catalog_items_provider ON catalog_items (provider_id, lower(name), id);
-CREATE INDEX catalog_items_name ON catalog_items (name_id, provider_id);

@@ -64,9 +64,14 @@ func (s *Service) Import(ctx context.Context, caller auth.Principal, input Impor
 
 // Export returns the caller's whole catalog as an XLSX workbook.
 func (s *Service) Export(ctx context.Context, caller auth.Principal) (*bytes.Buffer, error) {
-	rows, err := s.DB.ListAllCatalogItems(ctx, caller.ProviderID)
+	rows, err := s.DB.ListExportedCatalogItems(ctx, caller.ProviderID)
 	if err != nil {
 		return nil, err
 	}
-	return stocksheet.WriteXLSX(toAPIItems(rows))
+	return stocksheet.WriteXLSX(lo.Map(rows, func(row db.ListExportedCatalogItemsRow, _ int) api.CatalogItem {
+		return api.CatalogItem{
+			Name: row.Name, GenericName: row.GenericName, PackSize: row.PackSize, Unit: row.Unit,
+			Price: row.Price, Stock: row.Stock, PrescriptionOnly: row.PrescriptionOnly,
+		}
+	}))
 }

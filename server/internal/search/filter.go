@@ -46,6 +46,10 @@ func (f providerFilter) hasOrigin() bool {
 	return f.Lat != nil
 }
 
+func (f providerFilter) hasCity() bool {
+	return !f.hasOrigin() && strings.TrimSpace(lo.FromPtr(f.City)) != ""
+}
+
 // buildNationwideConditions selects the verified providers p that pass the filter, wherever they are.
 func (f providerFilter) buildNationwideConditions() conditions {
 	result := conditions{}.addPredicate("p.status = 'verified'", nil)
@@ -68,8 +72,8 @@ func (f providerFilter) buildConditions() conditions {
 	result := f.buildNationwideConditions().addArgs(pgx.NamedArgs{
 		"lat": f.Lat, "lng": f.Lng, "radius": lo.FromPtrOr(f.RadiusKm, defaultRadiusKm) * metresPerKm,
 	})
-	if city := strings.TrimSpace(lo.FromPtr(f.City)); city != "" && !f.hasOrigin() {
-		return result.addPredicate("p.city_key = @city_key", pgx.NamedArgs{"city_key": searchtext.ResolveCityKey(city)})
+	if f.hasCity() {
+		return result.addPredicate("p.city_key = @city_key", pgx.NamedArgs{"city_key": searchtext.ResolveCityKey(*f.City)})
 	}
 	return result
 }

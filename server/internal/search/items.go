@@ -33,13 +33,13 @@ func (s *Service) SearchItems(ctx context.Context, params api.SearchDrugsParams)
 		return api.DrugResultPage{}, err
 	}
 	rows, err := s.queryStock(ctx, stockQuery{
-		filter: filter, nameIDs: slices.Concat(match.directIDs, match.alternativeIDs), sort: lo.FromPtr(params.Sort), page: page,
+		filter: filter, nameIDs: slices.Concat(match.DirectIds, match.AlternativeIds), sort: lo.FromPtr(params.Sort), page: page,
 	})
 	if err != nil {
 		return api.DrugResultPage{}, err
 	}
 	if len(rows) == 0 && page.After == nil {
-		suggestions, err := s.suggestNames(ctx, params.Q, *filter.Category, match.directIDs)
+		suggestions, err := s.suggestNames(ctx, params.Q, *filter.Category, match.DirectIds)
 		return api.DrugResultPage{Items: []api.DrugResult{}, Suggestions: suggestions}, err
 	}
 	rows, nextCursor := pagination.Trim(page, rows, stockRow.getKey)
@@ -68,7 +68,7 @@ func (s *Service) buildItemResults(ctx context.Context, rows []stockRow, filter 
 	return lo.Map(rows, func(row stockRow, _ int) api.DrugResult {
 		return api.DrugResult{
 			Item:                 catalog.ToAPIItem(row.CatalogItem),
-			IsGenericAlternative: slices.Contains(match.alternativeIDs, row.NameID),
+			IsGenericAlternative: slices.Contains(match.AlternativeIds, row.NameID),
 			Provider: api.Seller{
 				ID:          row.ProviderID,
 				Name:        row.SellerName,

@@ -18,6 +18,12 @@ func createPharmacyWithDrugs(server *apitest.Server, names ...string) {
 	}
 }
 
+func copyItem(server *apitest.Server, item api.CatalogItem, copyCount int) {
+	server.ExecSQL(`INSERT INTO catalog_items (id, provider_id, name_id, name, kind, price, stock_updated_at)
+		SELECT gen_random_uuid(), provider_id, name_id, name, kind, price, stock_updated_at
+		FROM catalog_items, generate_series(1, $2::integer) WHERE id = $1`, item.ID, copyCount)
+}
+
 func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -78,10 +84,9 @@ func TestSearchDrugs_OrdersAndFiltersAcrossPages(t *testing.T) {
 func TestSearchDrugs_GivesTheSameResultsForACommonDrug(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	server.CreateProvider(api.CategoryMedWholesaler).CreateItem(api.CatalogItemInput{Kind: api.ItemKindProduct, Name: "Insulin"})
-	server.ExecSQL(`INSERT INTO catalog_items (id, provider_id, name_id, name, kind, price, stock_updated_at)
-		SELECT gen_random_uuid(), provider_id, name_id, name, kind, price, stock_updated_at
-		FROM catalog_items, generate_series(1, 6000)`)
+	// Offers count towards a common drug whatever their seller's status.
+	copyItem(server, server.CreateProvider(api.CategoryPharmacy).CreateItem(buildDrug("Insulin", "", 100)), 2000)
+	server.ExecSQL("UPDATE providers SET status = 'suspended'")
 
 	checkInsulinSearches(t, server)
 }
@@ -139,4 +144,36 @@ func TestSearchDrugs_RejectsACategoryThatSellsNothing(t *testing.T) {
 	t.Parallel()
 	apitest.NewServer(t).NewAnonymousClient().Get("/drugs/search?q=insulin&category=doctor").
 		RequireError(http.StatusBadRequest, "invalid_category")
+}
+
+func TestSearchDrugs_FollowsAChangeOfTheSeller(t *testing.T) {
+	t.Parallel()
+	for assignment, query := range map[string]string{
+		"lat = 11.59, lng = 37.39":       "lat=11.59&lng=37.39",
+		"city_key = 'elsewhere'":         "city=Elsewhere",
+		"category = 'pharma_wholesaler'": "category=pharma_wholesaler",
+	} {
+		t.Run(assignment, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			createPharmacyWithDrugs(server, "Insulin")
+
+			server.ExecSQL("UPDATE providers SET " + assignment)
+
+			assert.Equal(t, []string{"Insulin"}, listItemNames(server, query+"&q=insulin"))
+		})
+	}
+}
+
+func TestSearchDrugs_FindsTheCheapestOfACommonDrugThatCostsMoreThanMostItems(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	pharmacy := server.CreateProvider(api.CategoryPharmacy)
+	copyItem(server, pharmacy.CreateItem(buildDrug("Aspirin", "", 5)), 30_000)
+	copyItem(server, pharmacy.CreateItem(buildDrug("Insulin pen", "", 900)), 2000)
+	expected := pharmacy.CreateItem(buildDrug("Insulin", "", 300))
+
+	page := searchDrugs(server, "q=insulin&sort=cheapest")
+
+	assert.Equal(t, expected.ID, page.Items[0].Item.ID)
 }

@@ -15,8 +15,8 @@ const commonTextMatchCount = 1500
 type providerQuery struct {
 	filter providerFilter
 	// required and excluded are ignored when they cannot match.
-	required wordAlternatives
-	excluded wordAlternatives
+	required textMatch
+	excluded textMatch
 	after    *providerKey
 	rowLimit int
 }
@@ -26,20 +26,32 @@ func (s *Service) queryProviders(ctx context.Context, query providerQuery) ([]pr
 	if query.required.canMatch() {
 		textSQL, textArgs := query.buildTextPredicate()
 		matches := query.filter.buildNationwideConditions().addPredicate(textSQL, textArgs)
-		fromMatches := " FROM providers p" + matches.formatWhere()
-		matchCount, err := countRows(ctx, s.DB, fromMatches, matches.args, commonTextMatchCount)
-		switch {
-		case err != nil || matchCount == 0:
+		isCommon, err := s.isCommonText(ctx, query, matches)
+		if err != nil {
 			return nil, err
-		case matchCount < commonTextMatchCount:
-			source, where = isolateSubquery("SELECT *"+fromMatches), where.addArgs(textArgs)
-		default:
+		}
+		if isCommon {
 			where = where.addPredicate(asRowFilter(textSQL), textArgs)
+		} else {
+			source, where = isolateSubquery("SELECT * FROM providers p"+matches.formatWhere()), where.addArgs(textArgs)
 		}
 	}
 	buildStatement := lo.Ternary(query.filter.hasOrigin(), query.buildClosestStatement, query.buildByNameStatement)
 	statement, args := buildStatement(source, where)
 	return queryRows[providerRow](ctx, s.DB, statement, args, query.rowLimit)
+}
+
+// isCommonText reports whether matches selects commonTextMatchCount providers. It counts them only
+// where a common word meets a second condition.
+func (s *Service) isCommonText(ctx context.Context, query providerQuery, matches conditions) (bool, error) {
+	if lo.SomeBy(query.required, func(word wordMatch) bool { return word.ProviderCount < commonTextMatchCount }) {
+		return false, nil
+	}
+	if len(query.required) == 1 && !query.excluded.canMatch() && query.filter.Category == nil && !lo.FromPtr(query.filter.OpenNow) {
+		return true, nil
+	}
+	matchCount, err := countRows(ctx, s.DB, " FROM providers p"+matches.formatWhere(), matches.args, commonTextMatchCount)
+	return matchCount == commonTextMatchCount, err
 }
 
 func (q providerQuery) buildTextPredicate() (string, pgx.NamedArgs) {

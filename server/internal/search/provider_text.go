@@ -20,46 +20,56 @@ const (
 	minTwoEditLength    = 6
 )
 
-// wordAlternatives holds, for each query word, the tsquery operands that satisfy it.
-type wordAlternatives [][]string
+// wordMatch holds the tsquery operands that satisfy one query word. At most ProviderCount providers have one of them.
+type wordMatch struct {
+	Operands      []string
+	ProviderCount int
+}
 
-func (a wordAlternatives) canMatch() bool {
-	return len(a) > 0 && !slices.ContainsFunc(a, func(operands []string) bool { return len(operands) == 0 })
+func (m wordMatch) isEmpty() bool {
+	return len(m.Operands) == 0
+}
+
+// textMatch holds a wordMatch for each query word.
+type textMatch []wordMatch
+
+func (m textMatch) canMatch() bool {
+	return len(m) > 0 && !slices.ContainsFunc(m, wordMatch.isEmpty)
 }
 
 // formatQuery returns a tsquery that needs one operand of every word. Normalized words need no quoting.
-func (a wordAlternatives) formatQuery() string {
-	return strings.Join(lo.Map(a, func(operands []string, _ int) string {
-		return "(" + strings.Join(operands, " | ") + ")"
+func (m textMatch) formatQuery() string {
+	return strings.Join(lo.Map(m, func(word wordMatch, _ int) string {
+		return "(" + strings.Join(word.Operands, " | ") + ")"
 	}), " & ")
 }
 
 // completeWords matches each of words by prefix. It lists the completions where they are few,
 // because the nearest-neighbour index can only reject a row by a whole word.
-func (s *Service) completeWords(ctx context.Context, words []string) (wordAlternatives, error) {
-	completions, err := s.DB.ListSearchCompletions(ctx, db.ListSearchCompletionsParams{
+func (s *Service) completeWords(ctx context.Context, words []string) (textMatch, error) {
+	rows, err := s.DB.ListSearchCompletions(ctx, db.ListSearchCompletionsParams{
 		Words: words, MaxCharacter: string(unicode.MaxRune), WordLimit: maxCompletionCount + 1,
 	})
-	for index := range completions {
-		if len(completions[index]) > maxCompletionCount {
-			completions[index] = []string{words[index] + ":*"}
+	return lo.Map(rows, func(row db.ListSearchCompletionsRow, index int) wordMatch {
+		if len(row.Operands) > maxCompletionCount {
+			row.Operands = []string{words[index] + ":*"}
 		}
-	}
-	return completions, err
+		return wordMatch(row)
+	}), err
 }
 
 // addSimilarWords extends completions with the words that a typo explains. It returns nil when there is none.
-func (s *Service) addSimilarWords(ctx context.Context, words []string, completions wordAlternatives) (wordAlternatives, error) {
-	similarWords, err := s.DB.ListSearchSimilarWords(ctx, db.ListSearchSimilarWordsParams{
+func (s *Service) addSimilarWords(ctx context.Context, words []string, completions textMatch) (textMatch, error) {
+	rows, err := s.DB.ListSearchSimilarWords(ctx, db.ListSearchSimilarWordsParams{
 		Words:         words,
 		MaxEditCounts: lo.Map(words, func(word string, _ int) int { return getMaxEditCount(word) }),
 		WordLimit:     maxSimilarWordCount,
 	})
-	if err != nil || len(lo.Flatten(similarWords)) == 0 {
+	if err != nil || lo.EveryBy(rows, func(row db.ListSearchSimilarWordsRow) bool { return wordMatch(row).isEmpty() }) {
 		return nil, err
 	}
-	return lo.Map(similarWords, func(operands []string, index int) []string {
-		return slices.Concat(completions[index], operands)
+	return lo.Map(completions, func(exact wordMatch, index int) wordMatch {
+		return wordMatch{slices.Concat(exact.Operands, rows[index].Operands), exact.ProviderCount + rows[index].ProviderCount}
 	}), nil
 }
 

@@ -82,12 +82,14 @@ func TestSearchProviders_ListsOnlyLocalMatchesOfACommonWord(t *testing.T) {
 		SELECT owners.id, owners.id, category, name, license_no, lat, lng, city, address_text, phone, home_service, status,
 			submitted_at, search_words, city_key
 		FROM owners, providers`)
+	server.ExecSQL("UPDATE search_vocabulary SET provider_count = provider_count + 1500")
 	for distanceKm, name := range []string{"Selam B", "Tana", "Selam A"} {
 		createProvider(server, api.CategoryClinic, name, withDistanceKm(float64(distanceKm)))
 	}
 
 	assert.Equal(t, []string{"Selam B", "Selam A"}, listProviderNames(server, formatTextQuery("selam")+"&limit=1"))
 	assert.Equal(t, []string{"Selam A", "Selam B"}, listProviderNames(server, "city=Addis&q=selam&limit=1"))
+	assert.Equal(t, []string{"Selam A", "Selam B"}, listProviderNames(server, "city=Addis&q=selam&category=clinic&limit=1"))
 }
 
 func TestSearchProviders_MarksLookAlikes(t *testing.T) {

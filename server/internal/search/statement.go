@@ -19,8 +19,6 @@ const (
 	distanceSQL = "(p.location <-> (SELECT earth_point(@lat, @lng)))"
 	// boundingBoxSQL ends a nearest-neighbour scan that finds less than a page within the radius.
 	boundingBoxSQL = "p.location <@ (SELECT cube_enlarge(earth_point(@lat, @lng), @radius, 3))"
-	// withinRadiusSQL lets an index narrow the latitude. One degree of it is a little over 111 km.
-	withinRadiusSQL = distanceSQL + " <= @radius AND p.lat BETWEEN @lat - @radius / 111000 AND @lat + @radius / 111000"
 	// firstPageSQL follows an order that an index gives. An outer query then sorts the ties.
 	firstPageSQL = " FETCH FIRST (@row_limit::integer) ROWS WITH TIES"
 )

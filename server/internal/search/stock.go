@@ -6,13 +6,19 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/pagination"
 )
 
-const priceScale = 2
+const (
+	priceScale = 2
+	// commonOfferCount is the number of offers in the area from which a scan in result order fills a page sooner
+	// than sorting them all does.
+	commonOfferCount = 2000
+)
 
 // stockRow holds an item, sellerColumns and the seller's column that orders the results.
 type stockRow struct {
@@ -47,26 +53,37 @@ type stockQuery struct {
 	nameIDs []int64
 	sort    api.DrugSort
 	page    pagination.Request[stockKey]
-	// isCommon is true when the names have too many offers to read them all.
-	isCommon bool
 }
 
 func (s *Service) queryStock(ctx context.Context, query stockQuery) ([]stockRow, error) {
-	nameArgs := pgx.NamedArgs{"name_ids": query.nameIDs}
-	maxCount := lo.Ternary(query.sort == api.DrugSortCheapest, commonOfferCountByPrice, commonOfferCountBySeller)
-	offerCount, err := countRows(ctx, s.DB, fromOffersSQL, nameArgs, maxCount)
+	args, rowLimit := query.buildArgs(), query.page.RowLimit()
+	offerCount, err := countRows(ctx, s.DB, query.formatFromLocalOffers(), args, commonOfferCount)
 	if err != nil || offerCount == 0 {
 		return nil, err
 	}
-	query.isCommon = offerCount == maxCount
+	isCommon := offerCount == commonOfferCount
 
-	buildStatement := query.buildBySellerNameStatement
 	switch {
 	case query.sort == api.DrugSortCheapest:
-		buildStatement = query.buildCheapestStatement
+		if isCommon {
+			rows, err := queryRows[stockRow](ctx, s.DB, query.buildCheapestStatement(query.formatFromCheapOffers()), args, rowLimit)
+			if err != nil || len(rows) == rowLimit {
+				return rows, err
+			}
+		}
+		return queryRows[stockRow](ctx, s.DB, query.buildCheapestStatement(query.formatFromLocalOffers()), args, rowLimit)
 	case query.filter.hasOrigin():
-		buildStatement = query.buildClosestStatement
+		return queryRows[stockRow](ctx, s.DB, query.buildClosestStatement(isCommon), args, rowLimit)
+	default:
+		return queryRows[stockRow](ctx, s.DB, query.buildBySellerNameStatement(isCommon), args, rowLimit)
 	}
-	statement, args := buildStatement(query.filter.buildConditions().addArgs(nameArgs))
-	return queryRows[stockRow](ctx, s.DB, statement, args, query.page.RowLimit())
+}
+
+// buildArgs returns the arguments of every statement of q.
+func (q stockQuery) buildArgs() pgx.NamedArgs {
+	after := lo.FromPtr(q.page.After)
+	return q.filter.buildConditions().addArgs(pgx.NamedArgs{
+		"name_ids": q.nameIDs, "distance": after.Distance, "sort_name": after.SortName, "provider_id": after.ProviderID,
+		"price": decimal.New(after.PriceCents, -priceScale), "id": after.ID,
+	}).args
 }

@@ -1,83 +1,91 @@
 package search
 
-import (
-	"github.com/jackc/pgx/v5"
-	"github.com/shopspring/decimal"
-)
-
-// From these numbers of offers, starting at the sellers is faster than starting at the offers.
-// An order by seller reads the seller of every offer, and an order by price only until the page is full.
-const (
-	commonOfferCountBySeller = 1000
-	commonOfferCountByPrice  = 6000
-)
-
 // An offer is an item that is in stock. Its offerColumns come from an index alone.
 const (
 	offerColumns  = "i.id, i.provider_id, i.price"
 	sellerColumns = "p.name AS seller_name, p.city, p.lat, p.lng, p.home_service"
 	inStockSQL    = "i.active AND i.kind <> 'service' AND (i.stock IS NULL OR i.stock > 0)"
-	fromOffersSQL = " FROM catalog_items i WHERE i.name_id = ANY (@name_ids::bigint[]) AND " + inStockSQL
+	// hasNameSQL looks each offer up in a hash table of the names.
+	hasNameSQL = "coalesce(i.name_id IN (SELECT unnest(@name_ids::bigint[])), false)"
+	// offerDistanceSQL equals the distanceSQL of the offer's seller.
+	offerDistanceSQL = "(i.seller_location <-> (SELECT earth_point(@lat, @lng)))"
+	// latitudeRangeSQL contains the radius. One degree of latitude is a little over 111 km.
+	latitudeRangeSQL = "i.seller_lat BETWEEN @lat - @radius / 111000 AND @lat + @radius / 111000"
 )
 
-func (q stockQuery) buildClosestStatement(sellers conditions) (string, pgx.NamedArgs) {
-	where := q.addCursor(sellers, "("+distanceSQL+", p.id, i.price, i.id) > (@distance, @provider_id, @price, @id)").
-		addPredicate(boundingBoxSQL, nil)
-	selectSQL := selectOffers(distanceSQL+" AS distance", q.joinOffersAndSellers(), where)
-	const tieBreakers = "provider_id, price, id"
-	return addItemColumns(orderByDistance(selectSQL, tieBreakers), "distance") + " ORDER BY distance, " + tieBreakers, where.args
+// formatFromLocalOffers returns the FROM and WHERE clauses for all offers of the names in the search area.
+func (q stockQuery) formatFromLocalOffers() string {
+	where := q.addArea(conditions{}).addPredicate("i.name_id = ANY (@name_ids::bigint[]) AND i.seller_category = @category AND "+inStockSQL, nil)
+	if q.filter.hasOrigin() {
+		where = where.addPredicate(latitudeRangeSQL, nil)
+	}
+	return " FROM catalog_items i" + where.formatWhere()
 }
 
-func (q stockQuery) buildBySellerNameStatement(sellers conditions) (string, pgx.NamedArgs) {
-	where := q.addCursor(sellers, "(p.sort_name, p.id, i.price, i.id) > (@sort_name, @provider_id, @price, @id)")
-	pageSQL := selectOffers("p.sort_name", q.joinOffersAndSellers(), where) + " ORDER BY p.sort_name, p.id" + firstPageSQL
-	return addItemColumns(pageSQL, "sort_name") + " ORDER BY sort_name, provider_id, price, id LIMIT @row_limit::integer", where.args
+// formatFromCheapOffers is formatFromLocalOffers among the 30,000 cheapest offers of any name. They are read in order
+// of price, so a broad text fills its page at once, and the limit ends the scan for a drug that is never cheap.
+func (q stockQuery) formatFromCheapOffers() string {
+	return " FROM (SELECT " + offerColumns + ", name_id, seller_location, seller_city_key FROM catalog_items i" +
+		" WHERE i.seller_category = @category AND " + inStockSQL + " ORDER BY price FETCH FIRST 30000 ROWS WITH TIES) AS i" +
+		q.addArea(conditions{}).addPredicate(hasNameSQL, nil).formatWhere()
+}
+
+func (q stockQuery) addArea(where conditions) conditions {
+	switch {
+	case q.filter.hasOrigin():
+		return where.addPredicate(offerDistanceSQL+" <= @radius", nil)
+	case q.filter.hasCity():
+		return where.addPredicate("i.seller_city_key = @city_key", nil)
+	default:
+		return where
+	}
+}
+
+func (q stockQuery) buildClosestStatement(isCommon bool) string {
+	distance, tables := distanceSQL, joinOffersToSellers()
+	if !isCommon {
+		distance = "i.distance"
+		tables = joinSellersToOffers(", "+offerDistanceSQL+" AS distance", q.formatFromLocalOffers()+" ORDER BY distance")
+	}
+	where := q.buildPageConditions("("+distance+", i.provider_id, i.price, i.id) > (@distance, @provider_id, @price, @id)").
+		addPredicate(boundingBoxSQL, nil)
+	const tieBreakers = "provider_id, price, id"
+	pageSQL := orderByDistance(selectOffers(distance+" AS distance", tables, where), tieBreakers)
+	return addItemColumns(pageSQL, "distance") + " ORDER BY distance, " + tieBreakers
+}
+
+func (q stockQuery) buildBySellerNameStatement(isCommon bool) string {
+	tables := joinOffersToSellers()
+	if !isCommon {
+		tables = joinSellersToOffers("", q.formatFromLocalOffers())
+	}
+	where := q.buildPageConditions("(p.sort_name, p.id, i.price, i.id) > (@sort_name, @provider_id, @price, @id)")
+	pageSQL := selectOffers("p.sort_name", tables, where) + " ORDER BY p.sort_name, p.id" + firstPageSQL
+	return addItemColumns(pageSQL, "sort_name") + " ORDER BY sort_name, provider_id, price, id LIMIT @row_limit::integer"
 }
 
 // buildCheapestStatement puts the closest first among equal prices.
-func (q stockQuery) buildCheapestStatement(sellers conditions) (string, pgx.NamedArgs) {
+func (q stockQuery) buildCheapestStatement(fromOffersSQL string) string {
 	distance := "0::float8"
 	if q.filter.hasOrigin() {
-		distance = distanceSQL
-		sellers = sellers.addPredicate(withinRadiusSQL, nil)
+		distance = offerDistanceSQL
 	}
-	offersSQL := "SELECT " + offerColumns + fromOffersSQL
-	if q.isCommon {
-		offersSQL = q.selectCheapestPerName(sellers, distance)
-	}
-	where := q.addCursor(sellers, "(i.price, "+distance+", i.id) > (@price, @distance, @id)")
-	pageSQL := selectOffers(distance+" AS distance", joinSellers(offersSQL+" ORDER BY price"), where) + " ORDER BY price" + firstPageSQL
-	return addItemColumns(pageSQL, "distance") + " ORDER BY price, distance, id LIMIT @row_limit::integer", where.args
+	const orderSQL = " ORDER BY price, distance, id"
+	tables := joinSellersToOffers(", "+distance+" AS distance", fromOffersSQL+orderSQL)
+	where := q.buildPageConditions("(i.price, i.distance, i.id) > (@price, @distance, @id)")
+	return addItemColumns(selectOffers("i.distance", tables, where)+orderSQL+" LIMIT @row_limit::integer", "distance") + orderSQL
 }
 
-// selectCheapestPerName reads the cheapest offer of each name, and then one page for each of the names that lead.
-// No other name can be on the page. The sellers are a hash table for all names.
-func (q stockQuery) selectCheapestPerName(sellers conditions, distance string) string {
-	offers := conditions{}.
-		addPredicate("i.name_id = matched_name_id AND "+inStockSQL, nil).
-		addPredicate(asRowFilter("i.provider_id IN (TABLE sellers)"), nil)
-	offers = q.addCursor(offers, "i.price >= @price AND (i.price > @price OR "+
-		"((SELECT "+distance+" FROM providers p WHERE p.id = i.provider_id), i.id) > (@distance, @id))")
-	offersOfNameSQL := "SELECT " + offerColumns + " FROM catalog_items i" + offers.formatWhere() + " ORDER BY price"
-	return `WITH sellers AS (SELECT p.id FROM providers p` + sellers.formatWhere() + `), leading_names AS (
-		SELECT matched_name_id FROM unnest(@name_ids::bigint[]) AS matched_name_id
-		CROSS JOIN LATERAL (` + offersOfNameSQL + ` LIMIT 1) AS cheapest ORDER BY price` + firstPageSQL + `
-	)
-	SELECT offer.* FROM leading_names CROSS JOIN LATERAL (` + offersOfNameSQL + firstPageSQL + `) AS offer`
-}
-
-// joinOffersAndSellers returns the offers i with their sellers p. For common names it visits the sellers in
-// result order until the page is full.
-func (q stockQuery) joinOffersAndSellers() string {
-	if !q.isCommon {
-		return joinSellers("SELECT " + offerColumns + fromOffersSQL)
-	}
+// joinOffersToSellers returns the sellers p with their offers i, so that the sellers can be visited in result order.
+func joinOffersToSellers() string {
 	return "providers p CROSS JOIN LATERAL " + isolateSubquery("SELECT "+offerColumns+" FROM catalog_items i"+
-		" WHERE i.provider_id = p.id AND "+inStockSQL+" AND "+asRowFilter("i.name_id IN (SELECT unnest(@name_ids::bigint[]))")) + " i"
+		" WHERE i.provider_id = p.id AND "+inStockSQL+" AND "+hasNameSQL) + " i"
 }
 
-func joinSellers(offersSQL string) string {
-	return isolateSubquery(offersSQL) + " i CROSS JOIN LATERAL " + isolateSubquery("SELECT * FROM providers WHERE id = i.provider_id") + " p"
+// joinSellersToOffers returns the offers i with their sellers p. Ordered offers need sellers only until the page is full.
+func joinSellersToOffers(extraColumns, fromOffersSQL string) string {
+	return isolateSubquery("SELECT "+offerColumns+extraColumns+fromOffersSQL) + " i CROSS JOIN LATERAL " +
+		isolateSubquery("SELECT * FROM providers WHERE id = i.provider_id") + " p"
 }
 
 func selectOffers(orderColumn, tables string, where conditions) string {
@@ -90,14 +98,10 @@ func addItemColumns(pageSQL, orderColumn string) string {
 		" FROM (" + pageSQL + ") AS page CROSS JOIN LATERAL " + isolateSubquery("SELECT * FROM catalog_items WHERE id = page.id") + " item"
 }
 
-// addCursor adds predicate, with the cursor's values, on every page but the first.
-func (q stockQuery) addCursor(where conditions, predicate string) conditions {
-	after := q.page.After
-	if after == nil {
-		return where
+// buildPageConditions selects the sellers p that pass the filter, and adds cursorPredicate on every page but the first.
+func (q stockQuery) buildPageConditions(cursorPredicate string) conditions {
+	if q.page.After == nil {
+		return q.filter.buildConditions()
 	}
-	return where.addPredicate(predicate, pgx.NamedArgs{
-		"distance": after.Distance, "sort_name": after.SortName, "provider_id": after.ProviderID,
-		"price": decimal.New(after.PriceCents, -priceScale), "id": after.ID,
-	})
+	return q.filter.buildConditions().addPredicate(cursorPredicate, nil)
 }

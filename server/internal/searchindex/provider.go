@@ -29,12 +29,16 @@ func RefreshProvider(ctx context.Context, q *db.Queries, providerID uuid.UUID) e
 	if err != nil {
 		return fmt.Errorf("list services of provider %s: %w", providerID, err)
 	}
-	return q.UpdateSearchIndexProvider(ctx, db.UpdateSearchIndexProviderParams{
+	err = q.UpdateSearchIndexProvider(ctx, db.UpdateSearchIndexProviderParams{
 		ID:       providerID,
 		Words:    ListProviderWords(provider, serviceNames),
 		SortName: searchtext.Normalize(provider.Name),
 		CityKey:  searchtext.ResolveCityKey(provider.City),
 	})
+	if err != nil {
+		return fmt.Errorf("update search columns of provider %s: %w", providerID, err)
+	}
+	return q.DeleteSearchIndexUnusedWords(ctx)
 }
 
 // ListProviderWords returns the distinct words by which a search finds provider.

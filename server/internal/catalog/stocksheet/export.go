@@ -1,10 +1,13 @@
 package stocksheet
 
 import (
+	"archive/zip"
 	"bytes"
 	"errors"
 	"fmt"
+	"io"
 
+	"github.com/klauspost/compress/flate"
 	"github.com/samber/lo"
 	"github.com/xuri/excelize/v2"
 
@@ -16,6 +19,7 @@ import (
 func WriteXLSX(items []api.CatalogItem) (*bytes.Buffer, error) {
 	workbook := excelize.NewFile()
 	defer workbook.Close()
+	workbook.SetZipWriter(newFastZipWriter)
 	const textNumberFormat = 49
 	textStyle, textStyleErr := workbook.NewStyle(&excelize.Style{NumFmt: textNumberFormat})
 	headerStyle, headerStyleErr := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
@@ -23,11 +27,11 @@ func WriteXLSX(items []api.CatalogItem) (*bytes.Buffer, error) {
 	if err := errors.Join(textStyleErr, headerStyleErr, writerErr); err != nil {
 		return nil, fmt.Errorf("create worksheet: %w", err)
 	}
-	if err := writeHeader(writer, headerStyle); err != nil {
+	if err := writeHeader(writer, headerStyle, textStyle); err != nil {
 		return nil, fmt.Errorf("write header: %w", err)
 	}
 	for index, item := range items {
-		if err := writer.SetRow(fmt.Sprintf("A%d", index+2), listItemCells(item, textStyle)); err != nil {
+		if err := writer.SetRow(fmt.Sprintf("A%d", index+2), listItemCells(item)); err != nil {
 			return nil, fmt.Errorf("write item %s: %w", item.ID, err)
 		}
 	}
@@ -37,24 +41,42 @@ func WriteXLSX(items []api.CatalogItem) (*bytes.Buffer, error) {
 	return workbook.WriteToBuffer()
 }
 
-func writeHeader(writer *excelize.StreamWriter, style int) error {
+// newFastZipWriter replaces the default compression, which takes half of an export's time.
+func newFastZipWriter(output io.Writer) excelize.ZipWriter {
+	archive := zip.NewWriter(output)
+	archive.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(entry, flate.BestSpeed)
+	})
+	return archive
+}
+
+func writeHeader(writer *excelize.StreamWriter, headerStyle, textStyle int) error {
+	const textColumnCount = 4
 	headers := []any{"Name", "Generic name", "Pack size", "Unit", "Price", "Stock", "Prescription only"}
 	return errors.Join(
 		writer.SetColWidth(1, 2, 45),
 		writer.SetColWidth(3, len(headers), 16),
+		writer.SetColStyle(1, textColumnCount, textStyle),
 		writer.SetPanes(&excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}),
-		writer.SetRow("A1", headers, excelize.RowOpts{StyleID: style}),
+		writer.SetRow("A1", headers, excelize.RowOpts{StyleID: headerStyle}),
 	)
 }
 
-func listItemCells(item api.CatalogItem, textStyle int) []any {
-	cells := lo.Map([]string{item.Name, item.GenericName, item.PackSize, item.Unit}, func(text string, _ int) any {
-		return excelize.Cell{StyleID: textStyle, Value: text}
-	})
+func listItemCells(item api.CatalogItem) []any {
 	var stock any = untrackedStockText
 	if item.Stock != nil {
 		stock = *item.Stock
 	}
-	// A price has at most 12 digits, which a float64 keeps exactly.
-	return append(cells, item.Price.InexactFloat64(), stock, lo.Ternary(item.PrescriptionOnly, "Yes", "No"))
+	return []any{
+		item.Name, omitEmptyCell(item.GenericName), omitEmptyCell(item.PackSize), omitEmptyCell(item.Unit),
+		item.Price.InexactFloat64(), // A price has at most 12 digits, which a float64 keeps exactly.
+		stock, lo.Ternary(item.PrescriptionOnly, "Yes", "No"),
+	}
+}
+
+func omitEmptyCell(text string) any {
+	if text == "" {
+		return nil
+	}
+	return text
 }

@@ -23,6 +23,10 @@ LIMIT @row_limit::integer;
 -- name: ListAllCatalogItems :many
 SELECT * FROM catalog_items WHERE provider_id = @provider_id ORDER BY lower(name), id;
 
+-- name: ListExportedCatalogItems :many
+SELECT name, generic_name, pack_size, unit, price, stock, prescription_only FROM catalog_items
+WHERE provider_id = @provider_id ORDER BY lower(name), id;
+
 -- name: UpsertCatalogItems :exec
 -- items is a JSON array of the API's CatalogItem, and name_ids is parallel to it.
 INSERT INTO catalog_items (

@@ -35,12 +35,4 @@ SET license_no = '', license_upload_id = NULL, photo_upload_id = NULL, lat = 0, 
 WHERE providers.id = @provider_id;
 
 -- name: EraseProviderName :exec
-WITH deleted_words AS (
-    DELETE FROM search_vocabulary
-    WHERE word IN (SELECT unnest(tsvector_to_array(erased.search_words)) FROM providers AS erased WHERE erased.id = @provider_id)
-      AND NOT EXISTS (
-          SELECT FROM providers AS others
-          WHERE others.id <> @provider_id AND search_vocabulary.word = ANY(tsvector_to_array(others.search_words))
-      )
-)
 UPDATE providers SET name = '' WHERE providers.id = @provider_id;

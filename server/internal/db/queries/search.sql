@@ -1,38 +1,50 @@
 -- name: ListSearchCompletions :many
--- Returns one row per query word, in order: the vocabulary words that start with it.
-SELECT ARRAY(
-    SELECT word FROM search_vocabulary
+-- Returns one row per query word, in order: the first vocabulary words that start with it, and the uses of all of them.
+SELECT coalesce(matches.words[1:sqlc.arg(word_limit)::integer], '{}')::text[] AS operands, matches.provider_count::integer AS provider_count
+FROM (SELECT unnest(@words::text[]) AS query_word) AS input
+CROSS JOIN LATERAL (
+    SELECT array_agg(word) AS words, coalesce(sum(provider_count), 0) AS provider_count FROM search_vocabulary
     WHERE word >= input.query_word AND word < input.query_word || @max_character::text
-    ORDER BY word LIMIT @word_limit::integer
-)::text[]
-FROM (SELECT unnest(@words::text[]) AS query_word) AS input;
+) AS matches;
 
 -- name: ListSearchSimilarWords :many
 -- Returns one row per query word, in order: the vocabulary words within its max_edit_count. Candidates share
 -- trigrams or all consonants with it, since transliterations differ in their vowels (Menelik, Minilik).
-SELECT ARRAY(
-    SELECT word FROM search_vocabulary
-    WHERE input.max_edit_count > 0 AND NOT starts_with(word, input.query_word)
-        AND (word % input.query_word OR translate(word, 'aeiou', '') = translate(input.query_word, 'aeiou', ''))
-        AND levenshtein(word, input.query_word) <= input.max_edit_count
-    ORDER BY similarity(word, input.query_word) DESC, word LIMIT @word_limit::integer
-)::text[]
-FROM (SELECT unnest(@words::text[]) AS query_word, unnest(@max_edit_counts::integer[]) AS max_edit_count) AS input;
+SELECT coalesce(matches.words, '{}')::text[] AS operands, matches.provider_count::integer AS provider_count
+FROM (SELECT unnest(@words::text[]) AS query_word, unnest(@max_edit_counts::integer[]) AS max_edit_count) AS input
+CROSS JOIN LATERAL (
+    SELECT array_agg(word) AS words, coalesce(sum(provider_count), 0) AS provider_count FROM (
+        SELECT word, provider_count FROM search_vocabulary
+        WHERE input.max_edit_count > 0 AND NOT starts_with(word, input.query_word)
+            AND (word % input.query_word OR translate(word, 'aeiou', '') = translate(input.query_word, 'aeiou', ''))
+            AND levenshtein(word, input.query_word) <= input.max_edit_count
+        ORDER BY similarity(word, input.query_word) DESC, word LIMIT @word_limit::integer
+    ) AS closest
+) AS matches;
 
--- name: ListSearchItemNames :many
+-- name: MatchSearchItemNames :one
+-- direct_ids match all patterns. alternative_ids match strength_patterns and share their generic name with a brand:
+-- a direct match whose name, and no word of whose generic name, starts with one of brand_prefixes.
 -- LIKE ALL cannot use the trigram index, so indexed_pattern repeats one of patterns.
-SELECT id, normalized_name, normalized_generic_name FROM item_names
-WHERE search_text LIKE @indexed_pattern::text AND search_text LIKE ALL (@patterns::text[]);
-
--- name: ListSearchAlternativeNameIDs :many
-SELECT id FROM item_names
-WHERE normalized_generic_name = ANY (@generic_names::text[]) AND search_text LIKE ALL (@patterns::text[]);
+WITH direct_matches AS (
+    SELECT id, normalized_name, normalized_generic_name FROM item_names
+    WHERE search_text LIKE @indexed_pattern::text AND search_text LIKE ALL (@patterns::text[])
+)
+SELECT ARRAY(SELECT id FROM direct_matches)::bigint[] AS direct_ids, ARRAY(
+    SELECT id FROM item_names
+    WHERE normalized_generic_name = ANY (ARRAY(
+        SELECT brand.normalized_generic_name
+        FROM direct_matches AS brand, (SELECT unnest(@brand_prefixes::text[]) AS prefix) AS input
+        WHERE starts_with(brand.normalized_name, input.prefix) AND brand.normalized_generic_name <> ''
+            AND strpos(' ' || brand.normalized_generic_name, ' ' || input.prefix) = 0
+    )) AND search_text LIKE ALL (@strength_patterns::text[]) AND NOT search_text LIKE ALL (@patterns::text[])
+)::bigint[] AS alternative_ids;
 
 -- name: HasSearchListedItem :one
 SELECT EXISTS (
     SELECT FROM catalog_items JOIN providers ON providers.id = catalog_items.provider_id
-    WHERE name_id = ANY (@name_ids::bigint[]) AND active AND kind <> 'service'
-        AND status = 'verified' AND category = @category
+    WHERE name_id = ANY (@name_ids::bigint[]) AND seller_category = @category AND active AND kind <> 'service'
+        AND status = 'verified'
 );
 
 -- name: ListSearchSimilarItems :many
@@ -55,7 +67,7 @@ FROM (
 CROSS JOIN LATERAL (
     SELECT catalog_items.name, catalog_items.generic_name
     FROM catalog_items JOIN providers ON providers.id = catalog_items.provider_id
-    WHERE name_id = candidate.id AND active AND kind <> 'service' AND status = 'verified' AND category = @category
+    WHERE name_id = candidate.id AND seller_category = @category AND active AND kind <> 'service' AND status = 'verified'
     LIMIT 1
 ) AS item
 ORDER BY candidate.edit_count, candidate.score DESC, candidate.text_length, candidate.id

@@ -5,11 +5,16 @@ SELECT name, category, specialties, city FROM providers WHERE id = @id FOR NO KE
 SELECT name FROM catalog_items WHERE provider_id = @provider_id AND kind = 'service' AND active ORDER BY name;
 
 -- name: UpdateSearchIndexProvider :exec
--- Words are inserted in one order, so that concurrent refreshes do not deadlock.
-WITH new_words AS (
-    INSERT INTO search_vocabulary (word)
-    SELECT unnest(@words::text[]) ORDER BY 1
-    ON CONFLICT DO NOTHING
+-- Words are counted in one order, so that concurrent refreshes do not deadlock.
+WITH counted_words AS (
+    INSERT INTO search_vocabulary (word, provider_count)
+    SELECT word, sum(count_change) FROM (
+        SELECT unnest(@words::text[]) AS word, 1 AS count_change
+        UNION ALL
+        SELECT unnest(tsvector_to_array(previous.search_words)), -1 FROM providers AS previous WHERE previous.id = @id
+    ) AS changes
+    GROUP BY word HAVING sum(count_change) <> 0 ORDER BY word
+    ON CONFLICT (word) DO UPDATE SET provider_count = search_vocabulary.provider_count + excluded.provider_count
 )
 UPDATE providers SET
     search_words = array_to_tsvector(@words::text[]),
@@ -19,6 +24,9 @@ UPDATE providers SET
         SELECT min(price) FROM catalog_items WHERE provider_id = providers.id AND kind = 'service' AND active
     )
 WHERE providers.id = @id;
+
+-- name: DeleteSearchIndexUnusedWords :exec
+DELETE FROM search_vocabulary WHERE provider_count = 0;
 
 -- name: InsertSearchIndexItemNames :exec
 -- Names are inserted in one order, so that concurrent imports do not deadlock.
