@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 
 	"wanza.et/server/api"
@@ -31,11 +32,17 @@ func newOperationGuard(authenticator *auth.Authenticator) (*operationGuard, erro
 	for path, pathItem := range spec.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			routes[routeKey{method, path}] = &routers.Route{
-				Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation,
+				Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: removeSecurity(*operation),
 			}
 		}
 	}
 	return &operationGuard{authenticator: authenticator, routes: routes}, nil
+}
+
+// removeSecurity leaves authentication to authorize. kin-openapi's own check would read a body of any size into memory.
+func removeSecurity(operation openapi3.Operation) *openapi3.Operation {
+	operation.Security = openapi3.NewSecurityRequirements()
+	return &operation
 }
 
 func (g *operationGuard) wrap(next http.Handler) http.Handler {

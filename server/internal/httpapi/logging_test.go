@@ -55,7 +55,7 @@ func listPrivateValues(request sample) []string {
 
 // logEveryOperation calls prepare, sends every sample, and asserts that the log holds none of their private values.
 func logEveryOperation(t *testing.T, prepare func(f fixture)) string {
-	f, operations := fixture{apitest.NewServer(t)}, listOperations()
+	f, operations := newFixture(t), listOperations()
 	requests := lo.Map(operations, func(target operation, _ int) sample { return target.buildSample(f) })
 	prepare(f)
 	output := captureLog(t)

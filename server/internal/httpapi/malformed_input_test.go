@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"fmt"
 	"net/http"
+	"net/url"
 	"strings"
 	"testing"
 
@@ -13,8 +14,9 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
+// isClientError leaves out 429, which does not show that the input was checked.
 func isClientError(status int) bool {
-	return status >= http.StatusBadRequest && status < http.StatusInternalServerError
+	return status >= http.StatusBadRequest && status < http.StatusInternalServerError && status != http.StatusTooManyRequests
 }
 
 func isHandled(status int) bool { return status < http.StatusInternalServerError }
@@ -59,14 +61,14 @@ func TestMalformedInput_IsHandledInEveryBookingKind(t *testing.T) {
 	} {
 		t.Run(kind, func(t *testing.T) {
 			t.Parallel()
-			assertFieldHandling(t, fixture{apitest.NewServer(t)}, findOperation("createBooking"), build)
+			assertFieldHandling(t, newFixture(t), findOperation("createBooking"), build)
 		})
 	}
 }
 
 func TestMalformedInput_RefusesABodyThatIsNotAJSONObject(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
+	f := newFixture(t)
 	for _, target := range filterOperations(func(o operation) bool { return o.RequestBody != nil }) {
 		request := target.buildSample(f)
 		for _, body := range []string{"", "null", "[]", "{", "\x00", strings.Repeat("[", 20_000)} {
@@ -79,7 +81,7 @@ func TestMalformedInput_RefusesABodyThatIsNotAJSONObject(t *testing.T) {
 
 func TestMalformedInput_RefusesAnArrayPastItsLimit(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
+	f := newFixture(t)
 	for _, target := range filterOperations(func(o operation) bool { return o.RequestBody != nil }) {
 		request := target.buildSample(f)
 		for _, field := range target.listBodyFields(request) {
@@ -95,18 +97,18 @@ func TestMalformedInput_RefusesAnArrayPastItsLimit(t *testing.T) {
 
 func TestMalformedInput_RefusesAForgedCursor(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
+	f := newFixture(t)
 	for _, target := range listOperationsWithParameter(openapi3.ParameterInQuery, "cursor") {
 		request := target.buildSample(f)
 		for _, cursor := range listForgedCursors() {
-			assertStatus(t, isClientError, target.sendRequest(request.withParameter("cursor", cursor)), target, "cursor "+cursor)
+			target.sendRequest(request.withParameter("cursor", cursor)).RequireError(http.StatusBadRequest, "invalid_cursor")
 		}
 	}
 }
 
 func TestMalformedInput_RefusesAnInvalidIdempotencyKey(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
+	f := newFixture(t)
 	for _, target := range listOperationsWithParameter(openapi3.ParameterInHeader, "Idempotency-Key") {
 		request := target.buildSample(f)
 		for _, key := range listInvalidValues(openapi3.NewStringSchema().WithMaxLength(200)) {
@@ -117,23 +119,66 @@ func TestMalformedInput_RefusesAnInvalidIdempotencyKey(t *testing.T) {
 	}
 }
 
-func TestMalformedInput_IsHandledInEveryFormPart(t *testing.T) {
+func TestMalformedInput_RefusesAnInvalidID(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
-	values := []string{"", "a\x00b", "a\xff\xfeb", "NaN", strings.Repeat("a", 20_000), `{"name":[-1],"price":99999999999}`}
-	for _, target := range []operation{findOperation("createUpload"), findOperation("importCatalog")} {
-		for _, value := range values {
-			request := target.buildSample(f)
-			valid := request.body.(form)
-			variants := []form{{value, valid.content, valid.fields}, {valid.fileName, value, valid.fields}}
-			for name := range valid.fields {
-				variants = append(variants, form{valid.fileName, valid.content, lo.Assign(valid.fields, map[string]string{name: value})})
-			}
-			for _, variant := range variants {
-				assertStatus(t, isHandled, target.sendRequest(request.withBody(variant)), target, fmt.Sprintf("form %.40q", variant))
-			}
+	f := newFixture(t)
+
+	for _, target := range filterOperations(func(o operation) bool { return strings.Contains(o.path, "{id}") }) {
+		request, pattern := target.buildSample(f), target.path
+		for _, id := range listInvalidValues(openapi3.NewUUIDSchema()) {
+			target.path = strings.Replace(pattern, "{id}", url.PathEscape(id), 1)
+			assertStatus(t, isClientError, target.sendRequest(request), target, fmt.Sprintf("id %q", id))
 		}
 	}
+}
+
+func TestMalformedInput_RefusesAnInvalidPercentEscape(t *testing.T) {
+	t.Parallel()
+
+	response := newFixture(t).NewAnonymousClient().Get("/providers/search?q=%zz")
+
+	response.RequireError(http.StatusBadRequest, "invalid_request")
+}
+
+// assertFormsAreRefused requires a 4xx for each variant of the valid form of each multipart operation.
+func assertFormsAreRefused(t *testing.T, listVariants func(valid form) []form) {
+	t.Helper()
+	f := newFixture(t)
+	for _, target := range []operation{findOperation("createUpload"), findOperation("importCatalog")} {
+		request := target.buildSample(f)
+		for _, variant := range listVariants(request.body.(form)) {
+			assertStatus(t, isClientError, target.sendRequest(request.withBody(variant)), target, fmt.Sprintf("form %.40q", variant))
+		}
+	}
+}
+
+func TestMalformedInput_RefusesAnInvalidFormField(t *testing.T) {
+	t.Parallel()
+	values := append(listInvalidValues(openapi3.NewBoolSchema()), strings.Repeat("a", 20_000), `{"name":[-1],"price":99999999999}`)
+
+	assertFormsAreRefused(t, func(valid form) []form {
+		return lo.CrossJoinBy2(lo.Keys(valid.fields), values, func(name, value string) form {
+			return form{valid.fileName, valid.content, lo.Assign(valid.fields, map[string]string{name: value})}
+		})
+	})
+}
+
+func TestMalformedInput_RefusesAnInvalidFileName(t *testing.T) {
+	t.Parallel()
+	fileNames := append(listInvalidValues(openapi3.NewStringSchema()), "")
+
+	assertFormsAreRefused(t, func(valid form) []form {
+		return lo.Map(fileNames, func(fileName string, _ int) form { return form{fileName, valid.content, valid.fields} })
+	})
+}
+
+func TestMalformedInput_RefusesInvalidFileContent(t *testing.T) {
+	t.Parallel()
+	contents := append(listInvalidValues(openapi3.NewBytesSchema()), "", strings.Repeat("a", 20_000))
+
+	assertFormsAreRefused(t, func(valid form) []form {
+		return lo.Map(contents, func(content string, _ int) form { return form{valid.fileName, content, valid.fields} })
+	})
 }
 
 func filterOperations(matches func(operation) bool) []operation {

@@ -34,10 +34,16 @@ func readUploadForm(reader *multipart.Reader) (uploadForm, error) {
 	if err != nil {
 		return uploadForm{}, apperror.Invalid("invalid_request", "body", "body is not a valid multipart form: %v", err)
 	}
+	if err := checkStorableValues(form.Value); err != nil {
+		return uploadForm{}, err
+	}
 	if len(form.File["file"]) == 0 {
 		return uploadForm{}, apperror.Required("file")
 	}
 	header := form.File["file"][0]
+	if !isStorableText(header.Filename) {
+		return uploadForm{}, newInvalidTextError("filename")
+	}
 	if header.Size > maxFileBytes {
 		return uploadForm{}, errFileTooLarge
 	}

@@ -61,7 +61,7 @@ func forEachOperation(t *testing.T, check func(t *testing.T, f fixture, target o
 	for tag, operations := range lo.GroupBy(listOperations(), func(o operation) string { return o.Tags[0] }) {
 		t.Run(tag, func(t *testing.T) {
 			t.Parallel()
-			f := fixture{apitest.NewServer(t)}
+			f := newFixture(t)
 			f.CreateUser(api.RoleAdmin) // The last admin cannot be deleted, so no caller may be the last.
 			for _, target := range operations {
 				check(t, f, target)
@@ -143,6 +143,11 @@ func createRecord(build sampleBuilder, path string) sampleBuilder {
 // fixture builds samples, each with accounts of its own.
 type fixture struct {
 	*apitest.Server
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	return fixture{apitest.NewServer(t)}
 }
 
 func (f fixture) callAnonymously() sample { return sample{caller: f.NewAnonymousClient()} }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"net/url"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -28,11 +29,12 @@ const (
 
 // validateRequest checks parameters and a JSON body against route. readUploadForm checks a multipart body.
 func validateRequest(writer http.ResponseWriter, request *http.Request, route *routers.Route) error {
-	query := request.URL.Query()
-	for name, values := range query {
-		if !isStorableText(strings.Join(values, " ")) {
-			return newInvalidTextError(name)
-		}
+	query, err := url.ParseQuery(request.URL.RawQuery)
+	if err != nil {
+		return err
+	}
+	if err := checkStorableValues(query); err != nil {
+		return err
 	}
 	if !isStorableText(request.Header.Get(idempotencyHeader)) {
 		return newInvalidTextError(idempotencyHeader)
@@ -54,7 +56,6 @@ func validateRequest(writer http.ResponseWriter, request *http.Request, route *r
 		PathParams:  map[string]string{"id": chi.URLParam(request, "id")},
 		QueryParams: query,
 		Options: &openapi3filter.Options{
-			AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
 			ExcludeRequestBody:  !hasJSONBody,
 			SkipSettingDefaults: true,
 			// The handler binds the validated value, so a key in another letter case cannot bypass a limit.
@@ -76,6 +77,15 @@ func bufferJSONBody(writer http.ResponseWriter, request *http.Request) error {
 		return newInvalidTextError("body")
 	}
 	request.Body = io.NopCloser(bytes.NewReader(body))
+	return nil
+}
+
+func checkStorableValues(valuesByName url.Values) error {
+	for name, values := range valuesByName {
+		if !isStorableText(strings.Join(values, " ")) {
+			return newInvalidTextError(name)
+		}
+	}
 	return nil
 }
 

@@ -39,6 +39,15 @@ func TestValidation_RefusesAJSONBodyOver1MB(t *testing.T) {
 	response.RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 }
 
+func TestValidation_DoesNotReadTheBodyOfAnOperationThatTakesNone(t *testing.T) {
+	t.Parallel()
+	body := strings.NewReader("unlimited")
+
+	apitest.NewServer(t).CreateUser(api.RoleClient).Send(http.MethodGet, "/me", "application/json", body).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, len("unlimited"), body.Len())
+}
+
 type deadlineRecorder struct {
 	http.ResponseWriter
 	hasExtendedDeadline bool

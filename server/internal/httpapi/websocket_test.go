@@ -32,7 +32,7 @@ func TestWebSocket_RefusesHandshakeWithoutToken(t *testing.T) {
 
 func TestWebSocket_RefusesASuspendedAccount(t *testing.T) {
 	t.Parallel()
-	f := fixture{apitest.NewServer(t)}
+	f := newFixture(t)
 	caller := f.suspendCaller(f.callAsClient())
 
 	response := caller.WithHeader("Sec-WebSocket-Protocol", "wanza, "+caller.IssueAccessToken()).Get("/ws")
@@ -68,6 +68,19 @@ func TestWebSocket_DeliversBufferedEventsBeforeItCloses(t *testing.T) {
 		waitForAccountUpdate(socket)
 	}
 	socket.RequireClosed()
+}
+
+func TestWebSocket_ClosesTheOldestOfAUsers11Sockets(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(api.RoleClient)
+	oldestSocket, secondSocket := user.OpenSocket(), user.OpenSocket()
+
+	for range 9 {
+		user.OpenSocket()
+	}
+
+	oldestSocket.RequireClosed()
+	secondSocket.RequireOpen()
 }
 
 func TestWebSocket_StaysOpenWhenAnotherDeviceLogsOut(t *testing.T) {
