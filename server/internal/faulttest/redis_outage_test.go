@@ -31,18 +31,37 @@ func startInstanceAndKillRedis(t *testing.T) *apitest.Server {
 	return server
 }
 
-func TestRedisFlush_LosesNoDeadline(t *testing.T) {
-	t.Parallel()
-	redis := startRedis(t)
-	server := startInstance(t, redis.newConfig())
+// createOfferAndFlushItsTask returns the driver who is next in line.
+func createOfferAndFlushItsTask(t *testing.T, server *apitest.Server, redis *redisServer) *apitest.Driver {
+	t.Helper()
 	server.Clock.Advance(time.Since(apitest.StartTime)) // asynq keeps a task only until its real time.
 	nextDriver := createUnansweredOffer(server)
 	waitUntil(t, "the task is in Redis", func() bool {
 		return len(redis.Keys(t.Context(), "*"+string(jobs.RideDeadline)+"*").Val()) > 0
 	})
-
 	require.NoError(t, redis.FlushAll(t.Context()).Err())
+	return nextDriver
+}
+
+func TestRedisFlush_LosesNoDeadline(t *testing.T) {
+	t.Parallel()
+	redis := startRedis(t)
+	server := startInstance(t, redis.newConfig())
+	nextDriver := createOfferAndFlushItsTask(t, server, redis)
+
 	server.Clock.Advance(pastOfferTimeout)
+
+	waitForOffer(t, nextDriver)
+}
+
+func TestRedisFlush_TasksFireAgain(t *testing.T) {
+	t.Parallel()
+	redis := startRedis(t)
+	server := startInstanceWithoutSweep(t, redis.newConfig())
+	nextDriver := createOfferAndFlushItsTask(t, server, redis)
+	server.Clock.Advance(pastOfferTimeout)
+
+	server.App.Services.Dispatch.Jobs.Schedule(jobs.RideDeadline, time.Now())
 
 	waitForOffer(t, nextDriver)
 }
