@@ -91,7 +91,7 @@ func (s *Service) issueCode(ctx context.Context, request codeRequest) (string, e
 func (s *Service) redeemCode(ctx context.Context, attempt codeAttempt, apply func(*postgres.Tx, db.VerificationCode) error) error {
 	isCorrect, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (bool, error) {
 		// The counter's row lock serializes concurrent guesses.
-		if err := s.countAttempt(ctx, tx.Queries, wrongCodeLimit, attempt.limitSubject); err != nil {
+		if err := s.Limiter.CountAttempt(ctx, tx.Queries, wrongCodeLimit, attempt.limitSubject); err != nil {
 			return false, err
 		}
 		stored, err := s.lockUsableCode(ctx, tx, attempt.key)
@@ -101,7 +101,7 @@ func (s *Service) redeemCode(ctx context.Context, attempt codeAttempt, apply fun
 		if !hmac.Equal(stored.CodeHash, s.hashCode(attempt.key, attempt.code)) {
 			return false, tx.RecordWrongVerificationCode(ctx, stored.KeyHash)
 		}
-		if err := tx.DecrementAttemptCounter(ctx, s.hashCounterKey(wrongCodeLimit, attempt.limitSubject)); err != nil {
+		if err := s.Limiter.UndoAttempt(ctx, tx.Queries, wrongCodeLimit, attempt.limitSubject); err != nil {
 			return false, err
 		}
 		if err := tx.DeleteVerificationCode(ctx, stored.KeyHash); err != nil {

@@ -61,7 +61,7 @@ func composeCodeEmail(request codeRequest, code string) mail.Message {
 // sendCode issues a code and emails it to an address that the caller typed.
 // It deletes a code that was not delivered, so that a retry need not wait for the resend interval.
 func (s *Service) sendCode(ctx context.Context, request codeRequest) error {
-	if err := s.countAttempt(ctx, s.DB.Queries, codeRequestLimit, request.email); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, codeRequestLimit, request.email); err != nil {
 		return err
 	}
 	code, err := s.issueCode(ctx, request)

@@ -25,7 +25,7 @@ func (s *Service) RequestEmailChange(ctx context.Context, principal auth.Princip
 	if err := s.CheckPassword(ctx, principal.UserID, input.CurrentPassword); err != nil {
 		return err
 	}
-	if err := s.countAttempt(ctx, s.DB.Queries, codeRequestLimit, principal.UserID.String()); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, codeRequestLimit, principal.UserID.String()); err != nil {
 		return err
 	}
 	user, err := s.DB.GetAccount(ctx, principal.UserID)

@@ -20,7 +20,7 @@ func (s *Service) Login(ctx context.Context, input api.LoginRequest) (api.Sessio
 	if err != nil {
 		return api.Session{}, errInvalidCredentials
 	}
-	if err := s.countAttempt(ctx, s.DB.Queries, passwordLimit, phoneNumber); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, passwordLimit, phoneNumber); err != nil {
 		return api.Session{}, err
 	}
 	user, err := s.findUserByCredentials(ctx, phoneNumber, input.Password)

@@ -26,7 +26,7 @@ var errWrongPassword = apperror.New(apperror.KindInvalid, "wrong_password", "the
 // CheckPassword returns a wrong_password error unless password is userID's, and a rate_limited error after
 // too many attempts. Call it outside a transaction.
 func (s *Service) CheckPassword(ctx context.Context, userID uuid.UUID, password string) error {
-	if err := s.countAttempt(ctx, s.DB.Queries, passwordLimit, userID.String()); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, passwordLimit, userID.String()); err != nil {
 		return err
 	}
 	user, err := s.DB.GetAccount(ctx, userID)
@@ -36,7 +36,7 @@ func (s *Service) CheckPassword(ctx context.Context, userID uuid.UUID, password 
 	if !matchesPassword(user.PasswordHash, password) {
 		return errWrongPassword
 	}
-	return s.DB.DeleteAttemptCounter(ctx, s.hashCounterKey(passwordLimit, userID.String()))
+	return s.Limiter.ResetAttempts(ctx, s.DB.Queries, passwordLimit, userID.String())
 }
 
 // ChangePassword checks the current password, sets the new one and revokes the other devices' sessions.

@@ -35,7 +35,7 @@ func (s *Service) Register(ctx context.Context, input api.RegisterRequest) (api.
 	if err := s.checkPhoneAvailable(ctx, input.Phone); err != nil {
 		return api.Registration{}, err
 	}
-	if err := s.countAttempt(ctx, s.DB.Queries, codeRequestLimit, input.Phone); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, codeRequestLimit, input.Phone); err != nil {
 		return api.Registration{}, err
 	}
 	registration, err := s.buildRegistration(input)

@@ -20,7 +20,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, input api.ResetReque
 	if err != nil {
 		return err
 	}
-	if err := s.countAttempt(ctx, s.DB.Queries, codeRequestLimit, phoneNumber); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, codeRequestLimit, phoneNumber); err != nil {
 		return err
 	}
 	request := codeRequest{key: codeKey{purposePasswordReset, phoneNumber}}

@@ -12,6 +12,7 @@ import (
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/mail"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/ratelimit"
 	"wanza.et/server/internal/realtime"
 )
 
@@ -19,6 +20,7 @@ import (
 type Service struct {
 	DB            *postgres.DB
 	Clock         clockwork.Clock
+	Limiter       ratelimit.Limiter
 	Events        *realtime.Hub
 	Mailer        mail.Mailer
 	Authenticator *auth.Authenticator

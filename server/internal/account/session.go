@@ -76,7 +76,7 @@ func (s *Service) RevokeSessions(ctx context.Context, tx *postgres.Tx, userID, e
 
 // createSession signs in a user who has proved their identity, and clears the failed sign-ins of their phone.
 func (s *Service) createSession(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, phoneNumber string) (api.Session, error) {
-	if err := tx.DeleteAttemptCounter(ctx, s.hashCounterKey(passwordLimit, phoneNumber)); err != nil {
+	if err := s.Limiter.ResetAttempts(ctx, tx.Queries, passwordLimit, phoneNumber); err != nil {
 		return api.Session{}, fmt.Errorf("clear failed sign-ins: %w", err)
 	}
 	sessionID, refreshToken := uuid.New(), rand.Text()

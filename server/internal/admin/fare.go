@@ -17,7 +17,7 @@ var maxFareSetting = decimal.NewFromInt(100_000)
 
 // GetFareSettings returns the values that price new rides.
 func (s *Service) GetFareSettings(ctx context.Context) (api.FareSettings, error) {
-	row, err := s.DB.AdminGetFareSettings(ctx)
+	row, err := s.DB.GetFareSettings(ctx)
 	return api.FareSettings(row), err
 }
 

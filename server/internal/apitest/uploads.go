@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"image"
 	"image/jpeg"
+	"io/fs"
+	"path/filepath"
 
 	"github.com/stretchr/testify/require"
 
@@ -30,4 +32,17 @@ func (c *Client) UploadPhoto(purpose api.UploadPurpose) string {
 func (c *Client) UploadPDF() string {
 	c.server.t.Helper()
 	return Decode[api.Upload](c.PostUpload(api.UploadPurposeAttachment, "result.pdf", []byte(PDFContent))).URL
+}
+
+// CountUploadFiles returns the number of files in the upload directory, temporary ones included.
+func (s *Server) CountUploadFiles() int {
+	s.t.Helper()
+	fileCount := 0
+	require.NoError(s.t, filepath.WalkDir(s.Config.UploadDirectory, func(_ string, entry fs.DirEntry, err error) error {
+		if err == nil && !entry.IsDir() {
+			fileCount++
+		}
+		return err
+	}))
+	return fileCount
 }

@@ -16,6 +16,7 @@ import (
 	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/provider"
+	"wanza.et/server/internal/ratelimit"
 	"wanza.et/server/internal/realtime"
 	"wanza.et/server/internal/record"
 	"wanza.et/server/internal/report"
@@ -28,18 +29,19 @@ import (
 func newServices(options Options, database *postgres.DB, events *realtime.Hub, scheduler *jobs.Scheduler) *httpapi.Handler {
 	clock, secret := options.Clock, []byte(options.Config.JWTSecret)
 	cursors := pagination.Signer{Secret: secret}
+	limiter := ratelimit.Limiter{Clock: clock, Secret: secret}
 	s := &httpapi.Handler{DB: database, Events: events, Metrics: metrics.New(database.Pool, events)}
 	s.Authenticator = &auth.Authenticator{DB: database, Clock: clock, Secret: secret}
 	s.Accounts = &account.Service{
-		DB: database, Clock: clock, Events: events,
+		DB: database, Clock: clock, Limiter: limiter, Events: events,
 		Mailer: options.Mailer, Authenticator: s.Authenticator, BcryptCost: options.BcryptCost,
 	}
 	s.Notifications = &notification.Service{
 		DB: database, Cursors: cursors, Clock: clock, Events: events,
 		Jobs: scheduler, Mailer: options.Mailer,
 	}
-	s.Uploads = &upload.Service{DB: database, Clock: clock, Directory: options.Config.UploadDirectory}
-	s.Catalog = &catalog.Service{DB: database, Cursors: cursors, Clock: clock}
+	s.Uploads = &upload.Service{DB: database, Clock: clock, Limiter: limiter, Directory: options.Config.UploadDirectory}
+	s.Catalog = &catalog.Service{DB: database, Cursors: cursors, Clock: clock, Limiter: limiter}
 	s.Messages = &message.Service{DB: database, Cursors: cursors, Clock: clock, Events: events, Notifications: s.Notifications}
 	s.Providers = &provider.Service{DB: database, Clock: clock, Notifications: s.Notifications}
 	s.Records = &record.Service{DB: database, Cursors: cursors}

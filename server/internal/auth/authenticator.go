@@ -57,8 +57,7 @@ func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (P
 		IsSuspended: row.Status == api.UserStatusSuspended,
 		ProviderID:  lo.FromPtr(row.ProviderID),
 		DriverID:    lo.FromPtr(row.DriverID),
-		// An independent ambulance driver also owns a provider; the driver's status decides.
-		IsVerified: lo.FromPtrOr(row.DriverStatus, lo.FromPtr(row.ProviderStatus)) == api.VerificationStatusVerified,
+		IsVerified:  lo.FromPtrOr(row.DriverStatus, lo.FromPtr(row.ProviderStatus)) == api.VerificationStatusVerified,
 	}, nil
 }
 

@@ -58,8 +58,8 @@ func resolveContactPhone(ctx context.Context, q *db.Queries, draft *draft) (stri
 	if contactPhone := trimText(draft.Input.ContactPhone); contactPhone != "" {
 		return phone.Normalize("contactPhone", contactPhone)
 	}
-	clientPhone, err := q.GetRideClientPhone(ctx, draft.ClientID)
-	return lo.FromPtr(clientPhone), err
+	client, err := q.GetAccount(ctx, draft.ClientID)
+	return lo.FromPtr(client.Phone), err
 }
 
 func (s *Service) startAmbulanceRide(ctx context.Context, tx *postgres.Tx, booking *record, _ *draft) error {

@@ -3,6 +3,7 @@ package catalog
 import (
 	"bytes"
 	"context"
+	"time"
 
 	"github.com/samber/lo"
 
@@ -11,7 +12,10 @@ import (
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/catalog/stocksheet"
 	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/ratelimit"
 )
+
+var importLimit = ratelimit.Limit{Name: "catalog imports", MaxAttempts: 60, Window: 10 * time.Minute, ErrorCode: "rate_limited"}
 
 // importedKindByCategory is the kind of a seller's new items. Every other category imports services.
 var importedKindByCategory = map[api.Category]api.ItemKind{
@@ -32,6 +36,9 @@ type ImportInput struct {
 // Import creates and updates the caller's items from a CSV or XLSX file, in one transaction. Rejected rows are
 // reported and the others applied. Items that the file does not list are kept.
 func (s *Service) Import(ctx context.Context, caller auth.Principal, input ImportInput) (api.ImportResult, error) {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, importLimit, caller.UserID.String()); err != nil {
+		return api.ImportResult{}, err
+	}
 	sheet, err := stocksheet.Read(input.Content)
 	if err != nil {
 		return api.ImportResult{}, err

@@ -6,6 +6,7 @@ import (
 
 	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/ratelimit"
 )
 
 // Service holds the package's use cases.
@@ -13,4 +14,5 @@ type Service struct {
 	DB      *postgres.DB
 	Cursors pagination.Signer
 	Clock   clockwork.Clock
+	Limiter ratelimit.Limiter
 }

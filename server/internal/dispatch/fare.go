@@ -18,7 +18,7 @@ func CalculateFare(baseFare, perKmRate decimal.Decimal, distanceKm float64) deci
 
 // QuoteFare prices the straight line between from and to at the current fare settings.
 func QuoteFare(ctx context.Context, q *db.Queries, from, to geo.Point) (api.RideEstimate, error) {
-	settings, err := q.GetRideFareSettings(ctx)
+	settings, err := q.GetFareSettings(ctx)
 	if err != nil {
 		return api.RideEstimate{}, fmt.Errorf("get fare settings: %w", err)
 	}

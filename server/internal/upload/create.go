@@ -2,9 +2,7 @@ package upload
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,12 +12,10 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/ratelimit"
 )
 
-const (
-	rateLimitWindow     = 10 * time.Minute
-	maxUploadsPerWindow = 60
-)
+var uploadLimit = ratelimit.Limit{Name: "uploads", MaxAttempts: 60, Window: 10 * time.Minute, ErrorCode: "rate_limited"}
 
 // Input is a file as its sender named it.
 type Input struct {
@@ -37,7 +33,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, input Input, ide
 	if existing, err := s.DB.GetUpload(ctx, id); !postgres.IsNoRows(err) {
 		return toAPIUpload(existing), err
 	}
-	if err := s.checkRateLimit(ctx, userID); err != nil {
+	if err := s.Limiter.CountAttempt(ctx, s.DB.Queries, uploadLimit, userID.String()); err != nil {
 		return api.Upload{}, err
 	}
 	file, err := normalizeContent(ctx, input.Content, input.Purpose)
@@ -53,33 +49,14 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, input Input, ide
 	return toAPIUpload(row), err
 }
 
-// checkRateLimit counts rows in PostgreSQL, so that the limit holds across instances.
-func (s *Service) checkRateLimit(ctx context.Context, userID uuid.UUID) error {
-	uploadCount, err := s.DB.CountRecentUploads(ctx, db.CountRecentUploadsParams{
-		OwnerUserID: userID, Since: s.Clock.Now().Add(-rateLimitWindow),
-	})
-	if err != nil {
-		return fmt.Errorf("count recent uploads: %w", err)
-	}
-	if uploadCount >= maxUploadsPerWindow {
-		return apperror.New(apperror.KindRateLimited, "rate_limited",
-			"at most %d uploads are allowed in %.0f min", maxUploadsPerWindow, rateLimitWindow.Minutes())
-	}
-	return nil
-}
-
 // storeUpload renames a complete file into position before its row commits, so a row always has a whole
 // file. Of concurrent retries, only the one that inserts the row renames its file.
 func (s *Service) storeUpload(ctx context.Context, content []byte, params db.InsertUploadParams) (db.Upload, error) {
-	temporaryFile, err := os.CreateTemp(s.Directory, "*.partial")
+	temporaryPath, err := s.writeTemporaryFile(content)
 	if err != nil {
-		return db.Upload{}, fmt.Errorf("create upload file: %w", err)
+		return db.Upload{}, err
 	}
-	defer removeFile(temporaryFile.Name())
-	_, err = temporaryFile.Write(content)
-	if err := errors.Join(err, temporaryFile.Sync(), temporaryFile.Close()); err != nil {
-		return db.Upload{}, fmt.Errorf("write upload file: %w", err)
-	}
+	defer removeFile(temporaryPath)
 	// A disconnect between the rename and the commit would leave a file without a row.
 	ctx = context.WithoutCancel(ctx)
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (db.Upload, error) {
@@ -90,6 +67,6 @@ func (s *Service) storeUpload(ctx context.Context, content []byte, params db.Ins
 		if err != nil {
 			return db.Upload{}, fmt.Errorf("insert upload: %w", err)
 		}
-		return row, os.Rename(temporaryFile.Name(), s.getFilePath(row.ID))
+		return row, s.renameTemporaryFile(temporaryPath, row.ID)
 	})
 }

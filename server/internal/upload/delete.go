@@ -2,11 +2,7 @@ package upload
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"io/fs"
-	"log/slog"
-	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -65,10 +61,4 @@ func (s *Service) removeFilesAfterCommit(tx *postgres.Tx, ids []uuid.UUID) {
 			removeFile(s.getFilePath(id))
 		}
 	})
-}
-
-func removeFile(path string) {
-	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		slog.Error("remove upload file", "error", err)
-	}
 }

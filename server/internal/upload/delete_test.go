@@ -2,6 +2,8 @@ package upload_test
 
 import (
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -30,7 +32,7 @@ func TestPurge_KeepsUnattachedUploadForADay(t *testing.T) {
 
 	server.AdvanceTime(day - time.Second)
 
-	assert.Equal(t, 1, countFiles(t, server))
+	assert.Equal(t, 1, server.CountUploadFiles())
 }
 
 func TestPurge_DeletesUnattachedUploadAfterADay(t *testing.T) {
@@ -42,7 +44,7 @@ func TestPurge_DeletesUnattachedUploadAfterADay(t *testing.T) {
 	server.AdvanceTime(day)
 
 	client.Get(url).RequireStatus(http.StatusNotFound)
-	assert.Zero(t, countFiles(t, server))
+	assert.Zero(t, server.CountUploadFiles())
 }
 
 func TestPurge_KeepsAttachedUploads(t *testing.T) {
@@ -54,7 +56,7 @@ func TestPurge_KeepsAttachedUploads(t *testing.T) {
 
 	server.AdvanceTime(day)
 
-	assert.Equal(t, 4, countFiles(t, server))
+	assert.Equal(t, 4, server.CountUploadFiles())
 }
 
 func TestPurge_DeletesReplacedPhotoWithinAWeek(t *testing.T) {
@@ -82,7 +84,37 @@ func TestPurge_SkipsUploadThatIsBeingAttached(t *testing.T) {
 		return err
 	}))
 
-	assert.Equal(t, 1, countFiles(t, server))
+	assert.Equal(t, 1, server.CountUploadFiles())
+}
+
+// writeTemporaryFile returns the path of a file such as a killed instance leaves.
+func writeTemporaryFile(t *testing.T, server *apitest.Server) string {
+	t.Helper()
+	path := filepath.Join(server.Config.UploadDirectory, "tmp", "1.partial")
+	require.NoError(t, os.Mkdir(filepath.Dir(path), 0o700))
+	require.NoError(t, os.WriteFile(path, []byte(apitest.PDFContent), 0o600))
+	require.NoError(t, os.Chtimes(path, time.Time{}, server.Clock.Now()))
+	return path
+}
+
+func TestPurge_KeepsTemporaryFileForAnHour(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	path := writeTemporaryFile(t, server)
+
+	server.AdvanceTime(time.Hour - time.Second)
+
+	assert.FileExists(t, path)
+}
+
+func TestPurge_DeletesTemporaryFileAfterAnHour(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	path := writeTemporaryFile(t, server)
+
+	server.AdvanceTime(time.Hour)
+
+	assert.NoFileExists(t, path)
 }
 
 func TestDeleteUserUploads_ErasesClientFiles(t *testing.T) {
@@ -93,7 +125,7 @@ func TestDeleteUserUploads_ErasesClientFiles(t *testing.T) {
 
 	deleteUserUploads(t, server, conversation.Client)
 
-	assert.Zero(t, countFiles(t, server))
+	assert.Zero(t, server.CountUploadFiles())
 }
 
 func TestDeleteUserUploads_KeepsOnlyWhatProviderSent(t *testing.T) {
@@ -106,5 +138,5 @@ func TestDeleteUserUploads_KeepsOnlyWhatProviderSent(t *testing.T) {
 	deleteUserUploads(t, server, conversation.Provider.User)
 
 	conversation.Client.Get(resultURL).RequireStatus(http.StatusOK)
-	assert.Equal(t, 1, countFiles(t, server))
+	assert.Equal(t, 1, server.CountUploadFiles())
 }

@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"io"
 	"os"
-	"path/filepath"
 
 	"github.com/google/uuid"
 
@@ -30,8 +29,4 @@ func (s *Service) Open(ctx context.Context, principal auth.Principal, id uuid.UU
 		return api.Upload{}, nil, fmt.Errorf("open upload file: %w", err)
 	}
 	return toAPIUpload(row), file, nil
-}
-
-func (s *Service) getFilePath(id uuid.UUID) string {
-	return filepath.Join(s.Directory, id.String())
 }

@@ -84,3 +84,17 @@ func TestDownload_ProviderPhotoIsVisibleToAnyUser(t *testing.T) {
 
 	server.CreateUser(api.RoleClient).Get(url).RequireStatus(http.StatusOK)
 }
+
+func TestDownload_BookingAttachmentIsHiddenFromIndependentAmbulanceDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver, client := server.CreateOnlineDriver(api.VehicleTypeAmbulance, 1), server.CreateUser(api.RoleClient)
+	url := client.UploadPDF()
+	booking := client.CreateBooking(api.BookingInput{
+		Kind: api.BookingKindAmbulance, AttachmentUrls: &[]string{url},
+		Pickup: &api.Place{Lat: apitest.DefaultPosition.Lat, Lng: apitest.DefaultPosition.Lng},
+	})
+	driver.DriveUntil(booking.Ride.ID, api.RideStateAssigned)
+
+	driver.Get(url).RequireStatus(http.StatusNotFound)
+}

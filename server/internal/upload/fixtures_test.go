@@ -83,10 +83,3 @@ func isWhite(pixel color.Color) bool {
 	red, _, _, _ := pixel.RGBA()
 	return red > 0xF000
 }
-
-func countFiles(t *testing.T, server *apitest.Server) int {
-	t.Helper()
-	entries, err := os.ReadDir(server.Config.UploadDirectory)
-	require.NoError(t, err)
-	return len(entries)
-}

@@ -5,11 +5,13 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/ratelimit"
 )
 
 // Service holds the package's use cases.
 type Service struct {
 	DB        *postgres.DB
 	Clock     clockwork.Clock
+	Limiter   ratelimit.Limiter
 	Directory string
 }

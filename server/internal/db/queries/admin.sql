@@ -67,9 +67,6 @@ ORDER BY users.created_at DESC, users.id DESC;
 ORDER BY created_at DESC, id DESC
 LIMIT @row_limit::integer;
 
--- name: AdminGetFareSettings :one
-SELECT base_fare, per_km_rate FROM fare_settings;
-
 -- name: AdminSaveFareSettings :execrows
 UPDATE fare_settings SET base_fare = @base_fare, per_km_rate = @per_km_rate
 WHERE base_fare <> @base_fare OR per_km_rate <> @per_km_rate;

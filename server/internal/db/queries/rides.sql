@@ -1,4 +1,4 @@
--- name: GetRideFareSettings :one
+-- name: GetFareSettings :one
 SELECT base_fare, per_km_rate FROM fare_settings;
 
 -- name: InsertRide :one
@@ -96,6 +96,3 @@ WHERE bookings.client_id = @client_id AND rides.state IN ('searching', 'assigned
 UPDATE rides
 SET pickup_lat = 0, pickup_lng = 0, pickup_text = '', drop_lat = NULL, drop_lng = NULL, drop_text = '', failure_reason = NULL
 WHERE booking_id IN (SELECT bookings.id FROM bookings WHERE bookings.client_id = @client_id);
-
--- name: GetRideClientPhone :one
-SELECT phone FROM users WHERE id = @id;

@@ -10,9 +10,6 @@ SELECT * FROM uploads WHERE id = @id;
 -- name: ListUploadsByID :many
 SELECT * FROM uploads WHERE id = ANY(@ids::uuid[]);
 
--- name: CountRecentUploads :one
-SELECT count(*) FROM uploads WHERE owner_user_id = @owner_user_id AND created_at > @since;
-
 -- name: LockOwnedUploads :many
 -- The lock keeps the purge away until the caller's transaction has stored its reference.
 SELECT id, purpose FROM uploads WHERE id = ANY(@ids::uuid[]) AND owner_user_id = @owner_user_id FOR KEY SHARE;
