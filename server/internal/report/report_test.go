@@ -2,6 +2,7 @@ package report_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -102,6 +103,21 @@ func TestCreateReport_LimitsOpenReportsTo20(t *testing.T) {
 	response := f.client.Post("/reports", api.ReportInput{ProviderID: &f.provider.ProviderID, Reason: "No receipt"})
 
 	response.RequireError(http.StatusConflict, "too_many_reports")
+}
+
+func TestCreateReport_LimitHoldsForConcurrentRequests(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	var requests sync.WaitGroup
+	for range 40 {
+		requests.Go(func() {
+			f.client.Post("/reports", api.ReportInput{ProviderID: &f.provider.ProviderID, Reason: "No receipt"})
+		})
+	}
+	requests.Wait()
+
+	assert.Len(t, apitest.Decode[api.ReportPage](f.client.Get("/me/reports?limit=100")).Items, 20)
 }
 
 func TestUpdateReport_ChangesTheReason(t *testing.T) {
