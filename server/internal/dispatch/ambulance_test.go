@@ -157,18 +157,27 @@ func TestAmbulance_ExpiryAfter5MinutesCancelsTheBookingAndFailsItsRide(t *testin
 	assert.Equal(t, new(api.RideFailureExpired), booking.Ride.Failure)
 }
 
-func TestAmbulance_RetryCreatesANewRideAndRestartsThe5Minutes(t *testing.T) {
+func TestAmbulance_RetryOffersANewRide(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	request := requestAmbulance(server)
-	server.AdvanceTime(4 * time.Minute)
 	driver := server.CreateOnlineDriver(ambulance, 1)
 
 	booking := request.retry()
 
 	assert.NotEqual(t, request.rideID, booking.Ride.ID)
-	assert.Equal(t, server.Clock.Now().Add(5*time.Minute), *booking.ExpiresAt)
 	assert.Len(t, driver.ListOffers(), 1)
+}
+
+func TestAmbulance_RetryRestartsThe5Minutes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := requestAmbulance(server)
+	server.AdvanceTime(4 * time.Minute)
+
+	booking := request.retry()
+
+	assert.Equal(t, server.Clock.Now().Add(5*time.Minute), *booking.ExpiresAt)
 }
 
 func TestAmbulance_RetryWithTheSameKeyReturnsTheFirstRide(t *testing.T) {

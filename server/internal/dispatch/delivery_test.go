@@ -124,14 +124,23 @@ func TestDelivery_SellerCannotCompleteWhileTheDriverCarriesTheOrder(t *testing.T
 	order.setBookingState(order.provider.User, api.BookingStateCompleted).RequireError(http.StatusConflict, "invalid_transition")
 }
 
-func TestDelivery_CancellationAfterAssignmentCancelsTheRideAndDeliveredConflicts(t *testing.T) {
+func TestDelivery_CancellationAfterAssignmentCancelsTheRide(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	order, _ := startDeliveryJob(server, api.RideStateAssigned)
+
+	order.setBookingState(order.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.RideStateCancelled, order.getRide().State)
+}
+
+func TestDelivery_DeliveredConflictsAfterACancellation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	order, driver := startDeliveryJob(server, api.RideStateAssigned)
 
 	order.setBookingState(order.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, api.RideStateCancelled, order.getRide().State)
 	driver.SetRideState(order.rideID, api.RideStateDelivered).RequireError(http.StatusConflict, "job_ended")
 }
 

@@ -136,7 +136,7 @@ func TestFleet_RideIDSelectsItsDriver(t *testing.T) {
 	assert.Equal(t, []api.ID{onJob.ID}, getDriverIDs(page.Items))
 }
 
-func TestFleet_RemovalEndsTheLinkAndNotifiesTheDriver(t *testing.T) {
+func TestFleet_RemovalEndsTheLink(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	operator, driver := createFleet(server)
@@ -144,6 +144,15 @@ func TestFleet_RemovalEndsTheLinkAndNotifiesTheDriver(t *testing.T) {
 	operator.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNoContent)
 
 	assert.Nil(t, apitest.Decode[api.Driver](driver.Get("/me/driver")).FleetLink)
+}
+
+func TestFleet_RemovalNotifiesTheDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	operator, driver := createFleet(server)
+
+	operator.Delete("/me/provider/drivers/" + driver.DriverID.String()).RequireStatus(http.StatusNoContent)
+
 	assert.Contains(t, listNotificationTypes(driver.User), api.NotificationTypeFleetRemoved)
 }
 

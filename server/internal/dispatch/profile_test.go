@@ -13,14 +13,23 @@ import (
 	"wanza.et/server/internal/postgres"
 )
 
-func TestSaveDriver_SubmitsAPendingApplicationAndNotifiesAdmins(t *testing.T) {
+func TestSaveDriver_SubmitsAPendingApplication(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	admin, applicant := server.CreateUser(api.RoleAdmin), server.CreateUser(api.RoleDriver)
+	applicant := server.CreateUser(api.RoleDriver)
 
 	profile := saveDriver(applicant, buildDriverInput(applicant))
 
 	assert.Equal(t, api.VerificationStatusPending, profile.Status)
+}
+
+func TestSaveDriver_NotifiesAdmins(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin, applicant := server.CreateUser(api.RoleAdmin), server.CreateUser(api.RoleDriver)
+
+	saveDriver(applicant, buildDriverInput(applicant))
+
 	assert.Equal(t, []api.NotificationType{api.NotificationTypeApplicationSubmitted}, listNotificationTypes(admin))
 }
 
