@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"math"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -14,6 +13,7 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/pagination"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 type auditEntry = db.InsertAuditEntryParams
@@ -45,7 +45,7 @@ func (s *Service) writeAuditEntry(ctx context.Context, tx *postgres.Tx, entry au
 
 // requireReason returns reason trimmed, or a required error when it is missing or blank.
 func requireReason(reason *string) (string, error) {
-	trimmed := strings.TrimSpace(lo.FromPtr(reason))
+	trimmed := textinput.TrimOrEmpty(reason)
 	if trimmed == "" {
 		return "", apperror.Required("reason")
 	}

@@ -14,6 +14,7 @@ import (
 	"wanza.et/server/internal/geo"
 	"wanza.et/server/internal/phone"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 // prepareAmbulance requires only the pickup, because an emergency must not fail on a missing detail.
@@ -29,7 +30,7 @@ func (s *Service) prepareAmbulance(ctx context.Context, tx *postgres.Tx, draft *
 	draft.ExpiresAt = new(draft.CreatedAt.Add(dispatch.AmbulanceSearchTimeout))
 	draft.Ambulance = &api.AmbulanceDetails{
 		Pickup: *pickup, Destination: draft.Input.Destination,
-		PatientCondition: trimText(draft.Input.PatientCondition), ContactPhone: contactPhone,
+		PatientCondition: textinput.TrimOrEmpty(draft.Input.PatientCondition), ContactPhone: contactPhone,
 	}
 	if destination.Lat == nil {
 		return nil
@@ -55,7 +56,7 @@ func checkAmbulancePlaces(pickup *api.Place, destination api.Destination) error 
 
 // resolveContactPhone returns the input's contactPhone in E.164, or the client's phone when it is blank.
 func resolveContactPhone(ctx context.Context, q *db.Queries, draft *draft) (string, error) {
-	if contactPhone := trimText(draft.Input.ContactPhone); contactPhone != "" {
+	if contactPhone := textinput.TrimOrEmpty(draft.Input.ContactPhone); contactPhone != "" {
 		return phone.Normalize("contactPhone", contactPhone)
 	}
 	client, err := q.GetAccount(ctx, draft.ClientID)

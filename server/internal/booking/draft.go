@@ -3,7 +3,6 @@ package booking
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +14,7 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/provider"
+	"wanza.et/server/internal/textinput"
 	"wanza.et/server/internal/upload"
 )
 
@@ -44,7 +44,7 @@ func newDraft(id, clientID uuid.UUID, input api.BookingInput, now time.Time) *dr
 		ProviderID:      input.ProviderID,
 		IsProviderFixed: input.ProviderID != nil,
 		Kind:            input.Kind,
-		Notes:           trimText(input.Notes),
+		Notes:           textinput.TrimOrEmpty(input.Notes),
 		CreatedAt:       now,
 		ExpiresAt:       new(now.Add(requestTimeout)),
 	}}
@@ -141,9 +141,4 @@ func resolveAddress(ctx context.Context, q *db.Queries, clientID uuid.UUID, inpu
 
 func resolveAttachments(ctx context.Context, q *db.Queries, clientID uuid.UUID, urls []string) ([]uuid.UUID, error) {
 	return upload.ResolveURLs(ctx, q, clientID, "attachmentUrls", urls, api.UploadPurposePrescription, api.UploadPurposeAttachment)
-}
-
-// trimText returns an optional text field without surrounding white space, or "" when it is absent.
-func trimText(text *string) string {
-	return strings.TrimSpace(lo.FromPtr(text))
 }

@@ -8,6 +8,7 @@ import (
 	"wanza.et/server/api"
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 // Update lets the client edit the notes and attachments of a requested booking. An omitted field keeps its value.
@@ -17,7 +18,7 @@ func (s *Service) Update(ctx context.Context, caller auth.Principal, id uuid.UUI
 			return err
 		}
 		if input.Notes != nil {
-			booking.Notes = trimText(input.Notes)
+			booking.Notes = textinput.TrimOrEmpty(input.Notes)
 		}
 		if input.AttachmentUrls != nil {
 			if booking.AttachmentIds, err = resolveAttachments(ctx, tx.Queries, caller.UserID, *input.AttachmentUrls); err != nil {

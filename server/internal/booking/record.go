@@ -96,15 +96,13 @@ func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	booking.Provider = &api.BookingProvider{
 		ID: *row.ProviderID, Name: *parties.Name, Category: *parties.Category, Phone: *parties.Phone,
 		City: *parties.City, AddressText: *parties.AddressText, Lat: *parties.Lat, Lng: *parties.Lng,
+		PhotoURL: upload.FormatOptionalURL(parties.PhotoUploadID),
 	}
 	if parties.HasProviderAccount {
 		booking.ProviderUserID = *parties.OwnerUserID
 		booking.AcceptsMessages = !booking.HasInactiveParty
 	} else if row.Kind == api.BookingKindAmbulance {
 		booking.OwnerDriverUserID = parties.OwnerUserID
-	}
-	if parties.PhotoUploadID != nil {
-		booking.Provider.PhotoURL = new(upload.FormatURL(*parties.PhotoUploadID))
 	}
 	return booking
 }

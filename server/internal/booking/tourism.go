@@ -14,6 +14,7 @@ import (
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/localtime"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 // SendQuote accepts a tourism request with its first quote, or replaces the quote. The client must
@@ -65,7 +66,7 @@ func (s *Service) ConfirmQuote(ctx context.Context, caller auth.Principal, id uu
 
 func prepareTourism(_ context.Context, _ *postgres.Tx, draft *draft) error {
 	input := draft.Input
-	facility, treatment := trimText(input.DestinationFacility), trimText(input.Treatment)
+	facility, treatment := textinput.TrimOrEmpty(input.DestinationFacility), textinput.TrimOrEmpty(input.Treatment)
 	switch {
 	case facility == "":
 		return apperror.Required("destinationFacility")

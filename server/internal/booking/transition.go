@@ -9,6 +9,7 @@ import (
 	"wanza.et/server/internal/apperror"
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 // ChangeState applies a party's transition. Repeating one, as after a lost response, changes nothing.
@@ -20,7 +21,7 @@ func (s *Service) ChangeState(ctx context.Context, caller auth.Principal, id uui
 		if err := checkTransition(current, input.State, s.Clock.Now()); err != nil {
 			return err
 		}
-		reason := trimText(input.Reason)
+		reason := textinput.TrimOrEmpty(input.Reason)
 		if reason == "" && needsReason(current.Viewer, input.State) {
 			return apperror.Required("reason")
 		}

@@ -18,6 +18,7 @@ import (
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/searchindex"
+	"wanza.et/server/internal/textinput"
 )
 
 // CreateItem adds an item to the caller's catalog. A retry with the same idempotencyKey returns the first item.
@@ -26,11 +27,11 @@ func (s *Service) CreateItem(ctx context.Context, caller auth.Principal, input a
 		ID:               idempotency.DeriveID(caller.UserID, idempotencyKey),
 		ProviderID:       caller.ProviderID,
 		Name:             strings.TrimSpace(input.Name),
-		GenericName:      strings.TrimSpace(lo.FromPtr(input.GenericName)),
-		PackSize:         strings.TrimSpace(lo.FromPtr(input.PackSize)),
+		GenericName:      textinput.TrimOrEmpty(input.GenericName),
+		PackSize:         textinput.TrimOrEmpty(input.PackSize),
 		Kind:             input.Kind,
 		Price:            input.Price,
-		Unit:             strings.TrimSpace(lo.FromPtr(input.Unit)),
+		Unit:             textinput.TrimOrEmpty(input.Unit),
 		Stock:            input.Stock,
 		StockUpdatedAt:   s.Clock.Now(),
 		PrescriptionOnly: lo.FromPtr(input.PrescriptionOnly),

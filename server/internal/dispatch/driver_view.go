@@ -43,13 +43,10 @@ func toAPIDriver(row db.ListDriverProfilesRow) api.Driver {
 	driver := row.Driver
 	result := api.Driver{
 		ID: driver.ID, UserID: driver.UserID, FullName: row.FullName, Phone: lo.FromPtr(row.Phone),
-		Type: driver.Type, LicenseNo: driver.LicenseNo,
+		Type: driver.Type, LicenseNo: driver.LicenseNo, LicensePhotoURL: lo.FromPtr(upload.FormatOptionalURL(driver.LicenseUploadID)),
 		VehicleDescription: driver.VehicleDescription, PlateNumber: driver.PlateNumber,
 		City: driver.City, Lat: driver.BaseLat, Lng: driver.BaseLng,
 		Status: driver.Status, StatusReason: driver.StatusReason, SubmittedAt: driver.SubmittedAt,
-	}
-	if driver.LicenseUploadID != nil {
-		result.LicensePhotoURL = upload.FormatURL(*driver.LicenseUploadID)
 	}
 	if driver.FleetProviderID != nil {
 		result.FleetLink = &api.FleetLink{

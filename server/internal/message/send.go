@@ -3,7 +3,6 @@ package message
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +14,7 @@ import (
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/notification"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 	"wanza.et/server/internal/upload"
 )
 
@@ -46,7 +46,7 @@ func (s *Service) Send(ctx context.Context, userID, bookingID uuid.UUID, input a
 }
 
 func (s *Service) createMessage(ctx context.Context, tx *postgres.Tx, conversation thread, id uuid.UUID, input api.MessageInput) (db.Message, error) {
-	text, attachmentURLs := strings.TrimSpace(lo.FromPtr(input.Text)), lo.FromPtr(input.AttachmentUrls)
+	text, attachmentURLs := textinput.TrimOrEmpty(input.Text), lo.FromPtr(input.AttachmentUrls)
 	if text == "" && len(attachmentURLs) == 0 {
 		return db.Message{}, apperror.Invalid("required", "text", "text or attachmentUrls is required")
 	}

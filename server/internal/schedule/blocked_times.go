@@ -2,7 +2,6 @@ package schedule
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/samber/lo"
@@ -13,6 +12,7 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 const maxBlockedYears = 2
@@ -41,7 +41,7 @@ func (s *Service) CreateBlockedTime(ctx context.Context, principal auth.Principa
 			ScheduleID: schedule.ID,
 			StartsAt:   requested.Start,
 			EndsAt:     requested.End,
-			Reason:     strings.TrimSpace(lo.FromPtr(input.Reason)),
+			Reason:     textinput.TrimOrEmpty(input.Reason),
 		})
 		if err != nil {
 			return api.BlockedTimeResult{}, err

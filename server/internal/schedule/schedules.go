@@ -2,7 +2,6 @@ package schedule
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,6 +13,7 @@ import (
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/textinput"
 )
 
 const maxScheduleCount = 100
@@ -40,12 +40,12 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, input ap
 	params := db.CreateScheduleParams{
 		ID:                  idempotency.DeriveID(principal.UserID, idempotencyKey),
 		ProviderID:          principal.ProviderID,
-		Name:                strings.TrimSpace(input.Name),
+		Name:                input.Name,
 		InstantConfirmation: lo.FromPtr(input.InstantConfirmation),
 		CreatedAt:           s.Clock.Now(),
 	}
-	if params.Name == "" {
-		return api.Schedule{}, apperror.Required("name")
+	if err := textinput.TrimRequired("name", &params.Name); err != nil {
+		return api.Schedule{}, err
 	}
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.Schedule, error) {
 		if err := Lock(ctx, tx, principal.ProviderID); err != nil {
@@ -68,13 +68,10 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, input ap
 
 // Update renames one of the caller's schedules or sets its instant confirmation.
 func (s *Service) Update(ctx context.Context, principal auth.Principal, scheduleID uuid.UUID, input api.ScheduleUpdate) (api.Schedule, error) {
-	params := db.UpdateScheduleParams{ID: scheduleID, ProviderID: principal.ProviderID, InstantConfirmation: input.InstantConfirmation}
-	if input.Name != nil {
-		params.Name = new(strings.TrimSpace(*input.Name))
-		if *params.Name == "" {
-			return api.Schedule{}, apperror.Required("name")
-		}
+	if err := textinput.TrimRequired("name", input.Name); err != nil {
+		return api.Schedule{}, err
 	}
+	params := db.UpdateScheduleParams{ID: scheduleID, ProviderID: principal.ProviderID, Name: input.Name, InstantConfirmation: input.InstantConfirmation}
 	if err := s.DB.UpdateSchedule(ctx, params); err != nil {
 		return api.Schedule{}, err
 	}

@@ -11,6 +11,7 @@ import (
 	"wanza.et/server/internal/provider"
 	"wanza.et/server/internal/review"
 	"wanza.et/server/internal/schedule"
+	"wanza.et/server/internal/upload"
 )
 
 const detailReviewCount = 3
@@ -46,14 +47,14 @@ func toProviderDetail(row db.GetSearchVerifiedProviderRow, availability schedule
 		Name:        row.Name,
 		Category:    row.Category,
 		Fulfilments: provider.ListFulfilments(row.Category, row.HomeService),
-		Specialties: toSpecialties(row.Specialties),
+		Specialties: provider.ToAPISpecialties(row.Specialties),
 		Description: row.Description,
 		City:        row.City,
 		AddressText: row.AddressText,
 		Lat:         row.Lat,
 		Lng:         row.Lng,
 		Phone:       row.Phone,
-		PhotoURL:    formatPhotoURL(row.PhotoUploadID),
+		PhotoURL:    upload.FormatOptionalURL(row.PhotoUploadID),
 		HomeService: row.HomeService,
 		RatingAvg:   row.RatingAvg,
 		RatingCount: row.RatingCount,

@@ -46,11 +46,11 @@ func (s *Service) summarizeProviders(ctx context.Context, rows []providerRow) ([
 			ID:                  row.ID,
 			Name:                row.Name,
 			Category:            row.Category,
-			Specialties:         toSpecialties(row.Specialties),
+			Specialties:         provider.ToAPISpecialties(row.Specialties),
 			City:                row.City,
 			Lat:                 row.Lat,
 			Lng:                 row.Lng,
-			PhotoURL:            formatPhotoURL(row.PhotoUploadID),
+			PhotoURL:            upload.FormatOptionalURL(row.PhotoUploadID),
 			HomeService:         row.HomeService,
 			RatingAvg:           row.RatingAvg,
 			RatingCount:         row.RatingCount,
@@ -69,15 +69,4 @@ func (s *Service) loadAvailability(ctx context.Context, categoryByID map[uuid.UU
 		return kind == api.BookingKindAppointment
 	})
 	return schedule.LoadAvailability(ctx, s.DB.Queries, lo.Keys(categoryByID), s.Clock.Now(), lo.Keys(appointmentProviders))
-}
-
-func toSpecialties(values []string) []api.Specialty {
-	return lo.Map(values, func(value string, _ int) api.Specialty { return api.Specialty(value) })
-}
-
-func formatPhotoURL(uploadID *uuid.UUID) *string {
-	if uploadID == nil {
-		return nil
-	}
-	return new(upload.FormatURL(*uploadID))
 }

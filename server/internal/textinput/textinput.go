@@ -4,6 +4,8 @@ package textinput
 import (
 	"strings"
 
+	"github.com/samber/lo"
+
 	"wanza.et/server/internal/apperror"
 )
 
@@ -12,6 +14,11 @@ func Trim(value *string) {
 	if value != nil {
 		*value = strings.TrimSpace(*value)
 	}
+}
+
+// TrimOrEmpty returns *value without the whitespace around it, or "" for an omitted field.
+func TrimOrEmpty(value *string) string {
+	return strings.TrimSpace(lo.FromPtr(value))
 }
 
 // TrimRequired is Trim that reports a blank value of the request field named field.

@@ -21,6 +21,14 @@ func FormatURL(id uuid.UUID) string {
 	return urlPrefix + id.String()
 }
 
+// FormatOptionalURL is FormatURL that returns nil for a nil id.
+func FormatOptionalURL(id *uuid.UUID) *string {
+	if id == nil {
+		return nil
+	}
+	return new(FormatURL(*id))
+}
+
 // ResolveURLs returns the ids of urls, in order, without repeats and never nil. Each must be an upload of
 // ownerUserID with one of purposes; any other gives a not-found error that names the request field.
 func ResolveURLs(ctx context.Context, q *db.Queries, ownerUserID uuid.UUID, field string, urls []string, purposes ...api.UploadPurpose) ([]uuid.UUID, error) {
