@@ -30,7 +30,9 @@ export function CodeField({
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   function handleChange(text: string): void {
-    const code = extractCode(text);
+    // Input after a complete code starts the next attempt, so that a refused code needs no deleting.
+    const isNewAttempt = value.length === CODE_LENGTH && text.length > CODE_LENGTH;
+    const code = extractCode(isNewAttempt ? text.replace(value, '') : text);
     onChangeText(code);
     if (code.length === CODE_LENGTH && code !== value) {
       onComplete?.(code);

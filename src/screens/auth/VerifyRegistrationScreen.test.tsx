@@ -19,6 +19,17 @@ it.each(['123456', '123 456', 'Valid for 10 minutes: 123456'])(
   },
 );
 
+it('replaces a refused code with the one that is pasted after it', async () => {
+  const { api } = await renderCodeScreen();
+  api.failOnce('POST /auth/verify', 400, 'invalid_code');
+  await fillField('Verification code', '111111');
+  await screen.findByText(/This code is incorrect/);
+
+  await fillField('Verification code', '111111654321');
+
+  expect(api.listRequests('POST /auth/verify').at(-1).body.code).toBe('654321');
+});
+
 it('asks for the missing digits of an incomplete code', async () => {
   await renderCodeScreen();
   await fillField('Verification code', '123');
