@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useZodForm } from '../../hooks/useZodForm';
-import { type ApiError, useRegister } from '../../services/api';
+import { type ApiError, hasErrorCode, useRegister } from '../../services/api';
 import { useAppDispatch } from '../../store';
 import { registrationStarted } from '../../store/registrationSlice';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -18,6 +18,7 @@ interface RegistrationFlow {
   /** Requests the code and opens its screen. The application stays on the device until verification. */
   registerAccount(application: Application | null): void;
   isSubmitting: boolean;
+  isPhoneTaken: boolean;
   /** A failure that belongs to no field of accountForm. */
   error: ApiError | null;
 }
@@ -72,6 +73,7 @@ export function useRegistration(): RegistrationFlow {
     setStage,
     registerAccount,
     isSubmitting: isPending,
+    isPhoneTaken: hasErrorCode(error, 'phone_taken'),
     error: findAccountField(error) ? null : error,
   };
 }

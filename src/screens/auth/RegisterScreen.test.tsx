@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { completeDriverSteps, completeProviderSteps } from '../../../test/applicationSteps';
-import { fillField, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  getCurrentRoute,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from '../../../test/renderApp';
 
 async function renderFilledAccount(roleLabel: string) {
   const app = await renderApp({ route: ['Register'] });
@@ -91,6 +97,17 @@ it('returns to the phone field when the phone is taken', async () => {
 
   expect(await screen.findByText(/already has an account/)).toBeVisible();
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0911234567');
+});
+
+it('offers sign-in when the phone is taken', async () => {
+  const { api } = await renderFilledAccount('Client');
+  api.failOnce('POST /auth/register', 409, 'phone_taken', { field: 'phone' });
+  await pressButton('Create account');
+  await screen.findByText(/already has an account/);
+
+  await pressButton('Sign in');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'SignIn', params: { phone: '0911234567' } });
 });
 
 it('keeps an unfinished step after going back', async () => {

@@ -1,3 +1,4 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ApplicationDraft, emptyDraft } from '../../components/application/applicationSchema';
@@ -14,7 +15,8 @@ import { useAppSelector } from '../../store';
 /** One form for a client; for a provider or a driver, the first step before the application. */
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
-  const { accountForm, stage, setStage, registerAccount, isSubmitting, error } = useRegistration();
+  const { accountForm, stage, setStage, registerAccount, isSubmitting, isPhoneTaken, error } =
+    useRegistration();
   const unsentApplication = useAppSelector(state => state.registration.unsentApplication);
   const [draft, setDraft] = useState<ApplicationDraft>(unsentApplication ?? emptyDraft);
   const role = accountForm.watch('role');
@@ -44,7 +46,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
         <Button
           isCompact
           variant="text"
-          label={t('profile.menu.Privacy')}
+          icon={ShieldCheck}
+          label={t('auth.register.privacy')}
           onPress={() => navigation.navigate('Privacy')}
         />
       }
@@ -60,6 +63,13 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
           role === 'client' ? registerAccount(null) : setStage('application'),
         )}
       />
+      {isPhoneTaken && (
+        <Button
+          variant="outline"
+          label={t('auth.signIn.action')}
+          onPress={() => navigation.replace('SignIn', { phone: accountForm.getValues('phone') })}
+        />
+      )}
     </AuthLayout>
   );
 }
