@@ -115,6 +115,7 @@ export function createFakeDevice(
       },
       files: {
         ...api.transfers,
+        exists: async () => true,
         open: () => Promise.resolve(),
         clearCache: () => Promise.resolve(),
       },

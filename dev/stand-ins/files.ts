@@ -23,6 +23,11 @@ export const browserPickers: Pickers = {
 };
 
 export const browserFiles: FileService = {
+  exists: ({ uri }) =>
+    fetch(uri).then(
+      response => response.ok,
+      () => false,
+    ),
   async upload({ url, headers, file, fields, onProgress }) {
     const blob = await (await fetch(file.uri)).blob();
     const response = await axios.postForm<string>(

@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../services/api';
 import { colors } from '../../styles/theme';
 import { Button, ErrorNotice, StateView } from '../common';
 import type { Application } from './applicationSchema';
@@ -17,16 +18,19 @@ export function ApplicationSubmission({ application }: { application: Applicatio
   useEffect(() => mutate(application), [mutate, application]);
 
   if (error) {
+    const isPhotoMissing = hasErrorCode(error, 'file_missing');
     return (
       <>
         <StateView
           icon={CloudAlert}
           tone="failed"
           title={t('auth.application.failedTitle')}
-          message={t('auth.application.failedMessage')}
+          message={isPhotoMissing ? undefined : t('auth.application.failedMessage')}
         />
         <ErrorNotice error={error} />
-        <Button label={t('common.retry')} onPress={() => mutate(application)} />
+        {!isPhotoMissing && (
+          <Button label={t('common.retry')} onPress={() => mutate(application)} />
+        )}
         <Button
           variant="outline"
           label={t('auth.application.edit')}

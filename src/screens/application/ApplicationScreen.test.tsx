@@ -28,6 +28,15 @@ it('retries a failed submission without uploading the photo again', async () => 
   expect(api.listRequests('POST /uploads')).toHaveLength(1);
 });
 
+it('asks for the license photo again when the system has deleted it', async () => {
+  const { services, restartApp } = await renderFailedSubmission();
+  services.files.exists = async () => false;
+
+  await restartApp();
+
+  expect(await screen.findByText(/no longer on this phone/)).toBeVisible();
+});
+
 it('sends the corrections to a failed submission', async () => {
   const { api } = await renderFailedSubmission();
   await pressButton('Edit application');

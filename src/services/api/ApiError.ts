@@ -30,6 +30,10 @@ export class ApiError extends Error {
   static fromNetworkFailure(): ApiError {
     return new ApiError(NO_RESPONSE_STATUS, 'no_connection', 'request got no response');
   }
+
+  static fromMissingFile(): ApiError {
+    return new ApiError(NO_RESPONSE_STATUS, 'file_missing', 'the file to upload no longer exists');
+  }
 }
 
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
@@ -42,5 +46,5 @@ export function hasErrorStatus(error: unknown, status: number): error is ApiErro
 
 /** True for a timeout, a network failure or a 5xx, after which the same request may succeed. */
 export function isRetryable(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === NO_RESPONSE_STATUS || error.status >= 500);
+  return error instanceof ApiError && (error.code === 'no_connection' || error.status >= 500);
 }

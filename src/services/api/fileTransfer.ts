@@ -32,6 +32,9 @@ export function createFileTransfer(
   return {
     upload: <Result>(path: string, form: UploadForm, { idempotencyKey }: RequestOptions = {}) =>
       tokens.authorize(async authorization => {
+        if (!(await files.exists(form.file))) {
+          throw ApiError.fromMissingFile();
+        }
         const headers = {
           ...authorization,
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),

@@ -110,6 +110,8 @@ export interface DownloadRequest extends TransferRequest {
 
 /** Transfers resolve for every HTTP status, and reject only when the network fails. */
 export interface FileService {
+  /** The system can delete a picked or captured file when storage is low. */
+  exists(file: LocalFile): Promise<boolean>;
   upload(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Writes the response to the app's private cache. */
   download(request: DownloadRequest): Promise<{ status: number; file: LocalFile }>;

@@ -24,6 +24,12 @@ function mockTransfer(status?: number) {
 
 beforeEach(() => filePaths.clear());
 
+it('finds a file whose URI is encoded', async () => {
+  filePaths.add('/cache/a b.pdf');
+
+  expect(await files.exists(pdf)).toBe(true);
+});
+
 it('uploads a file whose name has quotes and whose URI is encoded', async () => {
   mockTransfer(201);
 

@@ -43,6 +43,8 @@ function getContentType(headers: Record<string, string>): string {
 }
 
 export const files: FileService = {
+  exists: ({ uri }) => BlobUtil.fs.exists(convertUriToPath(uri)),
+
   async upload({ url, headers, file, fields, onProgress }) {
     const parts = [
       ...Object.entries(fields).map(([name, data]) => ({ name, data })),
