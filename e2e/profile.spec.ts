@@ -102,3 +102,13 @@ test('a family member’s birth date can be entered in the Ethiopian calendar', 
 
   await expect(page.getByText('1 Feb 2022', { exact: true })).toBeVisible();
 });
+
+test('the month list of a birth date shows several months at once', async ({ openApp }) => {
+  const page = await openApp(await registerAccount());
+  await pressProfileRow(page, 'Family members');
+  await pressButton(page, 'Add a family member');
+
+  await page.getByLabel('Month', { exact: true }).click();
+
+  await expect(page.getByText('May', { exact: true })).toBeInViewport();
+});

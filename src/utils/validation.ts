@@ -5,6 +5,9 @@ import { isPossiblePhone } from './phone';
 
 /** The message for an issue whose schema names none. */
 export function translateIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'invalid_value') {
+    return i18n.t('common.validation.choice');
+  }
   if (issue.input === undefined || issue.input === null || issue.input === '') {
     return i18n.t('common.validation.required');
   }

@@ -41,6 +41,9 @@ export function DropdownField<Value extends string>({
         value={value}
         placeholder={placeholder}
         autoScroll={false}
+        // At the bottom of a sheet, `auto` opens downwards with room for one option.
+        dropdownPosition="top"
+        inverted={false}
         onChange={(option: Option<Value>) => onChange(option.value)}
         renderItem={renderOption}
         renderRightIcon={renderChevron}

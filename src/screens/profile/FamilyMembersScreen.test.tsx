@@ -72,3 +72,12 @@ it('deletes a member after confirmation', async () => {
 
   expect(api.state.familyMembers.map(member => member.name)).toEqual(['Naol Tesfaye']);
 });
+
+it('asks for a choice when the sex is missing', async () => {
+  await renderFamily();
+  await pressButton('Add a family member');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+});
