@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { BookingTab } from '../services/api';
 import type { AdminParams } from './groups/admin';
 import type { ApplicantParams } from './groups/applicant';
 import type { AppointmentParams } from './groups/appointment';
@@ -17,10 +18,9 @@ import type { ScheduleParams } from './groups/schedule';
 import type { SearchParams } from './groups/search';
 import type { SuspensionParams } from './groups/suspension';
 
-export type ClientTabParams = Record<
-  'Home' | 'Bookings' | 'Cart' | 'Profile' | 'Business',
-  undefined
->;
+export type ClientTabParams = Record<'Home' | 'Cart' | 'Profile' | 'Business', undefined> & {
+  Bookings: { tab: BookingTab } | undefined;
+};
 export type ProviderTabParams = Record<
   'Requests' | 'Schedule' | 'Catalog' | 'Fleet' | 'Profile',
   undefined

@@ -1,7 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingList } from '../../hooks/useBookingList';
 import { type Booking, type BookingPage, BookingTab, type Party } from '../../services/api';
@@ -13,6 +13,8 @@ const iconByTab = { upcoming: CalendarDays, active: Activity, past: CalendarChec
 interface BookingTabsScreenProps {
   title: string;
   party: Party;
+  tab: BookingTab;
+  onTabChange(tab: BookingTab): void;
   emptyAction?: LabeledAction;
 }
 
@@ -31,10 +33,11 @@ function formatCountSuffix(firstPage?: BookingPage): string {
 export function BookingTabsScreen({
   title,
   party,
+  tab,
+  onTabChange,
   emptyAction,
 }: BookingTabsScreenProps): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<BookingTab>('upcoming');
   // All three tabs load at once, so that each is readable offline without an earlier visit.
   const queryByTab = {
     upcoming: useBookingList('upcoming', party),
@@ -49,7 +52,7 @@ export function BookingTabsScreen({
   }));
   const header = (
     <Header title={title}>
-      <TopTabs<BookingTab> options={options} value={tab} onChange={setTab} />
+      <TopTabs<BookingTab> options={options} value={tab} onChange={onTabChange} />
     </Header>
   );
   return (

@@ -24,7 +24,8 @@ export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): React
           message: t('review.ownEmptyHint'),
           action: {
             label: t('review.openBookings'),
-            onPress: () => navigation.popTo('ClientTabs', { screen: 'Bookings' }),
+            onPress: () =>
+              navigation.popTo('ClientTabs', { screen: 'Bookings', params: { tab: 'past' } }),
           },
         }}
         renderItem={({ item }) => (
