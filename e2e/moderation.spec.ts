@@ -32,7 +32,7 @@ test('a reported provider is suspended, sees why, and is reinstated', async ({
     await expect(
       clinicPage.getByRole('heading', { name: 'Your account is suspended' }),
     ).toBeVisible();
-    await expect(getVisibleText(clinicPage, 'Overcharging')).toBeVisible();
+    await expect(getVisibleText(clinicPage, 'Reason: Overcharging')).toBeVisible();
   });
 
   await test.step('the admin finds it by phone and reinstates it', async () => {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { Application } from '../../src/components/application/applicationSchema';
 import {
   buildApplicant,
@@ -15,6 +16,10 @@ function setUpFailedSubmission(application: Application): AppSetup {
     storedState: { registration: { unsentApplication: application } },
     prepare: api => api.failOnce('POST /uploads', 500, 'internal'),
   };
+}
+
+function listPhotoSheetPresses(t: TFunction): string[] {
+  return [t('common.next'), t('common.next'), t('auth.field.changePhoto')];
 }
 
 const providerSteps: AppSetup = {
@@ -86,12 +91,18 @@ export const accountScenarios: Scenario[] = [
     name: 'account/step-license-camera-denied',
     ...providerSteps,
     permissions: { camera: 'denied' },
-    listPresses: t => [
-      t('common.next'),
-      t('common.next'),
-      t('auth.field.changePhoto'),
-      t('photo.take'),
-    ],
+    listPresses: t => [...listPhotoSheetPresses(t), t('photo.take')],
+  },
+  {
+    name: 'account/step-license-photos-blocked',
+    ...providerSteps,
+    permissions: { photos: 'blocked' },
+    listPresses: t => [...listPhotoSheetPresses(t), t('photo.choose')],
+  },
+  {
+    name: 'account/step-license-camera',
+    ...providerSteps,
+    listPresses: t => [...listPhotoSheetPresses(t), t('photo.take')],
   },
   { name: 'account/step-vehicle', ...driverSteps },
   { name: 'account/step-work', ...driverSteps, listPresses: t => [t('common.next')] },

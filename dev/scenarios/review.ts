@@ -46,6 +46,15 @@ export const reviewScenarios: Scenario[] = [
     route: ['ProviderReviews', { providerId: 'doctor' }],
     hasNetworkStates: true,
   },
+  {
+    name: 'review/business-empty',
+    user: buildUser('provider'),
+    route: ['BusinessReviews'],
+    prepare(api) {
+      api.routes['GET /providers/{id}/reviews'] = () => ({ items: [], nextCursor: null });
+      api.state.providers.forEach(provider => (provider.ratingCount = 0));
+    },
+  },
   { name: 'review/own', user, route: ['MyReviews'], hasNetworkStates: true },
   {
     name: 'review/own-empty',

@@ -52,7 +52,9 @@ export function AccountCard({ account }: { account: AdminUser }): ReactElement {
           value={formatFullDate(account.createdAt)}
         />
       </Stack>
-      {statusReason ? <Notice tone="neutral" message={statusReason} /> : null}
+      {statusReason ? (
+        <Notice tone="neutral" message={t('auth.application.reason', { reason: statusReason })} />
+      ) : null}
       {phone !== null && !isOwnAccount && (
         <Row $gap={8}>
           <ReleasePhoneButton userId={account.id} phone={phone} />

@@ -61,7 +61,12 @@ export function ApplicationCard({
         </TaggedTitle>
       </Row>
       <Row>
-        <PhotoThumbnail url={licensePhotoUrl} label={t('admin.verification.photo')} size={84} />
+        <PhotoThumbnail
+          url={licensePhotoUrl}
+          label={t('admin.verification.photo')}
+          caption={`${decisionProps.name} · ${licenseNo}`}
+          size={84}
+        />
         <Stack $fill $gap={6}>
           <DetailRow label={t('admin.verification.license')} value={licenseNo} />
           <DetailRow label={t('admin.phone')} value={formatPhone(phone)} />

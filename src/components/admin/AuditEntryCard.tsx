@@ -41,10 +41,19 @@ export function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
         <Stack $fill $gap={2}>
           <AppText preset="heading">{t(`admin.audit.action.${entry.action}`)}</AppText>
           <AppText preset="label">{subject}</AppText>
-          {entry.reason ? <AppText>{entry.reason}</AppText> : null}
-          <AppText preset="caption" color="textSecondary">
-            {`${entry.adminName || t('profile.deletedAccount')} · ${formatDateTime(entry.createdAt)}`}
-          </AppText>
+          {entry.reason ? (
+            <AppText color="textSecondary">
+              {t('auth.application.reason', { reason: entry.reason })}
+            </AppText>
+          ) : null}
+          <Row $spread $wrap $gap={2}>
+            <AppText preset="caption" color="textSecondary">
+              {entry.adminName || t('profile.deletedAccount')}
+            </AppText>
+            <AppText preset="caption" color="textSecondary">
+              {formatDateTime(entry.createdAt)}
+            </AppText>
+          </Row>
         </Stack>
       </Row>
     </Card>

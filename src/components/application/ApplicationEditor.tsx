@@ -35,7 +35,7 @@ export function FormSection({
 interface ApplicationEditorProps {
   title: string;
   query: QueryState<Application>;
-  /** The role's own FormSections. The license section follows them. */
+  /** The role's own FormSections. The license section follows them, or precedes them after a rejection. */
   children: ReactNode;
 }
 
@@ -70,17 +70,21 @@ function EditorForm({
       />
     </>
   );
+  const licenseSection = (
+    <FormSection title={t('auth.step.license')}>
+      {status === 'verified' && (
+        <Notice tone="waiting" message={t(`auth.edit.approvalNotice.${saved.role}`)} />
+      )}
+      <LicenseFields />
+    </FormSection>
+  );
   return (
     <Screen header={<Header title={title} />} query={query} footer={footer}>
       <RejectionNotice />
       <FormProvider {...form}>
+        {status === 'rejected' && licenseSection}
         {children}
-        <FormSection title={t('auth.step.license')}>
-          {status === 'verified' && (
-            <Notice tone="waiting" message={t(`auth.edit.approvalNotice.${saved.role}`)} />
-          )}
-          <LicenseFields />
-        </FormSection>
+        {status !== 'rejected' && licenseSection}
       </FormProvider>
     </Screen>
   );

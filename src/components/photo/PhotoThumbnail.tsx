@@ -8,10 +8,17 @@ interface PhotoThumbnailProps {
   url: string;
   label: string;
   size?: number;
+  /** Shown under the photo in the viewer. */
+  caption?: string;
 }
 
 /** An uploaded photo that opens in the viewer. */
-export function PhotoThumbnail({ url, label, size = 72 }: PhotoThumbnailProps): ReactElement {
+export function PhotoThumbnail({
+  url,
+  label,
+  size = 72,
+  caption,
+}: PhotoThumbnailProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -20,7 +27,9 @@ export function PhotoThumbnail({ url, label, size = 72 }: PhotoThumbnailProps): 
           <AuthorizedImage url={url} />
         </Tile>
       </Touchable>
-      {isOpen && <PhotoViewer title={label} url={url} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <PhotoViewer title={label} url={url} caption={caption} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

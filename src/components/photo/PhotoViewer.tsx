@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useDownloadedImage } from '../../hooks/useDownloadedImage';
 import { colors } from '../../styles/theme';
-import { ErrorNotice, FillImage, IconButton, Row } from '../common';
+import { AppText, ErrorNotice, FillImage, IconButton, Row } from '../common';
 import { FullScreenModal } from './FullScreenModal';
 
 const MAX_SCALE = 6;
@@ -17,11 +17,12 @@ interface PhotoViewerProps {
   title: string;
   /** An `/uploads/{id}` path. */
   url: string;
+  caption?: string;
   onClose(): void;
 }
 
 /** Shows an uploaded photo with pinch, drag and zoom buttons. */
-export function PhotoViewer({ title, url, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ title, url, caption, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const image = useDownloadedImage(url);
   const scale = useSharedValue(1);
@@ -54,20 +55,27 @@ export function PhotoViewer({ title, url, onClose }: PhotoViewerProps): ReactEle
       title={title}
       onClose={onClose}
       footer={
-        <Row $gap={24}>
-          <IconButton
-            icon={ZoomOut}
-            color="onPrimary"
-            label={t('photo.zoomOut')}
-            onPress={() => zoomBy(1 / ZOOM_STEP)}
-          />
-          <IconButton
-            icon={ZoomIn}
-            color="onPrimary"
-            label={t('photo.zoomIn')}
-            onPress={() => zoomBy(ZOOM_STEP)}
-          />
-        </Row>
+        <>
+          {caption ? (
+            <AppText preset="label" color="onPrimary" align="center">
+              {caption}
+            </AppText>
+          ) : null}
+          <Row $gap={24}>
+            <IconButton
+              icon={ZoomOut}
+              color="onPrimary"
+              label={t('photo.zoomOut')}
+              onPress={() => zoomBy(1 / ZOOM_STEP)}
+            />
+            <IconButton
+              icon={ZoomIn}
+              color="onPrimary"
+              label={t('photo.zoomIn')}
+              onPress={() => zoomBy(ZOOM_STEP)}
+            />
+          </Row>
+        </>
       }
     >
       {image.isPending && (

@@ -1,19 +1,18 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
-import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Header, MenuRow, Row, Screen, TitleBlock } from '../../components/common';
 import { Avatar } from '../../components/profile/Avatar';
+import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
 import { EmailSheet } from '../../components/profile/EmailSheet';
 import { NameSheet } from '../../components/profile/NameSheet';
 import { PasswordSheet } from '../../components/profile/PasswordSheet';
 import { useUser } from '../../contexts/UserContext';
-import type { ScreenProps } from '../../routes/types';
 import { formatPhone } from '../../utils/phone';
 
-export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const [openSheet, setOpenSheet] = useState<'name' | 'email' | 'password' | null>(null);
@@ -44,12 +43,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         onPress={() => setOpenSheet('password')}
       />
       <Divider />
-      <MenuRow
-        isDestructive
-        icon={Trash}
-        title={t('profile.deletion.title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <DeleteAccountRow />
       {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
       {openSheet === 'email' && <EmailSheet onClose={closeSheet} />}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}

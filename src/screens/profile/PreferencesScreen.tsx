@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguagePicker } from '../../components/auth/LanguagePicker';
 import {
-  AppText,
+  Card,
   Header,
   IconTile,
   OptionRow,
   Row,
   Screen,
   SectionHeader,
-  SegmentedControl,
   Stack,
   TitleBlock,
 } from '../../components/common';
@@ -28,15 +27,21 @@ export function PreferencesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   return (
-    <Screen header={<Header title={t('profile.menu.Preferences')} />} footer={<DateExample />}>
+    <Screen header={<Header title={t('profile.menu.Preferences')} />}>
       <SectionHeader title={t('profile.preferences.language')} />
       <LanguagePicker />
       <SectionHeader title={t('profile.preferences.calendar')} />
-      <SegmentedControl
-        options={CALENDARS.map(value => ({ value, label: t(`date.${value}.name`) }))}
-        value={formatter.calendar}
-        onChange={calendar => dispatch(preferencesChanged({ calendar }))}
-      />
+      <Stack role="radiogroup" $gap={8}>
+        {CALENDARS.map(calendar => (
+          <OptionRow
+            key={calendar}
+            title={t(`date.${calendar}.name`)}
+            subtitle={formatter.formatFullDate(getToday(), calendar)}
+            isSelected={calendar === formatter.calendar}
+            onPress={() => dispatch(preferencesChanged({ calendar }))}
+          />
+        ))}
+      </Stack>
       <SectionHeader title={t('profile.preferences.clock')} />
       <Stack role="radiogroup" $gap={8}>
         {CLOCKS.map(clock => (
@@ -49,26 +54,24 @@ export function PreferencesScreen(): ReactElement {
           />
         ))}
       </Stack>
+      <SectionHeader title={t('profile.preferences.example')} />
+      <DateExample />
     </Screen>
   );
 }
 
 function DateExample(): ReactElement {
-  const { t } = useTranslation();
   const { formatDate, formatTime, formatAlternateDateTime } = useFormatter();
   const instant = toInstant(getToday(), '10:00');
   return (
-    <Stack accessible aria-live="polite" $gap={8}>
-      <AppText preset="caption" color="textSecondary">
-        {t('profile.preferences.example')}
-      </AppText>
-      <Row>
+    <Card>
+      <Row accessible aria-live="polite">
         <IconTile icon={CalendarClock} />
         <TitleBlock
           title={`${formatDate(instant)} · ${formatTime(instant)}`}
           subtitle={formatAlternateDateTime(instant)}
         />
       </Row>
-    </Stack>
+    </Card>
   );
 }

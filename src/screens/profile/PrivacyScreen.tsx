@@ -5,13 +5,12 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Header, MenuRow, Screen } from '../../components/common';
+import { Card, Header, Screen } from '../../components/common';
+import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
 import { FactRow } from '../../components/profile/FactRow';
 import { useOptionalUser } from '../../contexts/UserContext';
-import type { ScreenProps } from '../../routes/types';
 
 const TOPICS = [
   { name: 'bookings', icon: Lock },
@@ -24,7 +23,7 @@ const TOPICS = [
 ] as const;
 
 /** Also opens signed out, from registration. */
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useOptionalUser();
   return (
@@ -38,14 +37,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           />
         </Card>
       ))}
-      {user && (
-        <MenuRow
-          isDestructive
-          icon={Trash}
-          title={t('profile.deletion.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      )}
+      {user && <DeleteAccountRow />}
     </Screen>
   );
 }

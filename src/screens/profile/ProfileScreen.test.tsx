@@ -27,6 +27,23 @@ it('opens the client tabs for a provider who buys', async () => {
   expect(getCurrentRoute().name).toBe('Home');
 });
 
+it('opens the account from the header', async () => {
+  await renderDriverProfile();
+
+  await pressButton('Edit my details');
+
+  expect(getCurrentRoute().name).toBe('Account');
+});
+
+it('lets a suspended user change the language', async () => {
+  await renderApp({ user: buildUser('client', { status: 'suspended' }) });
+  await pressButton('Language, date and time');
+
+  await pressByRole('radio', 'Afaan Oromoo');
+
+  expect(await screen.findByText('Kaalaandarii')).toBeOnTheScreen();
+});
+
 it('sets a driver offline before signing out', async () => {
   const { api } = await renderDriverProfile();
 

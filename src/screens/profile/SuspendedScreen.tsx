@@ -2,21 +2,21 @@ import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Button,
   Card,
   EmergencyCallButton,
   Header,
+  Notice,
   Screen,
   Stack,
   StateView,
 } from '../../components/common';
+import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
+import { MenuRows } from '../../components/profile/MenuRows';
 import { SignOutButton } from '../../components/profile/SignOutButton';
 import { useUser } from '../../contexts/UserContext';
-import type { ScreenProps } from '../../routes/types';
 import { useGetMe } from '../../services/api';
 
-export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): ReactElement {
+export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
   const { statusReason } = useUser();
   const query = useGetMe();
@@ -26,27 +26,22 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
       query={query}
       footer={<EmergencyCallButton />}
     >
-      <StateView
-        icon={ShieldBan}
-        tone="failed"
-        title={t('profile.suspended.title')}
-        message={t('profile.suspended.message')}
-      />
-      {statusReason ? (
-        <Card>
-          <Stack $gap={2}>
-            <AppText color="textSecondary">{t('common.reason')}</AppText>
-            <AppText preset="button">{statusReason}</AppText>
-          </Stack>
-        </Card>
-      ) : null}
+      <Card>
+        <StateView
+          icon={ShieldBan}
+          tone="failed"
+          title={t('profile.suspended.title')}
+          message={t('profile.suspended.message')}
+        />
+        {statusReason ? (
+          <Notice tone="failed" message={t('auth.application.reason', { reason: statusReason })} />
+        ) : null}
+      </Card>
+      <Stack $gap={8}>
+        <MenuRows routes={['Preferences']} />
+        <DeleteAccountRow />
+      </Stack>
       <SignOutButton />
-      <Button
-        isCompact
-        variant="dangerText"
-        label={t('profile.deletion.title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
     </Screen>
   );
 }

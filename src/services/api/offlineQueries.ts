@@ -46,6 +46,7 @@ function listBuyerQueries(): OfflineQuery[] {
     toOfflineQuery(getListFamilyMembersQueryOptions()),
     toOfflineQuery(getListAddressesQueryOptions()),
     toOfflineQuery(getListFavoritesQueryOptions()),
+    toPagedOfflineQuery(createBookingsRequest('past', 'client')),
     ...[createRecordsRequest(), inboxRequest, ownReviewsRequest, ownReportsRequest].map(
       toPagedOfflineQuery,
     ),
