@@ -94,6 +94,11 @@ export const appointmentScenarios: Scenario[] = [
     getForm: t => ({ submitLabel: t('appointment.sendRequest') }),
   },
   {
+    name: 'appointment/confirm-failed',
+    ...openForm(buildDoctor(), chosenSlot, api => api.failOnce('POST /bookings', 500, 'internal')),
+    listPresses: t => [t('common.next'), t('appointment.sendRequest')],
+  },
+  {
     name: 'appointment/confirm-instant',
     ...openForm(buildClinic(), { ...chosenSlot, scheduleId: 'pediatrics' }),
     listPresses: t => [t('common.next'), t('common.next')],

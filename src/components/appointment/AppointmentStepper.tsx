@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AppointmentForm, useAppointmentForm } from '../../hooks/useAppointmentForm';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking, ProviderDetail } from '../../services/api';
 import { APPOINTMENT_STEPS, type AppointmentPreset } from '../../utils/appointmentDraft';
 import { listSlotLengths } from '../../utils/schedules';
@@ -56,10 +57,16 @@ export function AppointmentStepper({
 
 function DraftSummary({ form }: { form: AppointmentForm }): ReactElement {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
   const { provider, schedule } = form;
-  const { service } = form.draft;
+  const { service, slotStart } = form.draft;
   if (!service) {
-    return <ProviderServiceCard provider={provider} subtitle={provider.addressText} />;
+    return (
+      <ProviderServiceCard
+        provider={provider}
+        subtitle={slotStart ? formatDateTime(slotStart) : provider.addressText}
+      />
+    );
   }
   const slotLengths = listSlotLengths(schedule?.hours ?? []);
   const subtitle =
@@ -74,16 +81,16 @@ function StepFooter({ form }: { form: AppointmentForm }): ReactElement {
   const submitLabel = t(
     form.schedule?.instantConfirmation ? 'appointment.bookNow' : 'appointment.sendRequest',
   );
-  const mainAction =
-    form.steps.current === 'confirm'
-      ? { label: submitLabel, onPress: form.submit }
-      : { label: t('common.next'), onPress: form.completeStep };
+  const isLastStep = form.steps.current === 'confirm';
+  const mainAction = isLastStep
+    ? { label: submitLabel, onPress: form.submit }
+    : { label: t('common.next'), onPress: form.completeStep };
   return (
     <>
       {form.missingField && (
         <Notice tone="failed" message={t(`appointment.missing.${form.missingField}`)} />
       )}
-      <ErrorNotice error={form.submitError} />
+      <ErrorNotice error={form.submitError} onRetry={isLastStep ? form.submit : undefined} />
       <Row $gap={10}>
         {form.steps.index > 0 && (
           <Button

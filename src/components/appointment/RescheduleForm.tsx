@@ -116,7 +116,7 @@ function RescheduleFooter({
           message={t('appointment.reschedule.cancelsRide')}
         />
       )}
-      <ErrorNotice error={reschedule.error} />
+      <ErrorNotice error={reschedule.error} onRetry={() => reschedule.submit(onMoved)} />
       <Button
         label={t('appointment.reschedule.submit')}
         isDisabled={!reschedule.slotStart}

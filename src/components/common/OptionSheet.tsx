@@ -22,6 +22,7 @@ export function OptionSheet<Value>({
         <OptionRow
           key={String(option.value)}
           title={option.label}
+          subtitle={option.description}
           isSelected={option.value === value}
           onPress={() => {
             onChange(option.value);

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** A second line, which only OptionSheet shows. */
+  description?: string;
   icon?: Icon;
 }
 

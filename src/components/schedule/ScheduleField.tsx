@@ -28,6 +28,9 @@ export function ScheduleField({
   const options = schedules.map(schedule => ({
     value: schedule.id,
     label: getScheduleName(schedule),
+    description: schedule.instantConfirmation
+      ? t('search.provider.instantConfirmation')
+      : undefined,
   }));
   return (
     <>

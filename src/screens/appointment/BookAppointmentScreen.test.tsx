@@ -72,6 +72,12 @@ it('reaches success in three taps from a slot chip', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('BookingSuccess'));
 });
 
+it('shows the time of a slot chip while it asks for the service', async () => {
+  await renderForm(chosenSlot);
+
+  expect(await screen.findByText('Thu, 14 Jan · 10:00')).toBeOnTheScreen();
+});
+
 it('skips the Service step when it has one option', async () => {
   await renderForm({}, buildHomeCare());
 
@@ -103,6 +109,16 @@ it('asks for the schedule after the service and shows its slots', async () => {
 
   await expectStep('Time');
   expect(api.listRequests('GET /providers/{id}/slots')[0].query.scheduleId).toBe('pediatrics');
+});
+
+it('marks the schedule that confirms instantly', async () => {
+  await renderForm({}, buildClinic());
+
+  await pressByRole('radio', /Vaccination/);
+
+  expect(await screen.findByRole('radio', { name: 'Pediatrics' })).toHaveTextContent(
+    /Instant confirmation/,
+  );
 });
 
 it('drops the slot when the schedule changes', async () => {
@@ -198,6 +214,16 @@ it('submits a changed price on the next confirmation', async () => {
   await pressButton('Request appointment');
 
   expect(getLastInput(api).expectedTotal).toBe('750');
+});
+
+it('books on Retry after a server error', async () => {
+  const { api } = await renderForm(chosenServiceAndSlot);
+  api.failOnce('POST /bookings', 500, 'internal');
+  await submitFromPatientStep();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
 
 it('keeps the form when it is offline', async () => {
