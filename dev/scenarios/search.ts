@@ -12,6 +12,7 @@ import {
 import { buildNearbyProviders } from '../fake-api/fixtures/searchResults';
 import { buildUser } from '../fake-api/fixtures/users';
 import { toPage } from '../fake-api/records';
+import { toProviderSummary } from '../fake-api/routes/search';
 import type { AppSetup, Scenario } from './types';
 
 const LONG_DRUG_NAME =
@@ -71,6 +72,19 @@ export const searchScenarios: Scenario[] = [
   },
   { name: 'search/providers', ...doctorSearch, hasNetworkStates: true },
   { name: 'search/providers-map', ...doctorSearch, listPresses: t => [t('search.results.map')] },
+  {
+    name: 'search/providers-similar',
+    user,
+    route: ['Search', { category: 'doctor', text: 'selam' }],
+    prepare(api) {
+      const similarDoctor = buildDoctor({ id: 'similar', name: 'Dr. Salem Nuru' });
+      api.routes['GET /providers/search'] = ({ query }) =>
+        toPage([
+          toProviderSummary(buildDoctor(), query),
+          { ...toProviderSummary(similarDoctor, query), isSimilarMatch: true },
+        ]);
+    },
+  },
   { name: 'search/providers-empty', user, route: ['Search', { category: 'oxygen_plant' }] },
   {
     name: 'search/providers-city',
@@ -79,6 +93,12 @@ export const searchScenarios: Scenario[] = [
     storedState: { preferences: { searchOrigin: { kind: 'city', city: 'Addis Ababa' } } },
   },
   { name: 'search/location-denied', ...doctorSearch, permissions: { location: 'blocked' } },
+  {
+    name: 'search/location-areas',
+    ...doctorSearch,
+    permissions: { location: 'blocked' },
+    listPresses: t => [t('location.area')],
+  },
   { name: 'search/filter-sheet', ...doctorSearch, listPresses: t => [t('search.filters.title')] },
   {
     name: 'search/category-sheet',
@@ -135,10 +155,7 @@ export const searchScenarios: Scenario[] = [
     ...showProvider('hospital', {
       name: 'Sheger Specialized Mother and Child Teaching Hospital',
       specialties: ['gynecology', 'pediatrics', 'surgery'],
-      schedules: [
-        buildSchedule({ name: 'Outpatients' }),
-        buildSchedule({ id: 'maternity', name: 'Maternity' }),
-      ],
+      schedules: [buildSchedule(), buildSchedule({ id: 'maternity', name: 'Maternity' })],
       catalog: toPage(
         [
           'Antenatal check',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { categories } from '../../utils/categories';
 import { CategoryGrid } from '../search/CategoryGrid';
 
-/** With the More cell, this fills the last row of both a three-column and a four-column grid. */
+/** With the More cell, this fills the last row of a grid of two, three or four columns. */
 const COLLAPSED_CATEGORY_COUNT = 11;
 
 export function HomeCategories(): ReactElement {

@@ -11,7 +11,7 @@ import { Tile } from '../common/IconTile';
 
 const markers = {
   provider: { icon: Cross, fill: colors.primary },
-  selected: { icon: Cross, fill: colors.danger },
+  selected: { icon: Cross, fill: colors.text },
   pickup: { icon: CircleDot, fill: colors.primaryDark },
   destination: { icon: MapPinIcon, fill: colors.danger },
   taxi: { icon: CarTaxiFront, fill: colors.primary },

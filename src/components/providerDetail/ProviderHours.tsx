@@ -4,6 +4,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
 import { formatEthiopianInterval, type Interval, isAllDay } from '../../utils/schedules';
+import { getScheduleName } from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
 import { AppText, Card, DetailRow, Row, SectionHeader, Stack } from '../common';
 
@@ -19,11 +20,11 @@ export function ProviderHours({ provider }: { provider: ProviderDetail }): React
       <SectionHeader title={t('search.detail.hours')} />
       {schedulesWithHours.map(schedule => (
         <Card key={schedule.id}>
-          {schedule.name ? (
+          {schedulesWithHours.length > 1 && (
             <AppText preset="button" color="primary">
-              {schedule.name}
+              {getScheduleName(schedule)}
             </AppText>
-          ) : null}
+          )}
           {groupWeekdays(schedule.hours).map(group => (
             <HoursRow key={group.firstWeekday} {...group} />
           ))}
@@ -57,8 +58,10 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
     <Stack accessible $gap={2}>
       <AppText color="textSecondary">{label}</AppText>
       {intervals.map(interval => (
-        <Row key={interval.opens} $spread $wrap $gap={2}>
-          <AppText preset="label">{formatEthiopianInterval(formatter, interval)}</AppText>
+        <Row key={interval.opens} $gap={8}>
+          <Stack $fill>
+            <AppText preset="label">{formatEthiopianInterval(formatter, interval)}</AppText>
+          </Stack>
           <AppText preset="caption" color="textSecondary">
             {formatInterval(interval)}
           </AppText>

@@ -10,7 +10,7 @@ import type { ProviderDetail } from '../../services/api';
 import { colors } from '../../styles/theme';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
 import { translateAreaName } from '../../utils/areas';
-import { AppText, Band, Button, Card, Row, Stack } from '../common';
+import { AppText, Band, Button, Card, Row, Stack, Tag } from '../common';
 import { NextSlots } from '../search/NextSlots';
 import { ProviderOverview } from '../search/ProviderOverview';
 
@@ -20,16 +20,25 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
   const openMap = useOpenMap();
   const language = useLanguage();
   const { specialties } = provider;
+  const hasSpecialtyTags = specialties.length > 1;
   const instantConfirmation = listBookableSchedules(provider).some(
     schedule => schedule.instantConfirmation,
   );
   return (
     <Card>
-      <ProviderOverview provider={{ ...provider, instantConfirmation }} />
-      {specialties.length > 1 && (
-        <AppText preset="label">
-          {specialties.map(specialty => t(`category.specialty.${specialty}`)).join(' · ')}
-        </AppText>
+      <ProviderOverview
+        provider={{
+          ...provider,
+          instantConfirmation,
+          specialties: hasSpecialtyTags ? [] : specialties,
+        }}
+      />
+      {hasSpecialtyTags && (
+        <Row $wrap $gap={6}>
+          {specialties.map(specialty => (
+            <Tag key={specialty} tone="primary" label={t(`category.specialty.${specialty}`)} />
+          ))}
+        </Row>
       )}
       {provider.description ? <AppText>{provider.description}</AppText> : null}
       <NextSlots provider={provider} />

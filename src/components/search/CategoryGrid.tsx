@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Category } from '../../services/api';
-import { colors } from '../../styles/theme';
+import { colors, spacing } from '../../styles/theme';
+import { MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText, Card, CategoryTile, type LabeledAction, Tile, Touchable } from '../common';
 
 const TILE_SIZE = 54;
-/** In dp at the normal font size. Below it, four columns would break the longer labels inside a word. */
-const MIN_FOUR_COLUMN_WIDTH = 360;
+const MAX_COLUMN_COUNT = 4;
+/** In dp at the normal font size. A narrower cell would break the longer labels inside a word. */
+const MIN_CELL_WIDTH = 80;
 
 const Grid = styled(Card)`
   flex-flow: row wrap;
@@ -17,8 +19,8 @@ const Grid = styled(Card)`
   padding: 8px 2px;
 `;
 
-const CellButton = styled(Touchable)<{ $width: string }>`
-  width: ${({ $width }) => $width};
+const CellButton = styled(Touchable)<{ $columnCount: number }>`
+  width: ${({ $columnCount }) => (100 / $columnCount).toFixed(1)}%;
   align-items: center;
   gap: 4px;
   padding: 6px 1px;
@@ -61,12 +63,13 @@ export function CategoryGrid({
 
 function Cell({ label, onPress, children }: LabeledAction & { children: ReactNode }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const minCellWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.floor((width - 2 * spacing.gutter) / minCellWidth),
+  );
   return (
-    <CellButton
-      aria-label={label}
-      $width={width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '33.3%' : '25%'}
-      onPress={() => onPress()}
-    >
+    <CellButton aria-label={label} $columnCount={columnCount} onPress={() => onPress()}>
       {children}
       <AppText preset="caption" weight="SemiBold" align="center">
         {label}

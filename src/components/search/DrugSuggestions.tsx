@@ -3,12 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { contentStyle, MenuRow, Notice, Row, TitleBlock } from '../common';
+import {
+  Button,
+  contentStyle,
+  type LabeledAction,
+  MenuRow,
+  Notice,
+  Row,
+  TitleBlock,
+} from '../common';
 
 interface DrugSuggestionsProps {
   /** The text that matched no name. */
   text: string;
   suggestions: string[];
+  /** Searches a larger or another area for text, which may be spelled correctly. */
+  widenAction: LabeledAction;
   onSelect(suggestion: string): void;
 }
 
@@ -16,6 +26,7 @@ interface DrugSuggestionsProps {
 export function DrugSuggestions({
   text,
   suggestions,
+  widenAction,
   onSelect,
 }: DrugSuggestionsProps): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +46,7 @@ export function DrugSuggestions({
           onPress={() => onSelect(suggestion)}
         />
       ))}
+      <Button variant="outline" {...widenAction} />
     </ScrollView>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
-import { type ColorName, colors, sizes } from '../../styles/theme';
+import { type ColorName, colors } from '../../styles/theme';
 import { findNearestArea, translateAreaName } from '../../utils/areas';
 import { AppText, Touchable } from '../common';
 
@@ -16,7 +16,7 @@ const Container = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 4px;
-  min-height: ${sizes.touchTarget}px;
+  padding: 11px 0px;
   margin: -11px 0px;
 `;
 

@@ -29,9 +29,11 @@ export function ProviderOverview({
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatter();
   const language = useLanguage();
+  const [specialty, ...otherSpecialties] = provider.specialties;
+  const otherCountText = otherSpecialties.length > 0 ? `\u00a0+${otherSpecialties.length}` : '';
   const details = [
     t(`category.name.${provider.category}`),
-    ...provider.specialties.slice(0, 1).map(specialty => t(`category.specialty.${specialty}`)),
+    specialty && t(`category.specialty.${specialty}`) + otherCountText,
     provider.distanceKm === undefined
       ? translateAreaName(provider.city, language)
       : formatDistance(provider.distanceKm),
@@ -47,7 +49,7 @@ export function ProviderOverview({
               <BadgeCheck size={16} color={colors.primary} />
             </View>
           </NameRow>
-          <AppText color="textSecondary">{details.join(' · ')}</AppText>
+          <AppText color="textSecondary">{details.filter(Boolean).join(' · ')}</AppText>
           <Row $spread $wrap $gap={2}>
             <Rating provider={provider} />
             {provider.minPrice !== undefined && (

@@ -57,6 +57,7 @@ function ItemList({ search }: { search: Search }): ReactElement {
       <DrugSuggestions
         text={search.searchedText}
         suggestions={suggestions}
+        widenAction={emptyState.action}
         onSelect={search.setText}
       />
     );
@@ -84,7 +85,7 @@ function ItemList({ search }: { search: Search }): ReactElement {
 
 function ListCaption({ search, text }: { search: Search; text: string }): ReactElement {
   return (
-    <Row $spread>
+    <Row $spread $wrap $gap={4}>
       <AppText color="textSecondary">{text}</AppText>
       <OriginButton color="primary" onPress={() => search.openSheet('origin')} />
     </Row>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Search } from '../../hooks/useSearch';
 import { findWiderRadiusKm } from '../../utils/searchFilters';
-import type { StateViewProps } from '../common';
+import type { LabeledAction, StateViewProps } from '../common';
 
 /** Describes a search without results. Its action widens the radius, or changes the origin when it cannot. */
-export function useEmptySearchState(search: Search): StateViewProps {
+export function useEmptySearchState(search: Search): StateViewProps & { action: LabeledAction } {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const radiusKm = search.origin && findWiderRadiusKm(search.filters, search.origin);
-  const state = { icon: SearchX, message: t('search.empty.hint') };
+  const state = { icon: SearchX, message: search.searchedText && t('search.empty.hint') };
   if (!radiusKm) {
     return {
       ...state,

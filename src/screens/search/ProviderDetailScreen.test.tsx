@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDoctor, buildService } from '../../../dev/fake-api/fixtures/providers';
+import { buildClinicSchedules } from '../../../dev/fake-api/fixtures/schedules';
 import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { toPage } from '../../../dev/fake-api/records';
@@ -55,6 +56,12 @@ it('omits an open state whose end has passed', async () => {
   await screen.findByText('Dr. Selam Bekele');
 
   expect(screen.queryByText(/Open until/)).toBeNull();
+});
+
+it('names the hours of the default schedule beside those of another', async () => {
+  await renderDetail({ schedules: buildClinicSchedules() });
+
+  expect(await screen.findByText('General')).toBeOnTheScreen();
 });
 
 it('calls the provider', async () => {

@@ -78,6 +78,23 @@ describe('provider results', () => {
     expect(api.listRequests(PROVIDER_ROUTE).map(({ query }) => query.q)).not.toContain('sel');
   });
 
+  it('counts the specialties that a card has no room for', async () => {
+    function prepare(api) {
+      api.state.providers = [buildDoctor({ specialties: ['cardiology', 'pediatrics', 'surgery'] })];
+    }
+
+    await renderSearch({}, { prepare });
+
+    expect(await screen.findByText(/Cardiology \+2/)).toBeOnTheScreen();
+  });
+
+  it('gives no spelling advice for an empty result without text', async () => {
+    await renderSearch({ category: 'oxygen_plant' });
+
+    await screen.findByText('No providers found; widen the radius');
+    expect(screen.queryByText(/Check the spelling/)).toBeNull();
+  });
+
   it('names the limit when the text exceeds 100 characters', async () => {
     await renderSearch();
 
@@ -190,6 +207,18 @@ describe('drug results', () => {
     await pressButton('Amoxicillin');
 
     expect(await screen.findByText(DRUG_NAME)).toBeOnTheScreen();
+  });
+
+  it('widens the radius for the typed name from the suggestions', async () => {
+    function prepare(api) {
+      api.state.drugSuggestions = ['Prednisolone'];
+    }
+    const { api } = await renderSearch({ text: 'prednisone' }, { prepare });
+    await screen.findByText('Did you mean one of these?');
+
+    await pressButton('Search within 25 km');
+
+    await expectLastQuery(api, DRUG_ROUTE, { q: 'prednisone', radiusKm: 25 });
   });
 
   it('sorts by price', async () => {
