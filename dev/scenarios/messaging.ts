@@ -60,6 +60,11 @@ export const messagingScenarios: Scenario[] = [
   },
   { ...thread, name: 'messaging/thread-long', prepare: addLongMessages },
   { ...thread, name: 'messaging/thread-empty', route: ['Messages', { bookingId: 'order' }] },
+  {
+    ...thread,
+    name: 'messaging/thread-photo',
+    listPresses: t => [t('photo.numbered', { number: 1 })],
+  },
   { ...thread, name: 'messaging/thread-attach', listPresses: t => [t('message.attach')] },
   {
     ...thread,

@@ -52,6 +52,7 @@ export const scheduleScenarios: Scenario[] = [
       state.schedules = buildClinicSchedules();
     },
   },
+  { name: 'schedule/add-schedule', ...editor, listPresses: t => [t('schedule.schedules.add')] },
   {
     name: 'schedule/edit-schedule',
     ...editor,

@@ -44,7 +44,7 @@ it.each([
 });
 
 it('shows the 24-hour time beside the Ethiopian time', () => {
-  expect(amharic.formatTime('2027-01-12T07:00:00Z')).toBe('ከጠዋቱ 4:00\u00a0(10:00)');
+  expect(amharic.formatTime('2027-01-12T07:00:00Z')).toBe('ከጠዋቱ\u00a04:00\u00a0(10:00)');
 });
 
 it('confirms an English time in the Ethiopian calendar and clock', () => {

@@ -39,7 +39,7 @@ export interface DateFormatter {
   formatEthiopianTime(value: DateValue): string;
   /** "3:00 – 5:00 in the morning" or "3:00 in the morning – 8:00 in the afternoon" */
   formatEthiopianRange(start: DateValue, end: DateValue): string;
-  /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)", with no line break before "(". */
+  /** "10:00", or on the Ethiopian clock "4:00 in the morning (10:00)". */
   formatTime(value: DateValue): string;
   /** "Today · 10:00" */
   formatDateTime(value: DateValue): string;
@@ -62,6 +62,11 @@ type DayPeriod = (typeof DAY_PERIODS)[number];
 /** The periods start at 00:00, 06:00, 12:00 and 18:00. */
 export function getDayPeriod(value: DateValue): DayPeriod {
   return DAY_PERIODS[Math.floor(toLocalMoment(value).hour() / 6)];
+}
+
+/** An hour that wraps away from its day period or its other reading is easily misread. */
+function preventBreaksBeforeNumbers(text: string): string {
+  return text.replace(/ (?=[\d(])/g, '\u00a0');
 }
 
 export function createDateFormatter(
@@ -141,11 +146,16 @@ export function createDateFormatter(
         ? t(`date.ethiopianTime.${period}`, {
             time: [start, end].map(formatter.formatEthiopianHour).join(' – '),
           })
-        : [start, end].map(formatter.formatEthiopianTime).join(' – ');
+        : [start, end]
+            .map(formatter.formatEthiopianTime)
+            .map(preventBreaksBeforeNumbers)
+            .join(' – ');
     },
     formatTime: value =>
       clock === 'ethiopian'
-        ? `${formatter.formatEthiopianTime(value)}\u00a0(${formatter.format24HourTime(value)})`
+        ? preventBreaksBeforeNumbers(
+            `${formatter.formatEthiopianTime(value)} (${formatter.format24HourTime(value)})`,
+          )
         : formatter.format24HourTime(value),
     formatDateTime: value =>
       `${formatter.formatRelativeDate(value)} · ${formatter.formatTime(value)}`,

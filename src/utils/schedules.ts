@@ -67,7 +67,7 @@ export function overlapsDate({ start, end }: BlockedTime, date: string): boolean
 function formatTimeRange(formatter: DateFormatter, start: string, end: string): string {
   const range = [start, end].map(formatter.format24HourTime).join(' – ');
   return formatter.clock === 'ethiopian'
-    ? `${formatter.formatEthiopianRange(start, end)} (${range})`
+    ? `${formatter.formatEthiopianRange(start, end)}\n(${range})`
     : range;
 }
 

@@ -13,7 +13,7 @@ import type {
 import { isOverdue } from '../../../src/utils/bookingStatus';
 import { toLocalDate } from '../../../src/utils/calendar';
 import { buildRequestedBooking } from '../fixtures/bookingRequests';
-import { getInstantFromNow, getNextInstant } from '../fixtures/time';
+import { buildOpenState, getInstantFromNow } from '../fixtures/time';
 import { addRecord, deleteRecord, getRecord, toPage, updateRecord } from '../records';
 import type { FakeState } from '../state';
 import type { FakeRequest, FakeRoutes } from '../types';
@@ -25,7 +25,7 @@ export interface BookingState {
 export function createBookingState(): BookingState {
   return {
     dashboard: {
-      openState: { isOpen: true, changesAt: getNextInstant('18:00') },
+      openState: buildOpenState('18:00'),
       ratingAvg: 4.8,
       ratingCount: 31,
       hasHours: true,

@@ -6,7 +6,7 @@ import { colors } from '../../styles/theme';
 import { AppText } from './AppText';
 import { controlStyle, Field, type FieldProps } from './Field';
 import type { Icon } from './Icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Touchable } from './Touchable';
 
 interface PickerFieldProps extends FieldProps {
@@ -36,17 +36,19 @@ export function PickerField({
         onPress={() => onPress()}
         style={[styles.box, Boolean(field.error) && styles.invalid]}
       >
-        <Stack $fill $gap={0}>
-          <AppText preset="input" color={valueText ? 'text' : 'textSecondary'}>
-            {text}
-          </AppText>
-          {note ? (
-            <AppText preset="caption" color="textSecondary">
-              {note}
+        <Row $gap={8}>
+          <Stack $fill>
+            <AppText preset="input" color={valueText ? 'text' : 'textSecondary'}>
+              {text}
             </AppText>
-          ) : null}
-        </Stack>
-        <FieldIcon size={20} color={colors.primary} />
+          </Stack>
+          <FieldIcon size={20} color={colors.primary} />
+        </Row>
+        {note ? (
+          <AppText preset="caption" color="textSecondary">
+            {note}
+          </AppText>
+        ) : null}
       </Touchable>
     </Field>
   );
@@ -55,9 +57,7 @@ export function PickerField({
 const styles = StyleSheet.create({
   box: {
     ...controlStyle,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
+    justifyContent: 'center',
     paddingHorizontal: 12,
     paddingVertical: 8,
   },

@@ -13,8 +13,8 @@ const Tiles = styled.View`
   gap: 8px;
 `;
 
-const Tile = styled.View`
-  flex: 1;
+const Tile = styled.View<{ $isContentSized?: boolean }>`
+  ${({ $isContentSized }) => ($isContentSized ? 'min-width: 31%;' : 'flex: 1;')}
   padding: 8px 10px;
   border-radius: ${radii.control}px;
   background-color: ${colors.headerTile};
@@ -23,12 +23,15 @@ const Tile = styled.View`
 function StatisticTile({
   label,
   value = '–',
+  isContentSized,
 }: {
   label: string;
   value?: string | number;
+  /** Widens the tile for a value that is a word. */
+  isContentSized?: boolean;
 }): ReactElement {
   return (
-    <Tile accessible>
+    <Tile accessible $isContentSized={isContentSized}>
       <AppText preset="title" color="onPrimary">
         {value}
       </AppText>
@@ -66,7 +69,7 @@ export function DashboardHeader({ kind, dashboard }: DashboardHeaderProps): Reac
       <Tiles>
         <StatisticTile label={t('booking.dashboard.newRequests')} value={dashboard?.requestCount} />
         <StatisticTile label={t(`booking.dashboard.${kind}.count`)} value={dashboard?.todayCount} />
-        <StatisticTile label={t('booking.dashboard.rating')} value={rating} />
+        <StatisticTile isContentSized label={t('booking.dashboard.rating')} value={rating} />
       </Tiles>
     </GradientHeader>
   );

@@ -3,7 +3,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { BookingKind, ProviderDashboard } from '../../services/api';
+import { spacing } from '../../styles/theme';
 import { AppointmentRow } from '../booking/AppointmentRow';
 import { BookingCard } from '../booking/BookingCard';
 import {
@@ -28,9 +30,9 @@ function EmptyCard({
   subtitle?: string;
 }): ReactElement {
   return (
-    <Card>
+    <Card style={styles.emptyCard}>
       <Row>
-        <IconTile icon={icon} />
+        <IconTile icon={icon} size={36} />
         <TitleBlock preset="button" title={title} subtitle={subtitle} />
       </Row>
     </Card>
@@ -125,3 +127,5 @@ export function OverdueSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({ emptyCard: { padding: spacing.gap } });

@@ -26,20 +26,22 @@ export function InboxRow({ entry, now, onPress }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatElapsed } = useFormatter();
   const isUnread = !entry.readAt;
-  const subject = [entry.subjectName, entry.bookingReference].filter(Boolean).join(' · ');
+  const caption = [entry.bookingReference, formatElapsed(entry.createdAt, now)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card onPress={onPress} style={[styles.row, isUnread && styles.unreadRow]}>
       <IconTile {...tileByNotificationType[entry.type]} />
       <Stack $fill $gap={0}>
         <AppText preset={isUnread ? 'heading' : 'input'}>{describeEntry(entry, t)}</AppText>
-        {subject ? <AppText color="textSecondary">{subject}</AppText> : null}
+        {entry.subjectName ? <AppText color="textSecondary">{entry.subjectName}</AppText> : null}
         {entry.slotStart ? (
           <AppText preset="label" color="primary">
             {formatDateTime(entry.slotStart)}
           </AppText>
         ) : null}
         <AppText preset="caption" color="textSecondary">
-          {formatElapsed(entry.createdAt, now)}
+          {caption}
         </AppText>
       </Stack>
       {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}

@@ -35,7 +35,7 @@ it('gives both clocks in Amharic', async () => {
     storedState: { preferences: { language: 'am' } },
   });
 
-  expect(listReminders()[0].body).toContain('ከጠዋቱ 4:00\u00a0(10:00)');
+  expect(listReminders()[0].body).toContain('ከጠዋቱ\u00a04:00\u00a0(10:00)');
 });
 
 it('moves the reminders of a rescheduled appointment', async () => {

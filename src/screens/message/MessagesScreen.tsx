@@ -19,6 +19,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../routes/types';
 import { type Booking, getListMessagesQueryKey, listMessages } from '../../services/api';
 import { colors, spacing } from '../../styles/theme';
+import { formatSubject } from '../../utils/bookingText';
 
 export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +72,7 @@ export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): 
 
 /** Names the patient, since one client can have a conversation for each family member. */
 function ThreadSubject({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
   return (
     <AppText
       preset="caption"
@@ -79,7 +81,9 @@ function ThreadSubject({ booking }: { booking: Booking }): ReactElement {
       numberOfLines={1}
       style={styles.subject}
     >
-      {[booking.reference, booking.patient?.name, booking.serviceName].filter(Boolean).join(' · ')}
+      {[booking.reference, booking.patient?.name, formatSubject(t, booking)]
+        .filter(Boolean)
+        .join(' · ')}
     </AppText>
   );
 }
