@@ -1883,7 +1883,10 @@ components:
       properties: { driverId: { type: string, format: uuid } }
     RelayUpdatedEvent:
       type: object
-      description: Data of `relay:updated`. While isAvailable is false, events of other server instances do not arrive, so the app polls.
+      description: |
+        Data of `relay:updated`. While isAvailable is false, events of other server instances do not arrive, so the app polls.
+        When it becomes true, the app refetches. A socket opened as `/ws?lookbackSeconds=N` gets false and then true
+        if its user may have had an event in the N seconds before.
       required: [ isAvailable ]
       properties: { isAvailable: { type: boolean } }
     UserStatus: { type: string, enum: [ active, suspended, deleted ] }

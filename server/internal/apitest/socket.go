@@ -24,12 +24,18 @@ type Socket struct {
 
 // OpenSocket connects to /ws over loopback.
 func (c *Client) OpenSocket() *Socket {
+	c.server.t.Helper()
+	return c.OpenSocketAt("/ws")
+}
+
+// OpenSocketAt connects to path, which may have a query string.
+func (c *Client) OpenSocketAt(path string) *Socket {
 	t := c.server.t
 	t.Helper()
 	httpServer := httptest.NewServer(c.server.App.Router)
 	t.Cleanup(httpServer.Close)
 	dialer := websocket.Dialer{Subprotocols: []string{realtime.Subprotocol, c.IssueAccessToken()}}
-	connection, response, err := dialer.Dial("ws"+strings.TrimPrefix(httpServer.URL, "http")+"/ws", nil)
+	connection, response, err := dialer.Dial("ws"+strings.TrimPrefix(httpServer.URL, "http")+path, nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })
@@ -52,6 +58,15 @@ func WaitForEvent[T any](socket *Socket, eventType api.EventType) T {
 			return data
 		}
 	}
+}
+
+// ReadEventType returns the type of the next event.
+func (s *Socket) ReadEventType() api.EventType {
+	s.t.Helper()
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(socketTimeout)))
+	var event realtime.Event
+	require.NoError(s.t, s.connection.ReadJSON(&event))
+	return event.Type
 }
 
 // RequireOpen fails the test unless the server echoes two heartbeats. A closing socket may still echo one.

@@ -61,7 +61,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 	// Instances share a queue and a channel exactly when they share a database.
 	namespace := "wanza:" + database.Pool.Config().ConnConfig.Database
 	scheduler := jobs.NewScheduler(redisClient, namespace)
-	services := newServices(options, database, realtime.NewHub(redisClient, namespace), scheduler)
+	services := newServices(options, database, realtime.NewHub(redisClient, namespace, options.Clock), scheduler)
 	instance := &App{Services: services, Jobs: listJobs(services), config: options.Config, scheduler: scheduler, redisClient: redisClient}
 	if instance.Router, err = httpapi.NewRouter(services); err != nil {
 		instance.Close()

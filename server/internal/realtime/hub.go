@@ -9,8 +9,10 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 	"github.com/samber/lo"
 
@@ -43,15 +45,18 @@ func (c command) closesSession(sessionID uuid.UUID) bool {
 // Hub tracks this instance's sockets. Its methods never wait for a socket or for Redis.
 type Hub struct {
 	relay         *relay
+	history       *eventHistory
 	mutex         sync.RWMutex
 	socketsByUser map[uuid.UUID][]*socket
 }
 
 // NewHub returns a hub that shares events with the instances that use the same Redis channel.
-func NewHub(redisClient *redis.Client, channel string) *Hub {
-	hub := &Hub{socketsByUser: map[uuid.UUID][]*socket{}}
-	hub.relay = newRelay(redisClient, channel)
-	return hub
+func NewHub(redisClient *redis.Client, channel string, clock clockwork.Clock) *Hub {
+	return &Hub{
+		relay:         newRelay(redisClient, channel),
+		history:       newEventHistory(clock),
+		socketsByUser: map[uuid.UUID][]*socket{},
+	}
 }
 
 // Publish sends event to every socket of userIDs. Call it after the commit.
@@ -95,9 +100,12 @@ func (h *Hub) dispatch(message command) {
 
 func (h *Hub) applyCommand(message command) {
 	if message.IsLossNotice {
+		h.history.recordLoss()
 		h.forEachSocket(requestRefetch)
 		return
 	}
+	// Recording precedes delivery, so a socket that joins too late for an event finds it in the history.
+	h.history.recordEvent(message.UserIDs)
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
 	for _, userID := range message.UserIDs {
@@ -121,7 +129,8 @@ func (h *Hub) forEachSocket(visit func(*socket)) {
 	}
 }
 
-func (h *Hub) addSocket(userID uuid.UUID, added *socket) {
+// addSocket asks added to refetch if it may have missed an event within lookback.
+func (h *Hub) addSocket(userID uuid.UUID, added *socket, lookback time.Duration) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	sockets := h.socketsByUser[userID]
@@ -132,6 +141,8 @@ func (h *Hub) addSocket(userID uuid.UUID, added *socket) {
 	h.socketsByUser[userID] = append(sockets, added)
 	if !h.IsRelayAvailable() {
 		sendRelayState(added, false)
+	} else if h.history.mayHaveEvent(userID, lookback) {
+		requestRefetch(added)
 	}
 }
 

@@ -101,6 +101,7 @@ func (h *Hub) setRelayError(err error) {
 		return
 	}
 	slog.Warn("event relay changed state", "isAvailable", !isUnavailable, "error", err)
+	h.history.recordLoss()
 	h.forEachSocket(func(target *socket) { sendRelayState(target, !isUnavailable) })
 }
 
