@@ -6,5 +6,12 @@ export const openWebSocket: OpenSocket = (url, protocols, handlers) => {
   socket.onopen = handlers.onOpen;
   socket.onmessage = event => handlers.onMessage(String(event.data));
   socket.onclose = handlers.onClose;
-  return socket;
+  return {
+    send: frame => socket.send(frame),
+    close() {
+      // On Android, React Native ignores close during the handshake, and the socket then opens.
+      socket.onopen = () => socket.close();
+      socket.close();
+    },
+  };
 };
