@@ -2,9 +2,14 @@ import { createRandomId } from '../../utils/randomId';
 import type { SecureStorage } from '../platform/types';
 import { ApiError, hasErrorCode, hasErrorStatus } from './ApiError';
 
+/** The server's value. A wrong one costs a request, because a refused token is refreshed too. */
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
+  /** When accessToken expires, by this device's clock. */
+  expiresAt?: number;
   /** The Idempotency-Key of a refresh whose response has not arrived. */
   rotationKey?: string;
 }
@@ -36,7 +41,7 @@ export class TokenManager {
   }
 
   async save({ accessToken, refreshToken }: Tokens): Promise<void> {
-    this.tokens = { accessToken, refreshToken };
+    this.tokens = { accessToken, refreshToken, expiresAt: Date.now() + ACCESS_TOKEN_LIFETIME_MS };
     await this.options.secureStorage.write(JSON.stringify(this.tokens));
   }
 
@@ -48,7 +53,13 @@ export class TokenManager {
 
   /** Calls send with the Authorization header, and once more after a refresh if the token is refused. */
   async authorize<Result>(send: SendRequest<Result>): Promise<Result> {
-    const { tokens: sentTokens, signOutCount } = this;
+    const { signOutCount } = this;
+    // Otherwise each request of a cold start would be sent twice.
+    if (this.tokens?.expiresAt && this.tokens.expiresAt <= Date.now()) {
+      await this.refreshOnce(this.tokens);
+      this.assertSameSession(signOutCount);
+    }
+    const sentTokens = this.tokens;
     try {
       return await this.sendInSession(send);
     } catch (error) {
@@ -70,10 +81,14 @@ export class TokenManager {
   private async sendInSession<Result>(send: SendRequest<Result>): Promise<Result> {
     const { signOutCount } = this;
     const result = await send(this.getHeaders());
-    if (this.signOutCount !== signOutCount) {
+    this.assertSameSession(signOutCount);
+    return result;
+  }
+
+  private assertSameSession(expectedSignOutCount: number): void {
+    if (this.signOutCount !== expectedSignOutCount) {
       throw new ApiError(401, 'unauthenticated', 'the user signed out during the request');
     }
-    return result;
   }
 
   private getHeaders(): Record<string, string> {
