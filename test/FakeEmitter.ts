@@ -6,8 +6,10 @@ import type { EventData } from '../src/services/realtime/events';
 export class FakeEmitter {
   private handlers: SocketHandlers | null = null;
   connectionCount = 0;
+  url = '';
 
-  openSocket: OpenSocket = (_url, _protocols, handlers) => {
+  openSocket: OpenSocket = (url, _protocols, handlers) => {
+    this.url = url;
     this.handlers = handlers;
     this.connectionCount += 1;
     Promise.resolve().then(handlers.onOpen);

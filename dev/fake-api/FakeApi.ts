@@ -17,8 +17,9 @@ export class FakeApi {
   networkMode: NetworkMode = 'online';
   private readonly requests: FakeRequest[] = [];
 
-  listRequests(route: string): FakeRequest[] {
-    return this.requests.filter(request => request.route === route);
+  /** Without route, it returns every request. */
+  listRequests(route?: string): FakeRequest[] {
+    return this.requests.filter(request => !route || request.route === route);
   }
 
   /** Makes the next request to route fail. */

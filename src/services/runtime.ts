@@ -5,7 +5,7 @@ import { type Persistor, persistStore } from 'redux-persist';
 import { type AppStore, createStore } from '../store';
 import { sessionRevoked, signedOut, userLoaded } from '../store/authSlice';
 import { applyLanguage } from '../translations';
-import { getMe, logout, refreshSession, type Session } from './api';
+import { getGetMeQueryOptions, logout, refreshSession, type Session } from './api';
 import { serializeCache } from './api/cacheSerializer';
 import { createFileTransfer, type FileTransfer } from './api/fileTransfer';
 import { configureHttpClient } from './api/httpClient';
@@ -66,7 +66,7 @@ export function createRuntime(services: PlatformServices): Runtime {
 
   /** A refused handshake exposes no status, so an HTTP request refreshes an expired token first. */
   async function getAcceptedAccessToken(): Promise<string> {
-    store.dispatch(userLoaded(await getMe()));
+    await queryClient.fetchQuery(getGetMeQueryOptions());
     return tokens.getTokens()?.accessToken ?? '';
   }
 

@@ -14,7 +14,6 @@ export function useInboxPreview(): NotificationPage | undefined {
     query: {
       // No screen offers Retry for this query, and it finds the requests that the socket missed.
       retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isRetryable(error),
-      refetchOnMount: false,
     },
   }).data;
 }

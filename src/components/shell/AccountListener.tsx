@@ -14,7 +14,9 @@ export function AccountListener(): null {
   const { id, role, language: profileLanguage } = useUser();
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const { data: loadedUser, dataUpdatedAt, isFetchedAfterMount, isSuccess, refetch } = useGetMe();
+  // Opening the socket fetches this query.
+  const userQuery = useGetMe({ query: { refetchOnMount: false } });
+  const { data: loadedUser, dataUpdatedAt, isFetchedAfterMount, isSuccess, refetch } = userQuery;
   const { mutate: updateMe } = useUpdateMe({ mutation: { onSuccess: () => refetch() } });
 
   useEffect(() => {

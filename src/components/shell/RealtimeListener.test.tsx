@@ -25,6 +25,27 @@ it('refetches on booking:updated', async () => {
   expect(await screen.findByText('Accepted')).toBeOnTheScreen();
 });
 
+it('refetches a list whose first response predates an event', async () => {
+  function delayResponses(api) {
+    const listBookings = api.routes['GET /bookings'];
+    api.state.bookings = [buildAppointment({ state: 'requested' })];
+    api.routes['GET /bookings'] = (request, state) => {
+      const page = listBookings(request, state);
+      return new Promise(resolve => setTimeout(resolve, 1000, page));
+    };
+  }
+  const { api, emitter } = await renderApp({
+    user: buildUser('client'),
+    route: ['ClientTabs', { screen: 'Bookings' }],
+    prepare: delayResponses,
+  });
+
+  api.state.bookings = [buildAppointment({ state: 'accepted' })];
+  await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'accepted' });
+
+  expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+});
+
 it('refetches after a reconnection', async () => {
   const { emitter } = await renderOutdatedBooking();
 

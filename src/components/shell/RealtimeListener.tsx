@@ -16,11 +16,12 @@ export function RealtimeListener(): null {
     const listStalePaths = createStalePathResolver();
     const skipBackoff = (isAvailable: boolean): void => {
       if (isAvailable && !realtime.getIsLive()) {
-        realtime.start();
+        realtime.reconnect();
       }
     };
     const subscriptions = [
       realtime.subscribeToEvents(event => invalidatePaths(listStalePaths(event))),
+      realtime.subscribeToGaps(() => invalidatePaths(LIVE_PATHS)),
       onlineManager.subscribe(skipBackoff),
       focusManager.subscribe(skipBackoff),
     ];
@@ -33,7 +34,6 @@ export function RealtimeListener(): null {
 
   useEffect(() => {
     if (isLive) {
-      void invalidatePaths(LIVE_PATHS);
       return;
     }
     const timer = setInterval(

@@ -18,6 +18,7 @@ import {
   pastJobsRequest,
 } from './pagedRequests';
 import { type Page, type PagedRequest, toPagedQueryOptions } from './pagination';
+import { toPagedQueryKey } from './queryClient';
 
 export const PREFETCH_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -41,15 +42,28 @@ function toPagedOfflineQuery(request: PagedRequest<Page<unknown>>): OfflineQuery
   };
 }
 
+/** The unread badge has loaded the inbox's first page, so this copies it without a request. */
+function createInboxQuery(): OfflineQuery {
+  const queryKey = toPagedQueryKey(inboxRequest.queryKey);
+  return {
+    queryKey,
+    async prefetch(queryClient) {
+      const firstPage = queryClient.getQueryData(inboxRequest.queryKey);
+      if (firstPage) {
+        queryClient.setQueryData(queryKey, { pages: [firstPage], pageParams: [''] });
+      }
+    },
+  };
+}
+
 function listBuyerQueries(): OfflineQuery[] {
   return [
     toOfflineQuery(getListFamilyMembersQueryOptions()),
     toOfflineQuery(getListAddressesQueryOptions()),
     toOfflineQuery(getListFavoritesQueryOptions()),
     toPagedOfflineQuery(createBookingsRequest('past', 'client')),
-    ...[createRecordsRequest(), inboxRequest, ownReviewsRequest, ownReportsRequest].map(
-      toPagedOfflineQuery,
-    ),
+    createInboxQuery(),
+    ...[createRecordsRequest(), ownReviewsRequest, ownReportsRequest].map(toPagedOfflineQuery),
   ];
 }
 
@@ -72,16 +86,17 @@ export function listOfflineQueries(role: User['role'], providerId?: string): Off
     case 'driver':
       return [
         toOfflineQuery(getGetMyDriverQueryOptions()),
-        ...[pastJobsRequest, inboxRequest].map(toPagedOfflineQuery),
+        toPagedOfflineQuery(pastJobsRequest),
+        createInboxQuery(),
       ];
     case 'admin':
-      return [toPagedOfflineQuery(inboxRequest)];
+      return [createInboxQuery()];
   }
 }
 
 /**
  * Fetches, one at a time, the queries that are absent or older than PREFETCH_MAX_AGE_MS.
- * staleTime cannot select them, because every socket connection invalidates them all.
+ * staleTime cannot select them, because every reconnection invalidates them all.
  */
 export async function prefetchOutdatedQueries(
   queryClient: QueryClient,

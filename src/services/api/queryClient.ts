@@ -62,8 +62,17 @@ export function listVisitedProviders(queryClient: QueryClient): ProviderDetail[]
 }
 
 /** Refetches the mounted queries whose path starts with one of pathPrefixes, and marks the others stale. */
-export function invalidatePaths(queryClient: QueryClient, pathPrefixes: string[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: query => pathPrefixes.some(prefix => getPath(query).startsWith(prefix)),
-  });
+export async function invalidatePaths(
+  queryClient: QueryClient,
+  pathPrefixes: string[],
+): Promise<void> {
+  const predicate = (query: Query): boolean =>
+    pathPrefixes.some(prefix => getPath(query).startsWith(prefix));
+  // An invalidation does not restart a first fetch, whose response can predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: query => loadingQueries.includes(query) });
 }

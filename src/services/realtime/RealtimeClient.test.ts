@@ -4,9 +4,11 @@ import { RealtimeClient } from './RealtimeClient';
 async function startClient(getAccessToken = async () => 'token') {
   const emitter = new FakeEmitter();
   const client = new RealtimeClient({ url: '/ws', openSocket: emitter.openSocket, getAccessToken });
+  const onGap = jest.fn();
+  client.subscribeToGaps(onGap);
   client.start();
   await jest.advanceTimersByTimeAsync(0);
-  return { client, emitter };
+  return { client, emitter, onGap };
 }
 
 it('reconnects within a second of a closed socket', async () => {
@@ -58,4 +60,35 @@ it('does not reconnect after stop', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(emitter.connectionCount).toBe(1);
+});
+
+it('asks the server about the 20 s before the first socket', async () => {
+  const { emitter } = await startClient();
+
+  expect(emitter.url).toBe('/ws?lookbackSeconds=20');
+});
+
+it('reports no gap when the first socket opens within those 20 s', async () => {
+  const { onGap } = await startClient();
+
+  expect(onGap).not.toHaveBeenCalled();
+});
+
+it('reports a gap when the first socket opens later', async () => {
+  const { onGap } = await startClient(
+    () => new Promise(resolve => setTimeout(resolve, 20_000, 'token')),
+  );
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onGap).toHaveBeenCalledTimes(1);
+});
+
+it('reports a gap that the server announces', async () => {
+  const { emitter, onGap } = await startClient();
+
+  await emitter.emit('relay:updated', { isAvailable: false });
+  await emitter.emit('relay:updated', { isAvailable: true });
+
+  expect(onGap).toHaveBeenCalledTimes(1);
 });

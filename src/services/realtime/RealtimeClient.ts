@@ -7,6 +7,9 @@ const HEARTBEAT_INTERVAL_MS = 15_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
+/** The first socket asks the server to report a gap if the user had an event this long before it opened. */
+const LOOKBACK_MS = 20_000;
+
 interface RealtimeClientOptions {
   url: string;
   openSocket: OpenSocket;
@@ -18,6 +21,7 @@ interface RealtimeClientOptions {
 export class RealtimeClient {
   private readonly eventListeners = new Set<(event: RealtimeEvent) => void>();
   private readonly statusListeners = new Set<() => void>();
+  private readonly gapListeners = new Set<() => void>();
   private socket: SocketConnection | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   /** Identifies the current connection attempt, so that callbacks of earlier ones are ignored. */
@@ -25,6 +29,8 @@ export class RealtimeClient {
   private retryCount = 0;
   private hasReceivedFrame = false;
   private isLive = false;
+  /** The time of start, until the first socket opens. */
+  private startTime: number | null = null;
 
   constructor(private readonly options: RealtimeClientOptions) {}
 
@@ -41,8 +47,20 @@ export class RealtimeClient {
     return () => this.eventListeners.delete(listener);
   }
 
-  /** Connects at once, replacing any current connection. */
+  /** Calls listener when events arrive again after some may have been lost. */
+  subscribeToGaps(listener: () => void): Unsubscribe {
+    this.gapListeners.add(listener);
+    return () => this.gapListeners.delete(listener);
+  }
+
+  /** From this call on, each event either arrives or is reported as a gap. */
   start(): void {
+    this.startTime = Date.now();
+    this.reconnect();
+  }
+
+  /** Connects at once, replacing any current connection. */
+  reconnect(): void {
     this.stop();
     this.retryCount = 0;
     void this.connect();
@@ -69,7 +87,8 @@ export class RealtimeClient {
     }
     this.hasReceivedFrame = false;
     this.scheduleHeartbeat();
-    this.socket = this.options.openSocket(this.options.url, [SUBPROTOCOL, accessToken], {
+    const query = this.startTime === null ? '' : `?lookbackSeconds=${LOOKBACK_MS / 1000}`;
+    this.socket = this.options.openSocket(this.options.url + query, [SUBPROTOCOL, accessToken], {
       onOpen: () => isCurrent() && this.handleOpen(),
       onMessage: frame => isCurrent() && this.handleFrame(frame),
       onClose: () => isCurrent() && this.scheduleReconnect(),
@@ -77,9 +96,14 @@ export class RealtimeClient {
   }
 
   private handleOpen(): void {
+    const isWithinLookback = this.startTime !== null && Date.now() - this.startTime < LOOKBACK_MS;
+    this.startTime = null;
     this.retryCount = 0;
     this.hasReceivedFrame = true;
     this.setIsLive(true);
+    if (!isWithinLookback) {
+      this.reportGap();
+    }
   }
 
   private handleFrame(frame: string): void {
@@ -90,6 +114,9 @@ export class RealtimeClient {
     const event = JSON.parse(frame) as RealtimeEvent;
     if (event.type === 'relay:updated') {
       this.setIsLive(event.data.isAvailable);
+      if (event.data.isAvailable) {
+        this.reportGap();
+      }
     }
     this.eventListeners.forEach(listener => listener(event));
   }
@@ -116,6 +143,10 @@ export class RealtimeClient {
     this.retryCount += 1;
     // Jitter spreads the reconnections that follow a server restart.
     this.timer = setTimeout(() => this.connect(), maxDelayMs * (0.5 + Math.random() / 2));
+  }
+
+  private reportGap(): void {
+    this.gapListeners.forEach(listener => listener());
   }
 
   private setIsLive(isLive: boolean): void {
