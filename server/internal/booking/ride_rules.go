@@ -86,12 +86,15 @@ func needsNewDelivery(booking view) bool {
 func canRequestRide(booking view, purpose api.RidePurpose, now time.Time) bool {
 	isAtProvider := booking.Fulfilment == api.FulfilmentVisit || booking.Fulfilment == api.FulfilmentPickup
 	hasOpenRide := booking.Ride != nil && dispatch.IsOpen(booking.Ride.State)
+	// A pickup order is in progress while it waits at the counter.
+	isReadyForPickup := booking.Fulfilment == api.FulfilmentPickup && booking.State == api.BookingStateInProgress
+	isAwaitingClient := booking.State == api.BookingStateAccepted || isReadyForPickup
 	switch {
 	case booking.Viewer != api.PartyClient || booking.HasInactiveParty || !isAtProvider || hasOpenRide:
 		return false
 	case purpose == api.RidePurposeOutbound:
-		return booking.State == api.BookingStateAccepted
-	case booking.State == api.BookingStateAccepted:
+		return isAwaitingClient
+	case isAwaitingClient:
 		// Many providers mark a visit only afterwards, and the client must get home before that.
 		hasSlotStarted := booking.SlotStart != nil && !now.Before(*booking.SlotStart)
 		return hasSlotStarted || hasRideIn(booking, api.RidePurposeOutbound, api.RideStateDelivered) ||

@@ -39,3 +39,9 @@ func TestCanRetryAmbulance_ForAnHourAfterExpiry(t *testing.T) {
 	assert.True(t, canRetryAmbulance(expired, expiredAt.Add(time.Hour)))
 	assert.False(t, canRetryAmbulance(expired, expiredAt.Add(time.Hour+time.Second)))
 }
+
+func TestListRideActions_OffersOnlyOutboundRideToReadyOrder(t *testing.T) {
+	ready := view{Booking: api.Booking{Viewer: api.PartyClient, Fulfilment: api.FulfilmentPickup, State: api.BookingStateInProgress}}
+
+	assert.Equal(t, []api.BookingAction{api.BookingActionRequestRide}, listRideActions(ready, time.Time{}))
+}
