@@ -18,7 +18,7 @@ test('a tourism request is quoted, revised, confirmed and completed', async ({
 
   await openTourismForm(clientPage);
   await submitTourismForm(clientPage);
-  await pressButton(clientPage, 'View booking');
+  await pressButton(clientPage, 'View request');
 
   await pressButton(agencyPage, 'Send quote');
   await sendQuote(agencyPage, '840,000');

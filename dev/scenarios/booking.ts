@@ -171,6 +171,18 @@ export const bookingScenarios: Scenario[] = [
   }),
   createDetailScenario('completed', client, completed),
   createDetailScenario('order-rejected', client, rejectedOrder),
+  createDetailScenario(
+    'order-ready',
+    client,
+    buildOrder({
+      state: 'in_progress',
+      fulfilment: 'pickup',
+      deliveryFare: undefined,
+      total: '200',
+      allowedActions: ['message', 'request_ride'],
+      timeline: completed.timeline.slice(0, -1),
+    }),
+  ),
   createDetailScenario('ambulance', client, ambulance),
   createDetailScenario('quote', client, buildQuotedTourism()),
   createDetailScenario(

@@ -99,6 +99,16 @@ export const catalogScenarios: Scenario[] = [
   },
   {
     ...checkout,
+    name: 'order/checkout-already-sent',
+    prepare: api => api.failOnce('POST /bookings', 504, 'internal'),
+    listPresses: t => [
+      t('order.placeOrder'),
+      t('order.increase', { name: 'Amoxicillin 500 mg capsule' }),
+      t('order.placeOrder'),
+    ],
+  },
+  {
+    ...checkout,
     name: 'order/checkout-shortage',
     storedState: { cart: buildCart(buildVariedItems().slice(1, 3), 4) },
     prepare(api) {

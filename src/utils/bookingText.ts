@@ -7,9 +7,16 @@ import { toCents } from './money';
 
 /** Returns "Booking W-7K4Q2M" or "Order W-7K4Q2M". */
 export function formatReference(t: TFunction, { kind, reference }: Booking): string {
-  const hasOwnTitle = kind === 'order' || kind === 'ambulance';
-  return t(hasOwnTitle ? `booking.${kind}Title` : 'booking.title', { reference });
+  return t(kind === 'appointment' ? 'booking.title' : `booking.${kind}Title`, { reference });
 }
+
+/** In Amharic and Afaan Oromo the word for a booking means only an appointment. */
+export const nounByKind = {
+  appointment: 'booking',
+  order: 'order',
+  ambulance: 'request',
+  tourism: 'request',
+} as const;
 
 export function formatStatus(t: TFunction, booking: Booking): string {
   return t(`booking.status.${getBookingStatus(booking)}`);
@@ -47,10 +54,10 @@ export function formatSchedule(
   { slotStart, tourism, createdAt }: Booking,
 ): { when: string; alternateWhen?: string } {
   if (tourism) {
-    const [when, alternateWhen] = [formatter.calendar, formatter.otherCalendar].map(calendar =>
-      [tourism.travelStartDate, tourism.travelEndDate]
-        .map(date => formatter.formatDayAndMonth(date, calendar))
-        .join(' – '),
+    const { travelStartDate: start, travelEndDate: end } = tourism;
+    const [when, alternateWhen] = [formatter.calendar, formatter.otherCalendar].map(
+      calendar =>
+        `${formatter.formatDayAndMonth(start, calendar)} – ${formatter.formatFullDate(end, calendar)}`,
     );
     return { when, alternateWhen };
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Hash from 'lucide-react-native/icons/hash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +44,9 @@ function FactRows({ booking }: { booking: Booking }): ReactElement {
         <DetailRow icon={CalendarDays} label={whenLabel} value={when} />
         {isForFamilyMember && (
           <DetailRow icon={UserRound} label={t('booking.field.patient')} value={patient} />
+        )}
+        {booking.viewer === 'provider' && (
+          <DetailRow icon={Hash} label={t('booking.field.reference')} value={booking.reference} />
         )}
         {price ? (
           <DetailRow icon={Banknote} label={t('booking.field.total')} value={price} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hospital from 'lucide-react-native/icons/hospital';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -9,8 +10,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking } from '../../services/api';
-import { isAtProvider, isFinished } from '../../utils/bookingStatus';
+import { getBookingStatus, isAtProvider, isFinished } from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
 import { Card, DetailRow, Divider, Notice, Touchable } from '../common';
 import { BookingHeading } from './BookingHeading';
@@ -20,10 +22,13 @@ import { ValueBand } from './ValueBand';
 function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
   const { t } = useTranslation();
   const { when, alternateWhen, patient, addressLines } = useBookingText(booking);
-  const { kind, viewer, client, tourism } = booking;
+  const { formatDateTime } = useFormatter();
+  const { kind, state, viewer, client, tourism, expiresAt } = booking;
   const isOwnAddress = viewer === 'provider' && isAtProvider(booking);
   const [address = '', area] = isOwnAddress ? [] : addressLines;
   const isApproximate = viewer === 'provider' && booking.address?.isApproximate;
+  // An ambulance request shows its search instead.
+  const awaitsAnswer = state === 'requested' && kind !== 'ambulance';
   const sex = viewer === 'provider' && booking.patient?.sex;
   return [
     {
@@ -44,7 +49,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
     {
       icon: MapPin,
       label: t(`booking.location.${booking.fulfilment}`),
-      value: address,
+      value: isOwnAddress && kind === 'order' ? t('booking.clientCollects') : address,
       note: [area, isApproximate && t('booking.approximate')].filter(Boolean).join(' · '),
     },
     {
@@ -52,6 +57,11 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
       label: t('booking.field.bookedBy'),
       value: viewer === 'provider' ? client.name : '',
       note: formatPhone(client.phone),
+    },
+    {
+      icon: Hourglass,
+      label: t('booking.field.answerBy'),
+      value: awaitsAnswer && expiresAt ? formatDateTime(expiresAt) : '',
     },
   ].filter(row => row.value);
 }
@@ -70,6 +80,21 @@ function SummaryHeading({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
+/** Explains the status where the tag is not enough, and is otherwise a divider. */
+function StatusNotice({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const reason = isFinished(booking) && booking.timeline.at(-1)?.reason;
+  if (reason) {
+    return <Notice tone="waiting" message={t('booking.reason.given', { reason })} />;
+  }
+  if (booking.viewer === 'client' && getBookingStatus(booking) === 'readyForPickup') {
+    return (
+      <Notice tone="done" message={t('booking.readyHint', { reference: booking.reference })} />
+    );
+  }
+  return <Divider />;
+}
+
 interface BookingSummaryProps {
   booking: Booking;
   /** Pass false when another section shows the price. */
@@ -80,17 +105,12 @@ export function BookingSummary({ booking, hasPrice = true }: BookingSummaryProps
   const { t } = useTranslation();
   const { price } = useBookingText(booking);
   const rows = useSummaryRows(booking);
-  const endReason = isFinished(booking) && booking.timeline.at(-1)?.reason;
   const isDueAtVisit =
     booking.kind === 'appointment' && booking.viewer === 'client' && !isFinished(booking);
   return (
     <Card>
       <SummaryHeading booking={booking} />
-      {endReason ? (
-        <Notice tone="waiting" message={t('booking.reason.given', { reason: endReason })} />
-      ) : (
-        <Divider />
-      )}
+      <StatusNotice booking={booking} />
       {rows.map(row => (
         <DetailRow key={row.label} {...row} />
       ))}

@@ -5,6 +5,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type Booking, changeBookingState } from '../../services/api';
 import { hasOpenRide, isUpcoming } from '../../utils/bookingStatus';
+import { nounByKind } from '../../utils/bookingText';
 import { formatPhone } from '../../utils/phone';
 import { AppText, Button } from '../common';
 import { ConfirmQuoteButton } from '../tourism/ConfirmQuoteButton';
@@ -20,7 +21,7 @@ export function ClientActions({ booking }: { booking: Booking }): ReactElement {
   const { formatDateTime } = useFormatter();
   const { allowedActions, cancelDeadline } = booking;
   const isCancellable = allowedActions.includes('cancel');
-  const label = t(booking.kind === 'order' ? 'booking.cancel.order' : 'booking.cancel.booking');
+  const label = t(`booking.cancel.${nounByKind[booking.kind]}`);
   return (
     <>
       <ConfirmQuoteButton booking={booking} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Booking, type BookingAction, changeBookingState } from '../../services/api';
+import { nounByKind } from '../../utils/bookingText';
 import { Row } from '../common';
 import { QuoteButton } from '../tourism/QuoteButton';
 import { AnswerButtons } from './AnswerButtons';
@@ -32,7 +33,7 @@ export function ProviderActions({ booking }: { booking: Booking }): ReactElement
           state="cancelled"
           isCompact
           variant="dangerText"
-          label={t(booking.kind === 'order' ? 'booking.cancel.order' : 'booking.cancel.booking')}
+          label={t(`booking.cancel.${nounByKind[booking.kind]}`)}
         />
       )}
     </>

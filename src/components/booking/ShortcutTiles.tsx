@@ -30,7 +30,13 @@ export function ShortcutTiles({ booking }: { booking: Booking }): ReactElement |
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: spacing.gap },
-  third: { flexBasis: '30%', gap: 4 },
-  half: { flexBasis: '45%', flexDirection: 'row', justifyContent: 'center', gap: 8 },
+  tile: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.gap },
+  third: { flexBasis: '30%', gap: 4, paddingHorizontal: 4 },
+  half: {
+    flexBasis: '45%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+  },
 });

@@ -25,11 +25,12 @@ interface Step {
   event?: TimelineEvent;
 }
 
-function describeEvent(
-  t: TFunction,
-  booking: Booking,
-  { state, actor, reasonCode }: TimelineEvent,
-): string {
+function describeEvent(t: TFunction, booking: Booking, event: TimelineEvent): string {
+  const { state, actor, reasonCode } = event;
+  const firstQuoteEvent = booking.timeline.find(other => other.reasonCode === 'quote_sent');
+  if (reasonCode === 'quote_sent' && event !== firstQuoteEvent) {
+    return t('booking.event.quote_revised');
+  }
   if (reasonCode) {
     return t(`booking.event.${reasonCode}`);
   }
@@ -39,20 +40,30 @@ function describeEvent(
   return t(`booking.status.${getStepStatus(booking, state)}`);
 }
 
+/** In tourism, a quote and its confirmation replace the acceptance. */
+function listPendingLabels(t: TFunction, booking: Booking): string[] {
+  if (isFinished(booking)) {
+    return [];
+  }
+  const { tourism } = booking;
+  const stateLabels = NORMAL_STATES.slice(NORMAL_STATES.indexOf(booking.state) + 1)
+    .filter(state => !tourism || state !== 'accepted')
+    .map(state => t(`booking.status.${getStepStatus(booking, state)}`));
+  return [
+    ...(tourism && !tourism.quote ? [t('booking.event.quote_sent')] : []),
+    ...(tourism && !tourism.quote?.isConfirmed ? [t('booking.event.quote_confirmed')] : []),
+    ...stateLabels,
+  ];
+}
+
 function listSteps(t: TFunction, booking: Booking): Step[] {
-  const pendingStates = isFinished(booking)
-    ? []
-    : NORMAL_STATES.slice(NORMAL_STATES.indexOf(booking.state) + 1);
   return [
     ...booking.timeline.map<Step>(event => ({
       label: describeEvent(t, booking, event),
       marker: NORMAL_STATES.includes(event.state) ? 'done' : 'stopped',
       event,
     })),
-    ...pendingStates.map<Step>(state => ({
-      label: t(`booking.status.${getStepStatus(booking, state)}`),
-      marker: 'pending',
-    })),
+    ...listPendingLabels(t, booking).map<Step>(label => ({ label, marker: 'pending' })),
   ];
 }
 

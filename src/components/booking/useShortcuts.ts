@@ -54,9 +54,11 @@ export function useShortcuts(booking: Booking): Shortcut[] {
     );
   }
   if (phone) {
+    // Under a delivery's driver, a plain "Call" would seem to reach the driver.
+    const clientLabel = t(booking.kind === 'order' ? 'booking.shortcut.callSeller' : 'common.call');
     addShortcut(
       Phone,
-      t(booking.viewer === 'client' ? 'common.call' : 'booking.shortcut.callClient'),
+      booking.viewer === 'client' ? clientLabel : t('booking.shortcut.callClient'),
       () => callPhone(phone),
     );
   }

@@ -27,6 +27,10 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const filter = { ...typedFilter, q: useDebouncedValue(typedFilter.q?.trim() || undefined) };
   const query = useOwnCatalog(filter);
+  const isFiltered = Object.values(filter).some(value => value !== undefined);
+  // Once used, the bar stays, so that it does not vanish while a cleared search reloads.
+  const hasFilterBar =
+    Object.keys(typedFilter).length > 0 || query.data?.pages[0].items.length !== 0;
   const endSelection = (): void => setSelectedIds(null);
   const openImport = (): void => navigation.navigate('CatalogImport');
   useAndroidBack(useIsFocused() && selectedIds !== null, endSelection);
@@ -50,7 +54,7 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
         )
       }
     >
-      <CatalogFilterBar filter={typedFilter} onChange={setTypedFilter} />
+      {hasFilterBar && <CatalogFilterBar filter={typedFilter} onChange={setTypedFilter} />}
     </Header>
   );
   const footer = selectedIds ? (
@@ -63,7 +67,6 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
   ) : (
     <Button icon={Plus} label={t('catalog.item.add')} onPress={onAdd} />
   );
-  const isFiltered = Object.values(filter).some(value => value !== undefined);
   const noItems = {
     icon: PackageOpen,
     title: t('catalog.item.emptyTitle'),

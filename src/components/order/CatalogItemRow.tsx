@@ -39,12 +39,15 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
   }
 
   return (
-    <Stack $gap={2}>
-      <AppText preset="label">{name}</AppText>
+    <Stack $gap={6}>
+      <Stack $gap={0}>
+        <AppText preset="label">{name}</AppText>
+        {item.prescriptionOnly && <PrescriptionFlag />}
+      </Stack>
       <Row $gap={8}>
         <Stack $fill $gap={0}>
           <ItemPrice item={item} />
-          {item.prescriptionOnly && <PrescriptionFlag />}
+          {item.stock !== null && <StockAge item={item} />}
         </Stack>
         {quantity > 0 && (
           <PopIn>
@@ -61,7 +64,6 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
           />
         )}
       </Row>
-      {item.stock !== null && <StockAge item={item} />}
       {isOverStock && (
         <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />
       )}

@@ -67,6 +67,7 @@ function CheckoutForm({
       <TextField
         isOptional
         label={t('order.notes')}
+        placeholder={t('order.notesExample')}
         maxLength={createBookingBodyNotesMax}
         value={checkout.values.notes}
         onChangeText={notes => checkout.changeValues({ notes })}

@@ -18,15 +18,15 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactElemen
   const { formatMoney } = useFormatter();
   const { availableStock: stock = Infinity, unit } = line;
   return (
-    <Stack $gap={4}>
-      <AppText preset="label">{line.name}</AppText>
-      <Row $gap={8}>
-        <Stack $fill $gap={0}>
-          <AppText color="textSecondary">
-            {formatMoney(line.unitPrice)} {unit && formatPerUnit(t, unit)}
-          </AppText>
-          {line.prescriptionOnly && <PrescriptionFlag />}
-        </Stack>
+    <Stack $gap={8}>
+      <Stack $gap={0}>
+        <AppText preset="label">{line.name}</AppText>
+        {line.prescriptionOnly && <PrescriptionFlag />}
+      </Stack>
+      <Row $spread $wrap $gap={8}>
+        <AppText color="textSecondary">
+          {formatMoney(line.unitPrice)} {unit && formatPerUnit(t, unit)}
+        </AppText>
         {children}
       </Row>
       {stock < line.qty && (

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useCartUpdate } from '../../hooks/useCartUpdate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking, BookingProvider, BookingState } from '../../services/api';
+import { isFinished } from '../../utils/bookingStatus';
 import { sumLines } from '../../utils/orderLines';
-import { AppText, Button, Card, Divider, Stack } from '../common';
+import { AppText, Button, Card, Divider, Row } from '../common';
 import { OrderLineRow } from './OrderLineRow';
 import { OrderTotals } from './OrderTotals';
 
@@ -22,6 +23,10 @@ export function OrderSection({ booking }: { booking: Booking }): ReactElement | 
     return null;
   }
   const { lines, provider } = booking;
+  const isUnpaid = booking.viewer === 'client' && !isFinished(booking);
+  const paymentNote = t(
+    `order.payment.${booking.fulfilment === 'delivery' ? 'delivery' : 'pickup'}`,
+  );
   const canOrderAgain = booking.viewer === 'client' && REPEATABLE_STATES.includes(booking.state);
 
   async function orderAgain(seller: BookingProvider): Promise<void> {
@@ -36,10 +41,10 @@ export function OrderSection({ booking }: { booking: Booking }): ReactElement | 
         <Fragment key={line.itemId}>
           {index > 0 && <Divider />}
           <OrderLineRow line={line}>
-            <Stack accessible $gap={0} $align="flex-end">
+            <Row accessible $gap={16}>
               <AppText preset="heading">× {line.qty}</AppText>
               <AppText preset="label">{formatMoney(sumLines([line]))}</AppText>
-            </Stack>
+            </Row>
           </OrderLineRow>
         </Fragment>
       ))}
@@ -48,6 +53,7 @@ export function OrderSection({ booking }: { booking: Booking }): ReactElement | 
         fare={booking.deliveryFare}
         distanceKm={booking.distanceKm}
         total={booking.total}
+        note={isUnpaid ? paymentNote : undefined}
       />
       {canOrderAgain && provider && (
         <Button

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBookingText } from '../../hooks/useBookingText';
 import { useBookingWrite } from '../../hooks/useBookingWrite';
 import { useZodForm } from '../../hooks/useZodForm';
 import { type Booking, type QuoteInput, sendQuote } from '../../services/api';
@@ -20,6 +21,7 @@ interface QuoteSheetProps {
 
 export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { when } = useBookingText(booking);
   const { tourism } = booking;
   const quote = tourism?.quote;
   const today = getToday();
@@ -43,7 +45,7 @@ export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactE
         <Band>
           <TitleBlock
             title={tourism.treatment}
-            subtitle={`${tourism.destinationFacility} · ${t('tourism.partySize')} ${tourism.partySize}`}
+            subtitle={`${tourism.destinationFacility} · ${t('tourism.travelerCount', { count: tourism.partySize })}\n${when}`}
           />
         </Band>
       )}
@@ -58,6 +60,7 @@ export function QuoteSheet({ title, booking, onClose }: QuoteSheetProps): ReactE
         control={control}
         name="details"
         label={t('tourism.quote.details')}
+        placeholder={t('tourism.quote.detailsExample')}
         multiline
       />
       <FormDateField

@@ -5,7 +5,16 @@ import type { z } from 'zod';
 import type { Attachments } from '../../hooks/useAttachments';
 import type { ProviderDetail } from '../../services/api';
 import { getToday } from '../../utils/calendar';
-import { Card, CategoryTile, Chip, FormTextField, Row, TitleBlock } from '../common';
+import {
+  AppText,
+  Card,
+  CategoryTile,
+  Chip,
+  Divider,
+  FormTextField,
+  Row,
+  TitleBlock,
+} from '../common';
 import { AttachmentField } from '../photo/AttachmentField';
 import { FormDateField } from './FormDateField';
 import type { tourismRequestSchema } from './schemas';
@@ -37,62 +46,73 @@ export function TourismRequestFields({
           <CategoryTile category={agency.category} photoUrl={agency.photoUrl} />
           <TitleBlock title={agency.name} subtitle={t('tourism.intro')} />
         </Row>
+        <Divider />
+        <FormTextField
+          control={control}
+          name="treatment"
+          label={t('tourism.treatment')}
+          placeholder={t('tourism.treatmentExample')}
+        />
+        {suggestions.length > 0 && (
+          <Row $wrap $gap={8}>
+            {suggestions.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                isSelected={name === treatment}
+                onPress={() =>
+                  setValue('treatment', name, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            ))}
+          </Row>
+        )}
       </Card>
-      <FormTextField
-        control={control}
-        name="treatment"
-        label={t('tourism.treatment')}
-        placeholder={t('tourism.treatmentExample')}
-      />
-      {suggestions.length > 0 && (
-        <Row $wrap $gap={8}>
-          {suggestions.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={name === treatment}
-              onPress={() =>
-                setValue('treatment', name, { shouldDirty: true, shouldValidate: true })
-              }
-            />
-          ))}
-        </Row>
-      )}
-      <FormTextField
-        control={control}
-        name="destinationFacility"
-        label={t('tourism.facility')}
-        hint={t('tourism.facilityHint')}
-        autoCapitalize="words"
-      />
-      <FormDateField
-        control={control}
-        name="travelStartDate"
-        label={t('tourism.departure')}
-        minimumDate={getToday()}
-      />
-      <FormDateField
-        control={control}
-        name="travelEndDate"
-        label={t('tourism.return')}
-        minimumDate={travelStartDate || getToday()}
-      />
-      <FormTextField
-        control={control}
-        name="partySize"
-        kind="integer"
-        label={t('tourism.partySize')}
-        hint={t('tourism.partySizeHint')}
-      />
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('booking.notes.label')}
-        isOptional
-        multiline
-      />
-      <AttachmentField attachments={attachments} label={t('tourism.reports')} isOptional />
+      <Card>
+        <AppText role="heading" preset="heading">
+          {t('tourism.trip')}
+        </AppText>
+        <FormTextField
+          control={control}
+          name="destinationFacility"
+          label={t('tourism.facility')}
+          hint={t('tourism.facilityHint')}
+          autoCapitalize="words"
+        />
+        <FormDateField
+          control={control}
+          name="travelStartDate"
+          label={t('tourism.departure')}
+          minimumDate={getToday()}
+        />
+        <FormDateField
+          control={control}
+          name="travelEndDate"
+          label={t('tourism.return')}
+          minimumDate={travelStartDate || getToday()}
+        />
+        <FormTextField
+          control={control}
+          name="partySize"
+          kind="integer"
+          label={t('tourism.partySize')}
+          hint={t('tourism.partySizeHint')}
+        />
+      </Card>
+      <Card>
+        <AppText role="heading" preset="heading">
+          {t('tourism.forAgency')}
+        </AppText>
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('booking.notes.label')}
+          isOptional
+          multiline
+        />
+        <AttachmentField attachments={attachments} label={t('tourism.reports')} isOptional />
+      </Card>
     </>
   );
 }

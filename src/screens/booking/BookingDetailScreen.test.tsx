@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
 import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
+import { buildQuotedTourism } from '../../../dev/fake-api/fixtures/tourism';
 import { renderBookingDetail } from '../../../test/renderBookingDetail';
 import { fillField, getCurrentRoute, pressButton, pressByRole } from '../../../test/renderApp';
 
@@ -31,6 +32,26 @@ describe('for the client', () => {
     await renderBookingDetail(booking);
 
     expect(screen.getByText('Reason: Out of stock')).toBeOnTheScreen();
+  });
+
+  it('shows when an unanswered request expires', async () => {
+    await renderBookingDetail(
+      buildOrder({ ...buildRequestFields('client'), expiresAt: getInstantOnDay(1, '09:15') }),
+    );
+
+    expect(screen.getByText('Tomorrow · 09:15')).toBeOnTheScreen();
+  });
+
+  it('says how to collect a ready order', async () => {
+    await renderBookingDetail(buildOrder({ state: 'in_progress', fulfilment: 'pickup' }));
+
+    expect(screen.getByText(/Give W-3HD9XP when you collect it/)).toBeOnTheScreen();
+  });
+
+  it('lists the confirmation of a quote as a remaining step', async () => {
+    await renderBookingDetail(buildQuotedTourism());
+
+    expect(screen.getByLabelText('Not yet: Quote confirmed')).toBeOnTheScreen();
   });
 
   it('cancels after a confirmation', async () => {

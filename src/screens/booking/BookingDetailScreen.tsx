@@ -60,10 +60,10 @@ function BookingSections({ booking }: { booking: Booking }): ReactElement {
       <RideSection booking={booking} />
       <ShortcutTiles booking={booking} />
       <ReviewSection booking={booking} />
+      <MessagesRow booking={booking} />
       <OrderSection booking={booking} />
       <NotesCard booking={booking} />
       <Timeline booking={booking} />
-      <MessagesRow booking={booking} />
       <EarlierSlotAlert booking={booking} />
       {booking.allowedActions.includes('remove') && <RemoveButton bookingId={booking.id} />}
     </>

@@ -9,6 +9,7 @@ import { useBooking } from '../../hooks/useBooking';
 import type { ScreenProps } from '../../routes/types';
 import type { Booking } from '../../services/api';
 import { isUpcoming } from '../../utils/bookingStatus';
+import { nounByKind } from '../../utils/bookingText';
 
 function getOutcome({ kind, state }: Booking): 'order' | 'tourism' | 'confirmed' | 'requested' {
   if (kind === 'order' || kind === 'tourism') {
@@ -35,11 +36,7 @@ export function BookingSuccessScreen({
   const footer = (
     <>
       <Button
-        label={t(
-          query.data?.kind === 'order'
-            ? 'booking.success.viewOrder'
-            : 'booking.success.viewBooking',
-        )}
+        label={t(`booking.success.view.${nounByKind[query.data?.kind ?? 'appointment']}`)}
         onPress={() => navigation.replace('BookingDetail', route.params)}
       />
       <Button

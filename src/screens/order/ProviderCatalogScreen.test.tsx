@@ -19,6 +19,14 @@ function renderCatalog(setup = {}, items = [buildDrug({ stock: 3 })]) {
   });
 }
 
+it('offers a call when the seller lists nothing', async () => {
+  const { services } = await renderCatalog({}, []);
+
+  await pressButton('Call seller');
+
+  expect(services.externalApps.callPhone).toHaveBeenCalled();
+});
+
 it('puts a typed quantity in the cart', async () => {
   await renderCatalog();
 

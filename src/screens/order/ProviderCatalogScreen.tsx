@@ -13,6 +13,7 @@ import {
 } from '../../components/common';
 import { CartButton } from '../../components/order/CartButton';
 import { CatalogItemRow } from '../../components/order/CatalogItemRow';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useProviderCatalog } from '../../hooks/useProviderCatalog';
 import type { ScreenProps } from '../../routes/types';
@@ -28,6 +29,7 @@ const Gutter = styled.View`
 export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>): ReactElement {
   const { providerId } = route.params;
   const { t } = useTranslation();
+  const callPhone = useCallPhone();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim() || undefined);
   const hasCart = useAppSelector(selectCartLineCount) > 0;
@@ -38,6 +40,10 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
     icon: PackageOpen,
     title: t('order.noItems.title'),
     message: t('order.noItems.message'),
+    action: sellerQuery.data && {
+      label: t('booking.shortcut.callSeller'),
+      onPress: () => callPhone(sellerQuery.data.phone),
+    },
   };
   return (
     <Screen

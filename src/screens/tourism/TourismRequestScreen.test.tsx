@@ -39,6 +39,15 @@ it('sends the request and shows the success screen', async () => {
   });
 });
 
+it('repeats a date error beside the submit button', async () => {
+  await renderFilledForm();
+  await chooseDate(/^Departure/, '2027-04-01');
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Check your departure and return dates')).toBeOnTheScreen();
+});
+
 it('refuses a return before the departure', async () => {
   await renderFilledForm();
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Header, QueryContent, Screen } from '../../components/common';
+import { Button, ErrorNotice, Header, Notice, QueryContent, Screen } from '../../components/common';
 import { tourismRequestSchema } from '../../components/tourism/schemas';
 import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
 import { useAttachments } from '../../hooks/useAttachments';
@@ -37,8 +37,11 @@ export function TourismRequestScreen({
   const submit = form.handleSubmit(values =>
     mutation.mutate({ ...values, kind: 'tourism', providerId, attachmentUrls: attachments.urls }),
   );
+  // A text field with an error takes the focus. A date field cannot, and may be out of view.
+  const { travelStartDate: startError, travelEndDate: endError } = form.formState.errors;
   const footer = query.data && (
     <>
+      {(startError || endError) && <Notice tone="failed" message={t('tourism.checkDates')} />}
       <ErrorNotice error={mutation.error} onRetry={attachments.isIncomplete ? undefined : submit} />
       <Button
         label={t('tourism.submit')}
