@@ -5,11 +5,29 @@ CREATE TYPE booking_state AS ENUM (
 CREATE TYPE fulfilment AS ENUM ('visit', 'pickup', 'delivery', 'home');
 CREATE TYPE actor AS ENUM ('client', 'provider', 'driver', 'system');
 
+-- There are 31^6 references. The sequence fails rather than repeat one.
+CREATE SEQUENCE booking_numbers MAXVALUE 887503680;
+
+-- Writes booking_number times a constant as six base-31 digits. The constant is coprime with 31, so distinct numbers
+-- get distinct references, and consecutive ones look unrelated. The digits leave out 0, O, 1, I and L, which are misread.
+CREATE FUNCTION format_booking_reference(booking_number bigint) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
+DECLARE
+    remainder bigint := booking_number * 548507441;
+    reference text := 'W-';
+BEGIN
+    FOR digit_index IN 1..6 LOOP
+        reference := reference || substr('23456789ABCDEFGHJKMNPQRSTUVWXYZ', (remainder % 31)::integer + 1, 1);
+        remainder := remainder / 31;
+    END LOOP;
+    RETURN reference;
+END
+$$;
+
 -- patient_id, address_id, schedule_id and service_id have no foreign key: the booking holds snapshots and
 -- outlives those records.
 CREATE TABLE bookings (
     id uuid PRIMARY KEY,
-    reference text NOT NULL,
+    reference text NOT NULL DEFAULT format_booking_reference(nextval('booking_numbers')),
     client_id uuid NOT NULL REFERENCES users,
     provider_id uuid REFERENCES providers,
     kind booking_kind NOT NULL,

@@ -93,7 +93,7 @@ func calculateExpiry(timeoutAt time.Time, slotStart *time.Time) time.Time {
 
 func insertBooking(ctx context.Context, q *db.Queries, d *draft) (*record, error) {
 	row, err := q.InsertBooking(ctx, db.InsertBookingParams{
-		ID: d.ID, Reference: d.Reference, ClientID: d.ClientID, ProviderID: d.ProviderID, Kind: d.Kind,
+		ID: d.ID, ClientID: d.ClientID, ProviderID: d.ProviderID, Kind: d.Kind,
 		Fulfilment: d.Fulfilment, PatientID: d.PatientID, Patient: d.Patient, AddressID: d.AddressID, Address: d.Address,
 		Notes: d.Notes, AttachmentIds: d.AttachmentIds, Total: d.Total, CreatedAt: d.CreatedAt,
 		ExpiresAt:  new(calculateExpiry(*d.ExpiresAt, d.SlotStart)),

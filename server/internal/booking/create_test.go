@@ -23,6 +23,20 @@ func TestCreateBooking_AssignsUnambiguousReference(t *testing.T) {
 	assert.Regexp(t, `^W-[2-9A-HJKMNP-Z]{6}$`, booking.Reference)
 }
 
+func TestFormatBookingReference_IsDistinctForDistinctNumbers(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	// This many random references would hold about five collisions.
+	const numberCount = 100_000
+
+	var referenceCount int
+	require.NoError(t, f.server.DB.Pool.QueryRow(t.Context(),
+		`SELECT count(DISTINCT format_booking_reference(number)) FROM generate_series(1, $1::bigint) AS number`,
+		numberCount).Scan(&referenceCount))
+
+	assert.Equal(t, numberCount, referenceCount)
+}
+
 func TestCreateBooking_AddsEntryToProvidersInbox(t *testing.T) {
 	t.Parallel()
 	f := newClinicFixture(t)

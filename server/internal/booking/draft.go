@@ -18,12 +18,6 @@ import (
 	"wanza.et/server/internal/upload"
 )
 
-const (
-	// referenceAlphabet leaves out the characters that are misread as one another: 0 and O; 1, I and L.
-	referenceAlphabet = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-	referenceLength   = 6
-)
-
 // draft is a booking before its insert.
 type draft struct {
 	db.Booking
@@ -39,7 +33,6 @@ type draft struct {
 func newDraft(id, clientID uuid.UUID, input api.BookingInput, now time.Time) *draft {
 	return &draft{Input: input, Booking: db.Booking{
 		ID:              id,
-		Reference:       "W-" + lo.RandomString(referenceLength, []rune(referenceAlphabet)),
 		ClientID:        clientID,
 		ProviderID:      input.ProviderID,
 		IsProviderFixed: input.ProviderID != nil,

@@ -16,12 +16,12 @@ SELECT text, lat, lng, area, is_approximate FROM addresses WHERE id = @id AND us
 -- name: InsertBooking :one
 -- Returns no row when the slot is taken.
 INSERT INTO bookings (
-    id, reference, client_id, provider_id, kind, state, fulfilment, patient_id, patient, address_id, address,
+    id, client_id, provider_id, kind, state, fulfilment, patient_id, patient, address_id, address,
     notes, attachment_ids, total, expires_at, created_at, updated_at,
     schedule_id, schedule_name, service_id, service_name, slot_start, slot_end,
     delivery_fare, distance_km, ambulance, is_provider_fixed, tourism
 ) VALUES (
-    @id, @reference, @client_id, @provider_id, @kind, 'requested', @fulfilment, @patient_id, @patient, @address_id, @address,
+    @id, @client_id, @provider_id, @kind, 'requested', @fulfilment, @patient_id, @patient, @address_id, @address,
     @notes, @attachment_ids, @total, @expires_at, @created_at, @created_at,
     @schedule_id, @schedule_name, @service_id, @service_name, @slot_start, @slot_end,
     @delivery_fare, @distance_km, @ambulance, @is_provider_fixed, @tourism
