@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { BookingPreview } from '../../src/services/api';
 import { toOrderLine } from '../../src/utils/orderLines';
+import { buildRequestFields } from '../fake-api/fixtures/bookingRequests';
 import { buildOrder } from '../fake-api/fixtures/bookings';
 import {
   buildCart,
@@ -129,12 +130,10 @@ export const catalogScenarios: Scenario[] = [
     prepare(api) {
       api.state.bookings = [
         buildOrder({
-          state: 'requested',
-          viewer: 'provider',
+          ...buildRequestFields('provider'),
           lines: [insulinShortage],
           subtotal: '7400',
           total: '7510',
-          allowedActions: ['accept', 'reject', 'message'],
         }),
       ];
     },

@@ -47,8 +47,11 @@ export const cartSlice = createSlice({
         }
       }
     },
+    /** An empty cart keeps none, so a request that ends after sign-out leaves no input behind. */
     cartAttemptsSet(state, { payload: attempts }: PayloadAction<CreateAttempt[]>) {
-      state.attempts = attempts;
+      if (state.seller) {
+        state.attempts = attempts;
+      }
     },
     cartCleared: () => initialState,
   },
