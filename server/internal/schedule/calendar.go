@@ -3,6 +3,7 @@ package schedule
 import (
 	"context"
 	"iter"
+	"math"
 	"slices"
 	"time"
 
@@ -38,11 +39,13 @@ func ListFreeSlots(ctx context.Context, q *db.Queries, providerID uuid.UUID, sch
 	if len(calendars) == 0 {
 		return nil, apperror.NotFound("schedule")
 	}
-	slots := []api.Slot{}
+	slots := make([]api.Slot, 0, lo.SumBy(calendars, calendar.estimateSlotCount))
 	for _, entry := range calendars {
 		slots = slices.AppendSeq(slots, entry.iterateFreeSlots())
 	}
-	sortSlots(slots)
+	if len(calendars) > 1 {
+		sortSlots(slots)
+	}
 	return slots, nil
 }
 
@@ -90,6 +93,12 @@ func decodeRanges(bounds []time.Time) []Range {
 		ranges = append(ranges, Range{Start: pair[0], End: pair[1]})
 	}
 	return ranges
+}
+
+// estimateSlotCount counts booked slots too, and rounds the window up to whole weeks.
+func (c calendar) estimateSlotCount() int {
+	weekCount := max(0, int(math.Ceil(c.window.End.Sub(c.window.Start).Hours()/week.Hours())))
+	return weekCount * lo.SumBy(c.hours, interval.countSlots)
 }
 
 func (c calendar) iterateFreeSlots() iter.Seq[api.Slot] {

@@ -41,6 +41,10 @@ func (i interval) lengthMinutes() int {
 	return i.closesMinute - i.opensMinute
 }
 
+func (i interval) countSlots() int {
+	return i.lengthMinutes() / i.slotMinutes
+}
+
 // countRemainingMinutes returns how long i stays open from weekMinute, and 0 when it is closed then.
 func (i interval) countRemainingMinutes(weekMinute int) int {
 	return max(0, i.lengthMinutes()-wrapWeekMinute(weekMinute-i.startMinute()))

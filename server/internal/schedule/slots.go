@@ -57,7 +57,7 @@ func (h weeklyHours) iterateSlots(window Range) iter.Seq[Range] {
 				if !addMinutes(opensAt, entry.lengthMinutes()).After(window.Start) {
 					continue
 				}
-				for slotIndex := range entry.lengthMinutes() / entry.slotMinutes {
+				for slotIndex := range entry.countSlots() {
 					start := addMinutes(opensAt, slotIndex*entry.slotMinutes)
 					if start.Before(window.Start) {
 						continue

@@ -18,6 +18,8 @@ const (
 	// commonOfferCount is the number of offers in the area from which a scan in result order fills a page sooner
 	// than sorting them all does.
 	commonOfferCount = 2000
+	// broadTextNameCount is the number of names from which even their nearby offers can be too many to read.
+	broadTextNameCount = 300
 )
 
 // stockRow holds an item, sellerColumns and the seller's column that orders the results.
@@ -56,26 +58,46 @@ type stockQuery struct {
 }
 
 func (s *Service) queryStock(ctx context.Context, query stockQuery) ([]stockRow, error) {
-	args, rowLimit := query.buildArgs(), query.page.RowLimit()
-	offerCount, err := countRows(ctx, s.DB, query.formatFromLocalOffers(), args, commonOfferCount)
-	if err != nil || offerCount == 0 {
+	statements, err := s.listStockStatements(ctx, query)
+	if err != nil {
 		return nil, err
 	}
-	isCommon := offerCount == commonOfferCount
-
-	switch {
-	case query.sort == api.DrugSortCheapest:
-		if isCommon {
-			rows, err := queryRows[stockRow](ctx, s.DB, query.buildCheapestStatement(query.formatFromCheapOffers()), args, rowLimit)
-			if err != nil || len(rows) == rowLimit {
-				return rows, err
-			}
+	var rows []stockRow
+	for _, statement := range statements {
+		rows, err = queryRows[stockRow](ctx, s.DB, statement, query.buildArgs(), query.page.RowLimit())
+		if err != nil || len(rows) == query.page.RowLimit() {
+			break
 		}
-		return queryRows[stockRow](ctx, s.DB, query.buildCheapestStatement(query.formatFromLocalOffers()), args, rowLimit)
-	case query.filter.hasOrigin():
-		return queryRows[stockRow](ctx, s.DB, query.buildClosestStatement(isCommon), args, rowLimit)
+	}
+	return rows, err
+}
+
+// listStockStatements returns the statements to run until one fills the page. Only the last can reach every result;
+// one before it looks at just the closest or the cheapest offers.
+func (s *Service) listStockStatements(ctx context.Context, q stockQuery) ([]string, error) {
+	isByPrice := q.sort == api.DrugSortCheapest
+	isByDistance := !isByPrice && q.filter.hasOrigin()
+	localOffers := q.formatFromOffersWithin("@radius")
+	if isByDistance && len(q.nameIDs) < broadTextNameCount {
+		return []string{q.sortOffersByDistance(q.formatFromOffersWithin(nearbyRadiusSQL)), q.sortOffersByDistance(localOffers)}, nil
+	}
+
+	offerCount, err := countRows(ctx, s.DB, localOffers, q.buildArgs(), commonOfferCount)
+	switch isCommon := offerCount == commonOfferCount; {
+	case err != nil || offerCount == 0:
+		return nil, err
+	case isByPrice && isCommon:
+		return []string{q.sortOffersByPrice(q.formatFromCheapOffers()), q.sortOffersByPrice(localOffers)}, nil
+	case isByPrice:
+		return []string{q.sortOffersByPrice(localOffers)}, nil
+	case isByDistance && isCommon:
+		return []string{q.scanSellersByDistance()}, nil
+	case isByDistance:
+		return []string{q.sortOffersByDistance(localOffers)}, nil
+	case isCommon:
+		return []string{q.sortBySellerName(joinOffersToSellers())}, nil
 	default:
-		return queryRows[stockRow](ctx, s.DB, query.buildBySellerNameStatement(isCommon), args, rowLimit)
+		return []string{q.sortBySellerName(joinSellersToOffers("", localOffers))}, nil
 	}
 }
 

@@ -9,44 +9,50 @@ const (
 	hasNameSQL = "coalesce(i.name_id IN (SELECT unnest(@name_ids::bigint[])), false)"
 	// offerDistanceSQL equals the distanceSQL of the offer's seller.
 	offerDistanceSQL = "(i.seller_location <-> (SELECT earth_point(@lat, @lng)))"
-	// latitudeRangeSQL contains the radius. One degree of latitude is a little over 111 km.
-	latitudeRangeSQL = "i.seller_lat BETWEEN @lat - @radius / 111000 AND @lat + @radius / 111000"
+	// nearbyRadiusSQL reaches 2 km beyond the cursor, which in a large city holds a page of most drugs.
+	nearbyRadiusSQL = "least(@radius::float8, @distance::float8 + 2000)"
 )
 
-// formatFromLocalOffers returns the FROM and WHERE clauses for all offers of the names in the search area.
-func (q stockQuery) formatFromLocalOffers() string {
-	where := q.addArea(conditions{}).addPredicate("i.name_id = ANY (@name_ids::bigint[]) AND i.seller_category = @category AND "+inStockSQL, nil)
+// formatFromOffersWithin returns the FROM and WHERE clauses for the offers of the names in the city or within radiusSQL.
+func (q stockQuery) formatFromOffersWithin(radiusSQL string) string {
+	where := q.buildAreaConditions(radiusSQL).
+		addPredicate("i.name_id = ANY (@name_ids::bigint[]) AND i.seller_category = @category AND "+inStockSQL, nil)
 	if q.filter.hasOrigin() {
-		where = where.addPredicate(latitudeRangeSQL, nil)
+		// The index narrows the latitude. One degree of it is a little over 111 km.
+		degreesSQL := radiusSQL + " / 111000"
+		where = where.addPredicate("i.seller_lat BETWEEN @lat - "+degreesSQL+" AND @lat + "+degreesSQL, nil)
 	}
 	return " FROM catalog_items i" + where.formatWhere()
 }
 
-// formatFromCheapOffers is formatFromLocalOffers among the 30,000 cheapest offers of any name. They are read in order
+// formatFromCheapOffers is formatFromOffersWithin among the 30,000 cheapest offers of any name. They are read in order
 // of price, so a broad text fills its page at once, and the limit ends the scan for a drug that is never cheap.
 func (q stockQuery) formatFromCheapOffers() string {
 	return " FROM (SELECT " + offerColumns + ", name_id, seller_location, seller_city_key FROM catalog_items i" +
 		" WHERE i.seller_category = @category AND " + inStockSQL + " ORDER BY price FETCH FIRST 30000 ROWS WITH TIES) AS i" +
-		q.addArea(conditions{}).addPredicate(hasNameSQL, nil).formatWhere()
+		q.buildAreaConditions("@radius").addPredicate(hasNameSQL, nil).formatWhere()
 }
 
-func (q stockQuery) addArea(where conditions) conditions {
+func (q stockQuery) buildAreaConditions(radiusSQL string) conditions {
 	switch {
 	case q.filter.hasOrigin():
-		return where.addPredicate(offerDistanceSQL+" <= @radius", nil)
+		return conditions{}.addPredicate(offerDistanceSQL+" <= "+radiusSQL, nil)
 	case q.filter.hasCity():
-		return where.addPredicate("i.seller_city_key = @city_key", nil)
+		return conditions{}.addPredicate("i.seller_city_key = @city_key", nil)
 	default:
-		return where
+		return conditions{}
 	}
 }
 
-func (q stockQuery) buildClosestStatement(isCommon bool) string {
-	distance, tables := distanceSQL, joinOffersToSellers()
-	if !isCommon {
-		distance = "i.distance"
-		tables = joinSellersToOffers(", "+offerDistanceSQL+" AS distance", q.formatFromLocalOffers()+" ORDER BY distance")
-	}
+func (q stockQuery) sortOffersByDistance(fromOffersSQL string) string {
+	return q.selectClosest("i.distance", joinSellersToOffers(", "+offerDistanceSQL+" AS distance", fromOffersSQL+" ORDER BY distance"))
+}
+
+func (q stockQuery) scanSellersByDistance() string {
+	return q.selectClosest(distanceSQL, joinOffersToSellers())
+}
+
+func (q stockQuery) selectClosest(distance, tables string) string {
 	where := q.buildPageConditions("("+distance+", i.provider_id, i.price, i.id) > (@distance, @provider_id, @price, @id)").
 		addPredicate(boundingBoxSQL, nil)
 	const tieBreakers = "provider_id, price, id"
@@ -54,18 +60,14 @@ func (q stockQuery) buildClosestStatement(isCommon bool) string {
 	return addItemColumns(pageSQL, "distance") + " ORDER BY distance, " + tieBreakers
 }
 
-func (q stockQuery) buildBySellerNameStatement(isCommon bool) string {
-	tables := joinOffersToSellers()
-	if !isCommon {
-		tables = joinSellersToOffers("", q.formatFromLocalOffers())
-	}
+func (q stockQuery) sortBySellerName(tables string) string {
 	where := q.buildPageConditions("(p.sort_name, p.id, i.price, i.id) > (@sort_name, @provider_id, @price, @id)")
 	pageSQL := selectOffers("p.sort_name", tables, where) + " ORDER BY p.sort_name, p.id" + firstPageSQL
 	return addItemColumns(pageSQL, "sort_name") + " ORDER BY sort_name, provider_id, price, id LIMIT @row_limit::integer"
 }
 
-// buildCheapestStatement puts the closest first among equal prices.
-func (q stockQuery) buildCheapestStatement(fromOffersSQL string) string {
+// sortOffersByPrice puts the closest first among equal prices.
+func (q stockQuery) sortOffersByPrice(fromOffersSQL string) string {
 	distance := "0::float8"
 	if q.filter.hasOrigin() {
 		distance = offerDistanceSQL
