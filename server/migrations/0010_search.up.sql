@@ -30,6 +30,8 @@ CREATE INDEX search_vocabulary_consonants ON search_vocabulary (translate(word, 
 ALTER TABLE item_names ADD COLUMN search_text text NOT NULL
     GENERATED ALWAYS AS (' ' || normalized_name || ' ' || normalized_generic_name || ' ') STORED;
 CREATE INDEX item_names_trigrams ON item_names USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 64);
+CREATE INDEX item_names_words ON item_names USING gin (array_to_tsvector(array_remove(string_to_array(search_text, ' '), '')))
+    WITH (gin_pending_list_limit = 64);
 CREATE INDEX item_names_generic_name ON item_names (normalized_generic_name);
 
 -- Each item has a copy of its seller's category and place, so that an index alone finds the offers in an area.

@@ -22,11 +22,13 @@ func (s *Service) matchItemNames(ctx context.Context, text string) (nameMatch, e
 	if len(patterns) == 0 {
 		return nameMatch{}, nil
 	}
+	words := strings.Fields(searchtext.Normalize(text))
+	longestWord := slices.MaxFunc(words, func(a, b string) int { return len(a) - len(b) })
 	return s.DB.MatchSearchItemNames(ctx, db.MatchSearchItemNamesParams{
 		Patterns:         patterns,
-		IndexedPattern:   slices.MaxFunc(patterns, func(a, b string) int { return len(a) - len(b) }),
+		IndexedWord:      longestWord + ":*",
 		StrengthPatterns: lo.Filter(patterns, func(pattern string, _ int) bool { return searchtext.HasDigit(pattern) }),
-		BrandPrefixes: lo.Filter(strings.Fields(searchtext.Normalize(text)), func(word string, _ int) bool {
+		BrandPrefixes: lo.Filter(words, func(word string, _ int) bool {
 			return len(word) >= minBrandPrefixLength && !searchtext.HasDigit(word)
 		}),
 	})

@@ -18,10 +18,15 @@ func createPharmacyWithDrugs(server *apitest.Server, names ...string) {
 	}
 }
 
-func copyItem(server *apitest.Server, item api.CatalogItem, copyCount int) {
-	server.ExecSQL(`INSERT INTO catalog_items (id, provider_id, name_id, name, kind, price, stock_updated_at)
-		SELECT gen_random_uuid(), provider_id, name_id, name, kind, price, stock_updated_at
-		FROM catalog_items, generate_series(1, $2::integer) WHERE id = $1`, item.ID, copyCount)
+// addStrengths lists item again under 300 longer names, copyCount times each, which makes its name a broad text.
+func addStrengths(server *apitest.Server, item api.CatalogItem, copyCount int) {
+	server.ExecSQL(`WITH names AS (
+			INSERT INTO item_names (normalized_name, normalized_generic_name)
+			SELECT lower($2::text) || ' ' || strength, '' FROM generate_series(1, 300) AS strength RETURNING id
+		)
+		INSERT INTO catalog_items (id, provider_id, name_id, name, kind, price, stock_updated_at)
+		SELECT gen_random_uuid(), provider_id, names.id, name, kind, price, stock_updated_at
+		FROM catalog_items, names, generate_series(1, $3::integer) WHERE catalog_items.id = $1`, item.ID, item.Name, copyCount)
 }
 
 func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {
@@ -85,7 +90,7 @@ func TestSearchDrugs_GivesTheSameResultsForACommonDrug(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	// Offers count towards a common drug whatever their seller's status.
-	copyItem(server, server.CreateProvider(api.CategoryPharmacy).CreateItem(buildDrug("Insulin", "", 100)), 2000)
+	addStrengths(server, server.CreateProvider(api.CategoryPharmacy).CreateItem(buildDrug("Insulin", "", 100)), 4)
 	server.ExecSQL("UPDATE providers SET status = 'suspended'")
 
 	checkInsulinSearches(t, server)
@@ -169,8 +174,8 @@ func TestSearchDrugs_FindsTheCheapestOfACommonDrugThatCostsMoreThanMostItems(t *
 	t.Parallel()
 	server := apitest.NewServer(t)
 	pharmacy := server.CreateProvider(api.CategoryPharmacy)
-	copyItem(server, pharmacy.CreateItem(buildDrug("Aspirin", "", 5)), 30_000)
-	copyItem(server, pharmacy.CreateItem(buildDrug("Insulin pen", "", 900)), 2000)
+	addStrengths(server, pharmacy.CreateItem(buildDrug("Aspirin", "", 5)), 100)
+	addStrengths(server, pharmacy.CreateItem(buildDrug("Insulin pen", "", 900)), 4)
 	expected := pharmacy.CreateItem(buildDrug("Insulin", "", 300))
 
 	page := searchDrugs(server, "q=insulin&sort=cheapest")

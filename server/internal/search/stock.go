@@ -17,8 +17,8 @@ const (
 	priceScale = 2
 	// commonOfferCount is the number of offers in the area from which a scan in result order fills a page sooner
 	// than sorting them all does.
-	commonOfferCount = 2000
-	// broadTextNameCount is the number of names from which even their nearby offers can be too many to read.
+	commonOfferCount = 1000
+	// broadTextNameCount is the number of names from which their offers can be too many to sort.
 	broadTextNameCount = 300
 )
 
@@ -57,47 +57,58 @@ type stockQuery struct {
 	page    pagination.Request[stockKey]
 }
 
+// statementBuilder returns a statement that reads consecutive results after a query's cursor.
+type statementBuilder func(stockQuery) string
+
 func (s *Service) queryStock(ctx context.Context, query stockQuery) ([]stockRow, error) {
-	statements, err := s.listStockStatements(ctx, query)
+	if len(query.nameIDs) == 0 {
+		return nil, nil
+	}
+	builders, err := s.selectStatementBuilders(ctx, query)
 	if err != nil {
 		return nil, err
 	}
-	var rows []stockRow
-	for _, statement := range statements {
-		rows, err = queryRows[stockRow](ctx, s.DB, statement, query.buildArgs(), query.page.RowLimit())
-		if err != nil || len(rows) == query.page.RowLimit() {
-			break
+	var pageRows []stockRow
+	for _, buildStatement := range builders {
+		rows, err := queryRows[stockRow](ctx, s.DB, buildStatement(query), query.buildArgs(), query.page.RowLimit()-len(pageRows))
+		if pageRows = append(pageRows, rows...); err != nil || len(pageRows) == query.page.RowLimit() {
+			return pageRows, err
+		}
+		if lastRow, hasRows := lo.Last(pageRows); hasRows {
+			query.page.After = new(lastRow.getKey())
 		}
 	}
-	return rows, err
+	return pageRows, nil
 }
 
-// listStockStatements returns the statements to run until one fills the page. Only the last can reach every result;
-// one before it looks at just the closest or the cheapest offers.
-func (s *Service) listStockStatements(ctx context.Context, q stockQuery) ([]string, error) {
-	isByPrice := q.sort == api.DrugSortCheapest
-	isByDistance := !isByPrice && q.filter.hasOrigin()
-	localOffers := q.formatFromOffersWithin("@radius")
-	if isByDistance && len(q.nameIDs) < broadTextNameCount {
-		return []string{q.sortOffersByDistance(q.formatFromOffersWithin(nearbyRadiusSQL)), q.sortOffersByDistance(localOffers)}, nil
-	}
+// selectStatementBuilders returns the statements to run in turn until the page is full. The last can reach every result;
+// one before it reads only the closest or the cheapest offers.
+func (s *Service) selectStatementBuilders(ctx context.Context, query stockQuery) ([]statementBuilder, error) {
+	isByPrice := query.sort == api.DrugSortCheapest
+	isByDistance := !isByPrice && query.filter.hasOrigin()
 
-	offerCount, err := countRows(ctx, s.DB, localOffers, q.buildArgs(), commonOfferCount)
-	switch isCommon := offerCount == commonOfferCount; {
-	case err != nil || offerCount == 0:
-		return nil, err
+	// Sorting by price or distance needs only an index, so it is fast enough for a few names however common they are.
+	isCommon := false
+	if len(query.nameIDs) >= broadTextNameCount || (!isByPrice && !isByDistance) {
+		offerCount, err := countRows(ctx, s.DB, query.formatFromLocalOffers(), query.buildArgs(), commonOfferCount)
+		if err != nil || offerCount == 0 {
+			return nil, err
+		}
+		isCommon = offerCount == commonOfferCount
+	}
+	switch {
 	case isByPrice && isCommon:
-		return []string{q.sortOffersByPrice(q.formatFromCheapOffers()), q.sortOffersByPrice(localOffers)}, nil
+		return []statementBuilder{stockQuery.scanCheapOffers, stockQuery.sortOffersByPrice}, nil
 	case isByPrice:
-		return []string{q.sortOffersByPrice(localOffers)}, nil
+		return []statementBuilder{stockQuery.sortCheapOffersByPrice, stockQuery.sortOffersByPrice}, nil
 	case isByDistance && isCommon:
-		return []string{q.scanSellersByDistance()}, nil
+		return []statementBuilder{stockQuery.scanSellersByDistance}, nil
 	case isByDistance:
-		return []string{q.sortOffersByDistance(localOffers)}, nil
+		return []statementBuilder{stockQuery.sortNearbyOffersByDistance, stockQuery.sortOffersByDistance}, nil
 	case isCommon:
-		return []string{q.sortBySellerName(joinOffersToSellers())}, nil
+		return []statementBuilder{stockQuery.scanSellersByName}, nil
 	default:
-		return []string{q.sortBySellerName(joinSellersToOffers("", localOffers))}, nil
+		return []statementBuilder{stockQuery.sortOffersBySellerName}, nil
 	}
 }
 

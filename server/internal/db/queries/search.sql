@@ -25,10 +25,11 @@ CROSS JOIN LATERAL (
 -- name: MatchSearchItemNames :one
 -- direct_ids match all patterns. alternative_ids match strength_patterns and share their generic name with a brand:
 -- a direct match whose name, and no word of whose generic name, starts with one of brand_prefixes.
--- LIKE ALL cannot use the trigram index, so indexed_pattern repeats one of patterns.
+-- The patterns cannot use an index, so indexed_word repeats one of their words as a tsquery.
 WITH direct_matches AS (
     SELECT id, normalized_name, normalized_generic_name FROM item_names
-    WHERE search_text LIKE @indexed_pattern::text AND search_text LIKE ALL (@patterns::text[])
+    WHERE array_to_tsvector(array_remove(string_to_array(search_text, ' '), '')) @@ (sqlc.arg(indexed_word)::text)::tsquery
+        AND search_text LIKE ALL (@patterns::text[])
 )
 SELECT ARRAY(SELECT id FROM direct_matches)::bigint[] AS direct_ids, ARRAY(
     SELECT id FROM item_names
