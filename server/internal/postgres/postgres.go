@@ -67,6 +67,12 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 // registerTypes adds uuidCodec, and makes timestamps scan as UTC, whatever the host's time zone.
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// decimal.Decimal reads and writes text, which pgx would otherwise convert to and from the binary format.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "numeric",
+		OID:   pgtype.NumericOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.NumericCodec{}},
+	})
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
