@@ -2491,11 +2491,14 @@ components:
           description: Next closing when open, next opening when closed. Absent when always open or without hours.
     Slot:
       type: object
-      required: [ start, end, scheduleId ]
+      required: [ start, end ]
       properties:
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
-        scheduleId: { type: string, format: uuid }
+        scheduleId:
+          type: string
+          format: uuid
+          description: listSlots omits it for the schedule that its request names, or else for the default schedule.
     SlotPage:
       type: object
       required: [ items, nextCursor ]

@@ -51,8 +51,19 @@ func TestListSlots_FiltersBySchedule(t *testing.T) {
 	page := apitest.Decode[api.SlotPage](requestSlots(clinic, "fromDate=2027-01-11&toDate=2027-01-11&scheduleId="+scheduleID.String()))
 
 	assert.Equal(t, []api.Slot{
-		{Start: apitest.GetLocalTime(0, "18:00"), End: apitest.GetLocalTime(0, "19:00"), ScheduleID: scheduleID},
+		{Start: apitest.GetLocalTime(0, "18:00"), End: apitest.GetLocalTime(0, "19:00")},
 	}, page.Items)
+}
+
+func TestListSlots_NamesEveryScheduleButTheDefault(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.NewServer(t).CreateBookableProvider(api.CategoryClinic)
+	scheduleID := clinic.AddSchedule("Pediatrics", apitest.NewDailyHours("18:00", "19:00", 60)...)
+
+	slots := apitest.Decode[api.SlotPage](requestSlots(clinic, "fromDate=2027-01-11&toDate=2027-01-11")).Items
+
+	assert.Nil(t, slots[0].ScheduleID)
+	assert.Equal(t, &scheduleID, lo.LastOrEmpty(slots).ScheduleID)
 }
 
 func TestListSlots_RefusesReversedDates(t *testing.T) {

@@ -87,7 +87,7 @@ func selectNextSlots(calendars []calendar) []api.Slot {
 	candidates := make([]api.Slot, 0, maxNextSlotCount*len(calendars))
 	for _, entry := range calendars {
 		limit := len(candidates) + maxNextSlotCount
-		for slot := range entry.iterateFreeSlots() {
+		for slot := range entry.iterateFreeSlots(new(entry.schedule.ID)) {
 			if candidates = append(candidates, slot); len(candidates) == limit {
 				break
 			}

@@ -41,7 +41,9 @@ func ListFreeSlots(ctx context.Context, q *db.Queries, providerID uuid.UUID, sch
 	}
 	slots := make([]api.Slot, 0, lo.SumBy(calendars, calendar.estimateSlotCount))
 	for _, entry := range calendars {
-		slots = slices.AppendSeq(slots, entry.iterateFreeSlots())
+		// The id would be almost half of the response, and the caller knows that of the selected schedule.
+		shownID := lo.Ternary(isSelected(entry.schedule, scheduleID), nil, new(entry.schedule.ID))
+		slots = slices.AppendSeq(slots, entry.iterateFreeSlots(shownID))
 	}
 	if len(calendars) > 1 {
 		sortSlots(slots)
@@ -101,10 +103,10 @@ func (c calendar) estimateSlotCount() int {
 	return weekCount * lo.SumBy(c.hours, interval.countSlots)
 }
 
-func (c calendar) iterateFreeSlots() iter.Seq[api.Slot] {
+func (c calendar) iterateFreeSlots(shownScheduleID *uuid.UUID) iter.Seq[api.Slot] {
 	return func(yield func(api.Slot) bool) {
 		for slot := range excludeBusy(c.hours.iterateSlots(c.window), slices.Concat(c.booked, c.blocked)) {
-			if !yield(api.Slot{Start: slot.Start, End: slot.End, ScheduleID: c.schedule.ID}) {
+			if !yield(api.Slot{Start: slot.Start, End: slot.End, ScheduleID: shownScheduleID}) {
 				return
 			}
 		}
