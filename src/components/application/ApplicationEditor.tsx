@@ -11,6 +11,9 @@ import {
   type QueryState,
   Screen,
   SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  Stack,
 } from '../common';
 import type { Application } from './applicationSchema';
 import { LicenseFields } from './LicenseFields';
@@ -47,8 +50,26 @@ export function ApplicationEditor(props: ApplicationEditorProps): ReactElement {
   }
   return (
     <Screen header={<Header title={title} />} query={query}>
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryContent query={query} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryContent>
     </Screen>
+  );
+}
+
+function FormSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock $height={16} $width="30%" />
+      <Card>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Stack key={index} $gap={8}>
+            <SkeletonBlock $height={14} $width="40%" />
+            <SkeletonBlock $height={50} />
+          </Stack>
+        ))}
+      </Card>
+    </Skeleton>
   );
 }
 

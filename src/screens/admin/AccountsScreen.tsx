@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { AccountCard } from '../../components/admin/AccountCard';
-import { Header, PagedList, Screen, SearchField } from '../../components/common';
+import { CardSkeleton, Header, PagedList, Screen, SearchField } from '../../components/common';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getSearchUsersQueryKey, searchUsers } from '../../services/api';
@@ -37,6 +37,7 @@ export function AccountsScreen(): ReactElement {
     <Screen header={header} query={query} isScrollable={false}>
       <PagedList
         query={query}
+        skeleton={<CardSkeleton bodyHeight={134} />}
         empty={{
           icon: UserRoundSearch,
           title: t('admin.accounts.empty'),

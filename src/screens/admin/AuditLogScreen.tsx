@@ -2,7 +2,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuditEntryCard } from '../../components/admin/AuditEntryCard';
-import { Header, PagedList, Screen } from '../../components/common';
+import { CardSkeleton, Header, PagedList, Screen } from '../../components/common';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getListAuditEntriesQueryKey, listAuditEntries } from '../../services/api';
 
@@ -20,6 +20,7 @@ export function AuditLogScreen(): ReactElement {
     >
       <PagedList
         query={query}
+        skeleton={<CardSkeleton cardCount={6} bodyHeight={0} />}
         // The list holds no control, so a keyboard can scroll it only if it takes the focus.
         tabIndex={0}
         empty={{

@@ -6,6 +6,7 @@ import { FareSheet } from '../../components/admin/FareSheet';
 import {
   Button,
   Card,
+  CardSkeleton,
   Header,
   type Icon,
   IconTile,
@@ -30,7 +31,7 @@ export function FareSettingsScreen(): ReactElement {
         query.data && <Button label={t('admin.fare.change')} onPress={() => setIsEditing(true)} />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={0} />}>
         {settings => (
           <>
             <FareCard icon={Banknote} label={t('admin.fare.baseFare')} amount={settings.baseFare} />

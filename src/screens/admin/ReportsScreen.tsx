@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminReportCard } from '../../components/admin/AdminReportCard';
-import { Header, PagedList, Screen, TopTabs } from '../../components/common';
+import { CardSkeleton, Header, PagedList, Screen, TopTabs } from '../../components/common';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getListReportsQueryKey, listReports, type ReportStatus } from '../../services/api';
 
@@ -29,6 +29,7 @@ export function ReportsScreen(): ReactElement {
       <PagedList
         key={status}
         query={query}
+        skeleton={<CardSkeleton cardCount={2} bodyHeight={220} />}
         keyExtractor={item => item.report.id}
         empty={{
           icon: Flag,

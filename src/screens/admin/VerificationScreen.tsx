@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicationCard } from '../../components/admin/ApplicationCard';
-import { Header, PagedList, Screen, TopTabs } from '../../components/common';
+import { CardSkeleton, Header, PagedList, Screen, TopTabs } from '../../components/common';
 import { InboxButton } from '../../components/inbox/InboxButton';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {
@@ -40,6 +40,7 @@ export function VerificationScreen(): ReactElement {
     const count = queries[value].data?.pages[0].totalCount;
     return { value, label: count ? `${title} (${count})` : title };
   });
+  const skeleton = <CardSkeleton cardCount={2} bodyHeight={194} />;
   const empty = {
     icon: ShieldCheck,
     title: t('admin.verification.empty'),
@@ -55,6 +56,7 @@ export function VerificationScreen(): ReactElement {
       {tab === 'providers' && (
         <PagedList
           query={queries.providers}
+          skeleton={skeleton}
           empty={empty}
           renderItem={({ item }) => <ProviderApplication provider={item} />}
         />
@@ -62,6 +64,7 @@ export function VerificationScreen(): ReactElement {
       {tab === 'drivers' && (
         <PagedList
           query={queries.drivers}
+          skeleton={skeleton}
           empty={empty}
           renderItem={({ item }) => <DriverApplication driver={item} />}
         />
