@@ -1,8 +1,15 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useUser } from '../../contexts/UserContext';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useStoreUser } from '../../hooks/useStoreUser';
-import { requestFleetLink, saveMyDriver, saveMyProvider, type User } from '../../services/api';
+import {
+  getGetMyDriverQueryKey,
+  getGetMyProviderQueryKey,
+  requestFleetLink,
+  saveMyDriver,
+  saveMyProvider,
+  type User,
+} from '../../services/api';
 import { useAppDispatch } from '../../store';
 import { registrationEnded } from '../../store/registrationSlice';
 import { toDriverInput, toProviderInput } from './applicationMapping';
@@ -16,24 +23,27 @@ export function useSaveApplication(): SaveApplication {
   const dispatch = useAppDispatch();
   const user = useUser();
   const storeUser = useStoreUser();
+  const queryClient = useQueryClient();
   const invalidatePaths = useInvalidatePaths();
   const { progress, uploadPhoto } = usePhotoUpload();
 
   async function saveProvider(application: ProviderApplication): Promise<User> {
     const licensePhotoUrl = await uploadPhoto(application.licensePhoto, 'license');
     const photoUrl = application.photo ? await uploadPhoto(application.photo, 'profile') : '';
-    const { id, name, category, status } = await saveMyProvider(
-      toProviderInput(application, licensePhotoUrl, photoUrl),
-    );
+    const provider = await saveMyProvider(toProviderInput(application, licensePhotoUrl, photoUrl));
+    queryClient.setQueryData(getGetMyProviderQueryKey(), provider);
+    const { id, name, category, status } = provider;
     return { ...user, provider: { id, name, category, status } };
   }
 
   async function saveDriver(application: DriverApplication): Promise<User> {
     const licensePhotoUrl = await uploadPhoto(application.licensePhoto, 'license');
-    const { id, type, status } = await saveMyDriver(toDriverInput(application, licensePhotoUrl));
+    let driver = await saveMyDriver(toDriverInput(application, licensePhotoUrl));
     if (application.fleetOperator) {
-      await requestFleetLink({ providerId: application.fleetOperator.id });
+      driver = await requestFleetLink({ providerId: application.fleetOperator.id });
     }
+    queryClient.setQueryData(getGetMyDriverQueryKey(), driver);
+    const { id, type, status } = driver;
     return { ...user, driver: { id, type, status } };
   }
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { navigateTo, renderApp } from '../../../test/renderApp';
+import { fillField, navigateTo, pressButton, renderApp } from '../../../test/renderApp';
 import { PREFETCH_MAX_AGE_MS } from '../../services/api/offlineQueries';
 import { PREFETCH_DELAY_MS } from './OfflinePrefetcher';
 
@@ -46,6 +47,40 @@ it.each([
     expect(await screen.findByDisplayValue(expectedValue)).toBeOnTheScreen();
   },
 );
+
+it('shows the inbox offline without an earlier visit', async () => {
+  await restartOfflineAfterPrefetch('client');
+
+  await navigateTo('Inbox');
+
+  expect(await screen.findByText('Your request was accepted')).toBeOnTheScreen();
+});
+
+it('lists offline a report that was sent after the prefetch', async () => {
+  const { setNetworkMode } = await renderPrefetchedApp('client');
+  await navigateTo('ProviderDetail', { providerId: 'doctor' });
+  await pressButton('Report this provider');
+  await fillField('What happened?', 'Charged twice');
+  await pressButton('Send report');
+  await setNetworkMode('offline');
+
+  await navigateTo('MyReports');
+
+  expect(await screen.findByText('Charged twice')).toBeOnTheScreen();
+});
+
+it("lists offline a provider's booking that arrived after the prefetch", async () => {
+  const { api, emitter, setNetworkMode } = await renderPrefetchedApp('provider');
+  api.state.bookings.push(
+    buildAppointment({ id: 'new', viewer: 'provider', serviceName: 'Vaccination' }),
+  );
+  await emitter.emit('booking:updated', { bookingId: 'new', state: 'accepted' });
+  await setNetworkMode('offline');
+
+  await navigateTo('ProviderBookings');
+
+  expect(await screen.findByText('Vaccination')).toBeOnTheScreen();
+});
 
 it('requests nothing while the first screen loads', async () => {
   const { api } = await renderApp({ user: buildUser('client') });

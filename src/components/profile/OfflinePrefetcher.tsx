@@ -3,7 +3,13 @@ import { useEffect } from 'react';
 import { useUser } from '../../contexts/UserContext';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { listOfflineQueries, prefetchOutdatedQueries } from '../../services/api/offlineQueries';
+import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
+import {
+  listOfflineQueries,
+  prefetchFirstPage,
+  prefetchOutdatedQueries,
+} from '../../services/api/offlineQueries';
+import { createBookingsRequest } from '../../services/api/pagedRequests';
 
 /** Leaves a slow connection to the requests of the first screen. */
 export const PREFETCH_DELAY_MS = 3_000;
@@ -31,6 +37,13 @@ export function OfflinePrefetcher(): null {
       controller.abort();
     };
   }, [queryClient, role, providerId, isRestoring, isOnline, isForeground]);
+
+  // The dashboard holds only today's accepted bookings.
+  useRealtimeEvent('booking:updated', () => {
+    if (role === 'provider') {
+      void prefetchFirstPage(queryClient, createBookingsRequest('upcoming', 'provider'));
+    }
+  });
 
   return null;
 }

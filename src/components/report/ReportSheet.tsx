@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,8 @@ import {
   createReportBody,
   createReportBodyReasonMax,
 } from '../../services/api/generated/validation';
+import { prefetchFirstPage } from '../../services/api/offlineQueries';
+import { ownReportsRequest } from '../../services/api/pagedRequests';
 import { withTrim } from '../../utils/validation';
 import { Notice } from '../common';
 import { CountedTextField } from '../profile/CountedTextField';
@@ -37,6 +40,7 @@ export function ReportSheet({
 }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useAlerts();
+  const queryClient = useQueryClient();
   const invalidatePaths = useInvalidatePaths();
   const form = useZodForm(reportSchema, { reason: report?.reason ?? '' });
   const mutation = useCreateMutation<ReportUpdate, Report>(
@@ -48,6 +52,7 @@ export function ReportSheet({
       reconcile: ({ id }, input) => updateReport(id, input),
       async onSuccess() {
         await invalidatePaths(['/me/reports']);
+        void prefetchFirstPage(queryClient, ownReportsRequest);
         showToast(t('review.report.sent'));
         onClose();
       },

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -8,6 +9,8 @@ import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useZodForm } from '../../hooks/useZodForm';
 import { createReview, type Review, type ReviewInput, updateReview } from '../../services/api';
 import { createReviewBody, createReviewBodyTextMax } from '../../services/api/generated/validation';
+import { prefetchFirstPage } from '../../services/api/offlineQueries';
+import { ownReviewsRequest } from '../../services/api/pagedRequests';
 import { withTrim } from '../../utils/validation';
 import { AppText, Notice } from '../common';
 import { CountedTextField } from '../profile/CountedTextField';
@@ -37,6 +40,7 @@ export function ReviewSheet({
 }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useAlerts();
+  const queryClient = useQueryClient();
   const invalidatePaths = useInvalidatePaths();
   const { control, formState, handleSubmit } = useZodForm(reviewSchema, {
     stars: review?.stars ?? 0,
@@ -49,6 +53,7 @@ export function ReviewSheet({
       reconcile: (_stored, input) => updateReview(bookingId, input),
       async onSuccess() {
         await invalidatePaths(REVIEW_PATHS);
+        void prefetchFirstPage(queryClient, ownReviewsRequest);
         showToast(t(review ? 'common.saved' : 'review.sent'));
         onClose();
       },

@@ -5,18 +5,17 @@ import { CardSkeleton, Header, PagedList, Screen, SectionHeader } from '../../co
 import { useMarkInboxRead } from '../../components/inbox/inboxQueries';
 import { InboxRow } from '../../components/inbox/InboxRow';
 import { openNotificationTarget } from '../../components/inbox/notificationTarget';
+import { useInboxPages } from '../../components/inbox/useInboxPages';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useNow } from '../../hooks/useNow';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { Notification } from '../../services/api';
-import { inboxRequest } from '../../services/api/pagedRequests';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { showError } = useAlerts();
   const now = useNow(60_000);
   const { mutate: markRead } = useMarkInboxRead();
-  const query = usePagedQuery(inboxRequest);
+  const query = useInboxPages();
   const unreadCount = query.data?.pages[0].unreadCount ?? 0;
 
   function openEntry(entry: Notification): void {

@@ -12,7 +12,6 @@ import {
   createBookingsRequest,
   createProviderReviewsRequest,
   createRecordsRequest,
-  inboxRequest,
   ownReportsRequest,
   ownReviewsRequest,
   pastJobsRequest,
@@ -27,6 +26,18 @@ interface OfflineQuery {
   prefetch(queryClient: QueryClient): Promise<void>;
 }
 
+/** Updates the offline copy of a list, unless that copy is recent and has not been invalidated. */
+export function prefetchFirstPage(
+  queryClient: QueryClient,
+  request: PagedRequest<Page<unknown>>,
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...toPagedQueryOptions(request),
+    pages: 1,
+    staleTime: PREFETCH_MAX_AGE_MS,
+  });
+}
+
 function toOfflineQuery<Data>(options: FetchQueryOptions<Data, ApiError>): OfflineQuery {
   return {
     queryKey: options.queryKey,
@@ -35,24 +46,9 @@ function toOfflineQuery<Data>(options: FetchQueryOptions<Data, ApiError>): Offli
 }
 
 function toPagedOfflineQuery(request: PagedRequest<Page<unknown>>): OfflineQuery {
-  const options = toPagedQueryOptions(request);
   return {
-    queryKey: options.queryKey,
-    prefetch: queryClient => queryClient.prefetchInfiniteQuery({ ...options, pages: 1 }),
-  };
-}
-
-/** The unread badge has loaded the inbox's first page, so this copies it without a request. */
-function createInboxQuery(): OfflineQuery {
-  const queryKey = toPagedQueryKey(inboxRequest.queryKey);
-  return {
-    queryKey,
-    async prefetch(queryClient) {
-      const firstPage = queryClient.getQueryData(inboxRequest.queryKey);
-      if (firstPage) {
-        queryClient.setQueryData(queryKey, { pages: [firstPage], pageParams: [''] });
-      }
-    },
+    queryKey: toPagedQueryKey(request.queryKey),
+    prefetch: queryClient => prefetchFirstPage(queryClient, request),
   };
 }
 
@@ -62,7 +58,6 @@ function listBuyerQueries(): OfflineQuery[] {
     toOfflineQuery(getListAddressesQueryOptions()),
     toOfflineQuery(getListFavoritesQueryOptions()),
     toPagedOfflineQuery(createBookingsRequest('past', 'client')),
-    createInboxQuery(),
     ...[createRecordsRequest(), ownReviewsRequest, ownReportsRequest].map(toPagedOfflineQuery),
   ];
 }
@@ -84,19 +79,15 @@ export function listOfflineQueries(role: User['role'], providerId?: string): Off
     case 'provider':
       return [...(providerId ? listBusinessQueries(providerId) : []), ...listBuyerQueries()];
     case 'driver':
-      return [
-        toOfflineQuery(getGetMyDriverQueryOptions()),
-        toPagedOfflineQuery(pastJobsRequest),
-        createInboxQuery(),
-      ];
+      return [toOfflineQuery(getGetMyDriverQueryOptions()), toPagedOfflineQuery(pastJobsRequest)];
     case 'admin':
-      return [createInboxQuery()];
+      return [];
   }
 }
 
 /**
  * Fetches, one at a time, the queries that are absent or older than PREFETCH_MAX_AGE_MS.
- * staleTime cannot select them, because every reconnection invalidates them all.
+ * staleTime cannot select them, because a lost socket connection invalidates them all.
  */
 export async function prefetchOutdatedQueries(
   queryClient: QueryClient,

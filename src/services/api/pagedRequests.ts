@@ -3,14 +3,12 @@ import {
   getListJobsQueryKey,
   getListMyReportsQueryKey,
   getListMyReviewsQueryKey,
-  getListNotificationsQueryKey,
   getListPatientRecordsQueryKey,
   getListProviderReviewsQueryKey,
   listBookings,
   listJobs,
   listMyReports,
   listMyReviews,
-  listNotifications,
   listPatientRecords,
   listProviderReviews,
 } from './generated/client';
@@ -18,7 +16,6 @@ import type {
   BookingPage,
   BookingTab,
   JobPage,
-  NotificationPage,
   Party,
   PatientRecordPage,
   PublicReviewPage,
@@ -28,11 +25,6 @@ import type {
 import type { PagedRequest } from './pagination';
 
 // The lists that both a screen and OfflinePrefetcher request.
-
-export const inboxRequest: PagedRequest<NotificationPage> = {
-  queryKey: getListNotificationsQueryKey(),
-  fetchPage: (cursor, signal) => listNotifications({ cursor }, undefined, signal),
-};
 
 export const ownReportsRequest: PagedRequest<ReportPage> = {
   queryKey: getListMyReportsQueryKey(),
