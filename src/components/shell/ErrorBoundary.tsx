@@ -1,3 +1,4 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,13 +37,23 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
 function CrashView({ onRestart }: { onRestart(): void }): ReactElement {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  function restartApp(): void {
+    // A stored response that caused the crash would cause it again. Offline, it is the only copy.
+    if (onlineManager.isOnline()) {
+      queryClient.clear();
+    }
+    onRestart();
+  }
+
   return (
     <StateView
       icon={TriangleAlert}
       tone="failed"
       title={t('common.crash.title')}
       message={t('common.crash.message')}
-      action={{ label: t('common.crash.restart'), onPress: onRestart }}
+      action={{ label: t('common.crash.restart'), onPress: restartApp }}
     />
   );
 }
