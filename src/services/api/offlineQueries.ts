@@ -87,7 +87,7 @@ export function listOfflineQueries(role: User['role'], providerId?: string): Off
 
 /**
  * Fetches, one at a time, the queries that are absent or older than PREFETCH_MAX_AGE_MS.
- * staleTime cannot select them, because a lost socket connection invalidates them all.
+ * staleTime cannot select them, because every reconnection invalidates them all.
  */
 export async function prefetchOutdatedQueries(
   queryClient: QueryClient,
