@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { translateIssue } from '../utils/validation';
+import { createFormResolver } from '../utils/formResolver';
 
 /** A form that schema validates, with translated messages. */
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
@@ -9,7 +8,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   return useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: translateIssue }),
+    resolver: createFormResolver(schema),
     defaultValues,
   });
 }
