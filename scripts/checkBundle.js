@@ -1,4 +1,5 @@
-// Builds one platform's production bundle, checks its size and content, and compiles it with hermesc.
+// Bundles and compiles one platform's JavaScript, and checks the content and both sizes. The flags are those of
+// a release build: React Native's own, and the additions in android/app/build.gradle and ios/.xcode.env.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
@@ -20,6 +21,7 @@ function buildBundle(platform) {
     platform,
     dev: 'false',
     minify: 'true',
+    'reset-cache': true,
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
@@ -38,9 +40,13 @@ function checkContent(bundlePath) {
   }
   const bundle = fs.readFileSync(bundlePath);
   assert(!bundle.includes(TEST_LOGIN_MARKER), `${bundlePath} contains "${TEST_LOGIN_MARKER}"`);
+}
+
+function checkSize(filePath) {
+  const { size } = fs.statSync(filePath);
   assert(
-    bundle.length < MAX_BUNDLE_BYTES,
-    `${bundlePath} has ${bundle.length} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
+    size < MAX_BUNDLE_BYTES,
+    `${filePath} has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
   );
 }
 
@@ -51,7 +57,7 @@ function compileBytecode(bundlePath) {
     HERMESC_BY_HOST[process.platform],
   );
   const bytecodePath = `${bundlePath}.hbc`;
-  // As in a release build, the source map takes the debug information out of the bytecode.
+  // The source map takes the debug information out of the bytecode.
   const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
   execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath]);
   return bytecodePath;
@@ -69,6 +75,8 @@ function checkBundle(platform) {
   console.log(
     `${platform}: bundle ${formatFileSize(bundlePath)}, bytecode ${formatFileSize(bytecodePath)}`,
   );
+  checkSize(bundlePath);
+  checkSize(bytecodePath);
 }
 
 checkBundle(process.argv[2]);

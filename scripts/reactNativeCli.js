@@ -7,7 +7,9 @@ const CLI_PATH = path.join(PROJECT_ROOT, 'node_modules/react-native/cli.js');
 
 /** Runs a React Native CLI command and returns its stdout. Throws on a non-zero exit code. */
 function runReactNative(command, options = {}) {
-  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  const flags = Object.entries(options).flatMap(([name, value]) =>
+    value === true ? [`--${name}`] : [`--${name}`, value],
+  );
   return execFileSync(process.execPath, [CLI_PATH, command, ...flags], {
     cwd: PROJECT_ROOT,
     encoding: 'utf8',
