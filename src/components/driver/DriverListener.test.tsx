@@ -130,7 +130,13 @@ describe('offer alert', () => {
     expect(listChannels(services)).toEqual(['urgent']);
   });
 
-  it('rings for an offer that a request finds, and stops when it ends', async () => {
+  it('rings for an offer that a request finds', async () => {
+    const { services } = await renderApp(createOfferSetup());
+
+    await waitFor(() => expect(listChannels(services)).toEqual(['urgent']));
+  });
+
+  it('stops ringing when the offer ends', async () => {
     const { api, emitter, services } = await renderApp(createOfferSetup());
     await waitFor(() => expect(listChannels(services)).toEqual(['urgent']));
 

@@ -38,11 +38,19 @@ it('closes without a question after an ordinary edit', async () => {
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Requests'));
 });
 
-it('saves a new license number only after the warning is confirmed', async () => {
+it('does not save a new license number before the warning is confirmed', async () => {
+  const { api } = await renderEditor();
+  await fillField('License number', 'MD-999');
+
+  await pressButton('Save');
+
+  expect(api.listRequests('PUT /me/provider')).toEqual([]);
+});
+
+it('saves a new license number once the warning is confirmed', async () => {
   const { api } = await renderEditor();
   await fillField('License number', 'MD-999');
   await pressButton('Save');
-  expect(api.listRequests('PUT /me/provider')).toEqual([]);
 
   await pressButton('Send for approval');
 

@@ -39,9 +39,14 @@ it('asks for the missing digits of an incomplete code', async () => {
   expect(screen.getByText('Enter all 6 digits')).toBeVisible();
 });
 
-it('offers a new code only after 60 s', async () => {
-  const { api } = await renderCodeScreen();
+it('offers no new code at first', async () => {
+  await renderCodeScreen();
+
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+});
+
+it('sends a new code after 60 s', async () => {
+  const { api } = await renderCodeScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   await pressButton('Send a new code');

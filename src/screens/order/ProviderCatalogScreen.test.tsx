@@ -38,6 +38,16 @@ it('puts a typed quantity in the cart', async () => {
   expect(screen.getByText('ETB 200')).toBeOnTheScreen();
 });
 
+it('mounts only the visible rows of 2,000 items', async () => {
+  const items = Array.from({ length: 2000 }, (_, index) =>
+    buildDrug({ id: `${index}`, name: `Drug ${index}` }),
+  );
+
+  await renderCatalog({}, items);
+
+  expect((await screen.findAllByText(/^Drug \d+/)).length).toBeLessThan(30);
+});
+
 it('blocks a quantity above the stock', async () => {
   await renderCatalog();
 

@@ -117,10 +117,16 @@ it('turns on instant confirmation', async () => {
   expect(api.state.schedules[0].instantConfirmation).toBe(true);
 });
 
-it('shows the schedule selector only once a second schedule exists', async () => {
+it('hides the schedule selector for a single schedule', async () => {
+  await renderEditor();
+  await screen.findByRole('button', { name: /^Add a schedule/ });
+
+  expect(screen.queryByText('Doctor or department')).toBeNull();
+});
+
+it('shows the schedule selector once a second schedule exists', async () => {
   await renderEditor();
   await pressButton(/^Add a schedule/);
-  expect(screen.queryByText('Doctor or department')).toBeNull();
 
   await fillField('Name', 'Room 2');
   await pressButton('Save');

@@ -196,13 +196,22 @@ describe('drug results', () => {
     expect(screen.getByText(DRUG_NAME)).toBeOnTheScreen();
   });
 
-  it('searches a suggestion only after the user chooses it', async () => {
+  async function renderSuggestions() {
     function prepare(api) {
       api.state.drugSuggestions = ['Amoxicillin'];
     }
     await renderSearch({ text: 'amoxacillin' }, { prepare });
     await screen.findByText('Did you mean one of these?');
+  }
+
+  it('lists no stock of a suggestion that the user has not chosen', async () => {
+    await renderSuggestions();
+
     expect(screen.queryByText(DRUG_NAME)).toBeNull();
+  });
+
+  it('searches the chosen suggestion', async () => {
+    await renderSuggestions();
 
     await pressButton('Amoxicillin');
 

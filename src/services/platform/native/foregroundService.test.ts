@@ -68,11 +68,19 @@ it('releases the wake lock on stop', async () => {
   expect(WakeLock?.releaseLock).toHaveBeenCalled();
 });
 
-it('defers a start from the background until the app is active', async () => {
+it('does not start from the background', async () => {
+  AppState.currentState = 'background';
+
+  void createForegroundService().start(task);
+  await jest.runAllTimersAsync();
+
+  expect(library.displayNotification).not.toHaveBeenCalled();
+});
+
+it('completes a deferred start once the app is active', async () => {
   AppState.currentState = 'background';
   const starting = createForegroundService().start(task);
   await jest.runAllTimersAsync();
-  expect(library.displayNotification).not.toHaveBeenCalled();
 
   enterForeground();
   await starting;
