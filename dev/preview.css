@@ -50,6 +50,12 @@ svg {
   flex-shrink: 0;
 }
 
+/* A phone draws no focus ring; the border of the input's box shows the focus. */
+input,
+textarea {
+  outline: none;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

@@ -77,8 +77,6 @@ const styles = StyleSheet.create({
     fontSize: textPresets.input.fontSize,
     color: colors.text,
     includeFontPadding: false,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: {
     minHeight: 96,
