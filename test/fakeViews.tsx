@@ -6,7 +6,7 @@ import type {
   MapViewProps,
 } from '../src/services/platform/types';
 
-export const mapPressPosition = { lat: 9.01, lng: 38.76 };
+const mapPressPosition = { lat: 9.01, lng: 38.76 };
 
 export function FakeCamera({ ref }: CameraViewProps) {
   useImperativeHandle(ref, () => ({

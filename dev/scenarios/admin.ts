@@ -1,5 +1,5 @@
 import type { AdminTabParams } from '../../src/routes/types';
-import { buildProviderApplication } from '../fake-api/fixtures/admin';
+import { buildPendingProvider } from '../fake-api/fixtures/admin';
 import { buildUser } from '../fake-api/fixtures/users';
 import type { AppSetup, Scenario } from './types';
 
@@ -9,7 +9,7 @@ function openTab(screen: keyof AdminTabParams): AppSetup {
   return { user, route: ['AdminTabs', { screen }] };
 }
 
-const longApplication = buildProviderApplication({
+const longApplication = buildPendingProvider({
   category: 'pharma_wholesaler',
   name: 'Horn of Africa Pharmaceutical and Medical Equipment Import and Distribution PLC',
   licenseNo: 'EFDA/IMP/2019/000418/RENEWED',

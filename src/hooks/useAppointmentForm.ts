@@ -16,8 +16,8 @@ import {
   toAppointmentInput,
 } from '../utils/appointmentDraft';
 import { type Attachments, useAttachments } from './useAttachments';
-import { useStoreBooking } from './useBooking';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useStoreBooking } from './useStoreBooking';
 import {
   type FreeSlotsQuery,
   isSlotConflict,

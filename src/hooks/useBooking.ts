@@ -1,11 +1,9 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
 import { type ApiError, type Booking, getGetBookingQueryKey, useGetBooking } from '../services/api';
-import { findListedBooking, replaceListedBooking } from '../services/api/bookingCache';
-import { BOOKING_PATHS } from '../services/realtime/invalidation';
+import { findListedBooking } from '../services/api/bookingCache';
 import { isUpcoming } from '../utils/bookingStatus';
 import { getRideStatus } from '../utils/rideStatus';
-import { useInvalidatePaths } from './useInvalidatePaths';
 
 const ACTIONS_REFETCH_INTERVAL_MS = 60_000;
 const SEARCH_REFETCH_INTERVAL_MS = 15_000;
@@ -41,15 +39,4 @@ export function useBooking(bookingId: string): UseQueryResult<Booking, ApiError>
       refetchInterval: ({ state: { data } }) => getRefetchInterval(data),
     },
   });
-}
-
-/** Returns a function that shows the result of a write on every screen, even if the refetch after it fails. */
-export function useStoreBooking(): (booking: Booking) => void {
-  const queryClient = useQueryClient();
-  const invalidatePaths = useInvalidatePaths();
-  return booking => {
-    queryClient.setQueryData(getGetBookingQueryKey(booking.id), booking);
-    replaceListedBooking(queryClient, booking);
-    void invalidatePaths(BOOKING_PATHS);
-  };
 }

@@ -4,8 +4,8 @@ import { useAlerts } from '../contexts/AlertContext';
 import { type ApiError, type Booking, hasErrorStatus } from '../services/api';
 import { BOOKING_PATHS } from '../services/realtime/invalidation';
 import { formatStatus } from '../utils/bookingText';
-import { useStoreBooking } from './useBooking';
 import { useInvalidatePaths } from './useInvalidatePaths';
+import { useStoreBooking } from './useStoreBooking';
 
 /** A write that changes a booking's status. A conflict means that the shown booking is outdated, so it refetches. */
 export function useBookingWrite<Input = void>(

@@ -5,7 +5,7 @@ import { useAlerts } from '../contexts/AlertContext';
 import { type ApiError, type Booking, type BookingInput, hasErrorCode } from '../services/api';
 import type { RootState } from '../store';
 import { cartAttemptsSet, cartCleared } from '../store/cartSlice';
-import { useStoreBooking } from './useBooking';
+import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
 import { useFormatter } from './useFormatter';
 

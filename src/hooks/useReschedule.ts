@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Booking, rescheduleBooking } from '../services/api';
-import { useStoreBooking } from './useBooking';
+import { useStoreBooking } from './useStoreBooking';
 import {
   type FreeSlotsQuery,
   isSlotConflict,

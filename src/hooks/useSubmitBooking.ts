@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../contexts/AlertContext';
 import { ApiError, type Booking, type BookingInput, createBooking } from '../services/api';
 import { matchesBookingInput } from '../utils/bookingInput';
-import { useStoreBooking } from './useBooking';
 import { type CreateMutationOptions, useCreateMutation } from './useCreateMutation';
+import { useStoreBooking } from './useStoreBooking';
 
 /**
  * Submits a booking form. When an unanswered attempt was stored without the user's later edits, it offers

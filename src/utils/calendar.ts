@@ -19,6 +19,8 @@ export interface DateParts {
   day: number;
 }
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 const ADDIS_ABABA_OFFSET_MINUTES = 180;
 
 const calendars = { gregorian: new GregorianCalendar(), ethiopian: new EthiopicCalendar() };

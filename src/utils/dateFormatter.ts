@@ -4,6 +4,7 @@ import {
   type CalendarName,
   type DateValue,
   getToday,
+  MINUTES_PER_DAY,
   toDateParts,
   toLocalDate,
   toLocalMoment,
@@ -54,7 +55,6 @@ export interface DateFormatter {
 }
 
 export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
-const MINUTES_PER_DAY = 24 * 60;
 const MAX_MONTHS_WITHOUT_YEAR = 10;
 
 type DayPeriod = (typeof DAY_PERIODS)[number];

@@ -1,6 +1,6 @@
 import type { Booking } from '../services/api';
+import { MINUTES_PER_DAY } from './calendar';
 
-const MINUTES_PER_DAY = 24 * 60;
 const ID_PREFIX = 'reminder:';
 /** iOS keeps 64 scheduled notifications of an app, and Android limits its alarms too. */
 const MAX_REMINDER_COUNT = 50;

@@ -88,3 +88,8 @@ export function formatBlockedRange(
     ? `${formatter.formatDate(start)} – ${formatter.formatDate(lastDate)}`
     : `${formatter.formatDateTime(start)} – ${formatter.formatDateTime(end)}`;
 }
+
+/** Returns "09:00 – 12:00". */
+export function formatInterval({ opens, closes }: Interval): string {
+  return `${opens} – ${closes}`;
+}

@@ -12,8 +12,8 @@ import type {
 } from '../../../src/services/api';
 import {
   buildAuditEntries,
-  buildDriverApplication,
-  buildProviderApplication,
+  buildPendingDriver,
+  buildPendingProvider,
   toAdminUser,
 } from '../fixtures/admin';
 import { getInstantFromNow } from '../fixtures/time';
@@ -30,7 +30,7 @@ export interface AdminState {
 }
 
 export function createAdminState(): AdminState {
-  const oxygenPlant = buildProviderApplication({
+  const oxygenPlant = buildPendingProvider({
     id: 'tana',
     category: 'oxygen_plant',
     name: 'Tana Oxygen',
@@ -46,8 +46,8 @@ export function createAdminState(): AdminState {
   });
   const users = [buildPharmacist(), suspendedDriver, buildUser('client'), buildUser('admin')];
   return {
-    providerApplications: [buildProviderApplication(), oxygenPlant],
-    driverApplications: [buildDriverApplication()],
+    providerApplications: [buildPendingProvider(), oxygenPlant],
+    driverApplications: [buildPendingDriver()],
     accounts: users.map(toAdminUser),
     auditEntries: buildAuditEntries(),
     fareSettings: { baseFare: '50', perKmRate: '15' },

@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { useZodForm } from '../../hooks/useZodForm';
 import { type FareSettings, saveFareSettings } from '../../services/api';
 import { amountSchema } from '../../utils/validation';
-import { FormTextField, Notice } from '../common';
-import { FormSheet } from '../profile/FormSheet';
+import { FormSheet, FormTextField, Notice } from '../common';
 import { useAdminWrite } from './useAdminWrite';
 
 const fareSchema = z.object({ baseFare: amountSchema, perKmRate: amountSchema });

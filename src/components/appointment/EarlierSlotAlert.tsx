@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
-import { useStoreBooking } from '../../hooks/useBooking';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { type Booking, disableEarlierSlotAlert, enableEarlierSlotAlert } from '../../services/api';
 import { Card, IconTile, SwitchRow } from '../common';
 

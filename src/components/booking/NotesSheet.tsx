@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttachments } from '../../hooks/useAttachments';
-import { useStoreBooking } from '../../hooks/useBooking';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import { type Booking, type BookingUpdate, updateBooking } from '../../services/api';
 import { updateBookingBody } from '../../services/api/generated/validation';

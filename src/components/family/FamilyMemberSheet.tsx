@@ -16,8 +16,7 @@ import { createFamilyMemberBody } from '../../services/api/generated/validation'
 import { i18n } from '../../translations';
 import { type BirthDateInput, parseBirthDate, toBirthDateInput } from '../../utils/birthDate';
 import { withTrim } from '../../utils/validation';
-import { Field, FormTextField, SegmentedControl } from '../common';
-import { FormSheet } from '../profile/FormSheet';
+import { Field, FormSheet, FormTextField, SegmentedControl } from '../common';
 import { BirthDateField } from './BirthDateField';
 
 const { shape } = createFamilyMemberBody;

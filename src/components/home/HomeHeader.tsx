@@ -22,7 +22,7 @@ const SearchButton = styled(Touchable)`
   background-color: ${colors.surface};
 `;
 
-function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
+function getGreetingPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
   const hour = toLocalMoment(now).hour();
   if (hour < 5 || hour >= 18) {
     return 'evening';
@@ -34,14 +34,14 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [givenName] = useUser().fullName.split(' ');
-  const dayPeriod = getDayPeriod(useNow(60_000));
+  const greetingPeriod = getGreetingPeriod(useNow(60_000));
   const [isOriginSheetOpen, setIsOriginSheetOpen] = useState(false);
   return (
     <GradientHeader>
       <Row>
         <Stack $fill $gap={0} $align="flex-start">
           <AppText role="heading" preset="title" color="onPrimary" numberOfLines={2}>
-            {t(`search.greeting.${dayPeriod}`, { name: givenName })}
+            {t(`search.greeting.${greetingPeriod}`, { name: givenName })}
           </AppText>
           <OriginButton color="onPrimary" onPress={() => setIsOriginSheetOpen(true)} />
         </Stack>

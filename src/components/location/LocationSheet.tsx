@@ -1,14 +1,14 @@
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useListAddresses } from '../../services/api';
-import { MenuRow, Notice, PermissionNotice, Sheet } from '../common';
+import { MenuRow, Sheet } from '../common';
 import { AreaList } from './AreaList';
+import { CurrentLocationRow } from './CurrentLocationRow';
 import {
   createLocationChoice,
   createSavedLocationChoice,
@@ -62,14 +62,7 @@ export function LocationSheet({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      {status === 'denied' && <PermissionNotice permission="location" />}
-      {status === 'unavailable' && <Notice tone="failed" message={t('location.unavailable')} />}
-      <MenuRow
-        icon={LocateFixed}
-        title={t('location.current')}
-        subtitle={status === 'locating' ? t('location.locating') : undefined}
-        onPress={chooseCurrentLocation}
-      />
+      <CurrentLocationRow status={status} onPress={chooseCurrentLocation} />
       {offersSavedAddresses &&
         addresses.data?.items.map(address => (
           <MenuRow

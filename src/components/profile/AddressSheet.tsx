@@ -9,14 +9,13 @@ import { type Address, type AddressInput, createAddress, updateAddress } from '.
 import { createAddressBody } from '../../services/api/generated/validation';
 import { i18n } from '../../translations';
 import { withTrim } from '../../utils/validation';
-import { FormTextField } from '../common';
+import { FormSheet, FormTextField } from '../common';
 import {
   createSavedLocationChoice,
   type LocationChoice,
   locationChoiceSchema,
 } from '../location/locationChoice';
 import { LocationField } from '../location/LocationField';
-import { FormSheet } from './FormSheet';
 
 const addressSchema = z.object({
   label: withTrim(createAddressBody.shape.label),

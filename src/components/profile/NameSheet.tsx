@@ -7,8 +7,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { useUpdateMe } from '../../services/api';
 import { updateMeBody } from '../../services/api/generated/validation';
 import { withTrim } from '../../utils/validation';
-import { FormTextField } from '../common';
-import { FormSheet } from './FormSheet';
+import { FormSheet, FormTextField } from '../common';
 
 const nameSchema = z.object({ fullName: withTrim(updateMeBody.shape.fullName.unwrap()) });
 

@@ -5,8 +5,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { useChangePassword } from '../../services/api';
 import { changePasswordBody } from '../../services/api/generated/validation';
 import { passwordSchema } from '../auth/credentialSchemas';
-import { FormTextField } from '../common';
-import { FormSheet } from './FormSheet';
+import { FormSheet, FormTextField } from '../common';
 
 const passwordChangeSchema = changePasswordBody.extend({ newPassword: passwordSchema });
 

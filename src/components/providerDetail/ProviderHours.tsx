@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
-import { formatEthiopianInterval, type Interval, isAllDay } from '../../utils/schedules';
+import { formatEthiopianInterval, formatInterval, isAllDay } from '../../utils/schedules';
 import { getScheduleName } from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
 import { AppText, Card, DetailRow, Row, SectionHeader, Stack } from '../common';
@@ -32,10 +32,6 @@ export function ProviderHours({ provider }: { provider: ProviderDetail }): React
       ))}
     </>
   );
-}
-
-function formatInterval({ opens, closes }: Interval): string {
-  return `${opens} – ${closes}`;
 }
 
 function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): ReactElement {

@@ -15,9 +15,7 @@ import {
 import { prefetchFirstPage } from '../../services/api/offlineQueries';
 import { ownReportsRequest } from '../../services/api/pagedRequests';
 import { withTrim } from '../../utils/validation';
-import { Notice } from '../common';
-import { CountedTextField } from '../profile/CountedTextField';
-import { FormSheet } from '../profile/FormSheet';
+import { CountedTextField, FormSheet, Notice } from '../common';
 
 const reportSchema = z.object({ reason: withTrim(createReportBody.shape.reason) });
 

@@ -12,9 +12,7 @@ import { createReviewBody, createReviewBodyTextMax } from '../../services/api/ge
 import { prefetchFirstPage } from '../../services/api/offlineQueries';
 import { ownReviewsRequest } from '../../services/api/pagedRequests';
 import { withTrim } from '../../utils/validation';
-import { AppText, Notice } from '../common';
-import { CountedTextField } from '../profile/CountedTextField';
-import { FormSheet } from '../profile/FormSheet';
+import { AppText, CountedTextField, FormSheet, Notice } from '../common';
 import { StarPicker } from './Stars';
 
 /** The paths whose responses change with a review. */

@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
-import { useStoreBooking } from '../../hooks/useBooking';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { type Booking, changeBookingState, createBooking } from '../../services/api';
 import { Button } from '../common';
 

@@ -37,12 +37,12 @@ export function RideSection({ booking }: { booking: Booking }): ReactElement {
           }
         />
       )}
-      {booking.ambulance && <AmbulanceCard details={booking.ambulance} />}
+      {booking.ambulance && <AmbulanceDetailsCard details={booking.ambulance} />}
     </>
   );
 }
 
-function AmbulanceCard({ details }: { details: AmbulanceDetails }): ReactElement {
+function AmbulanceDetailsCard({ details }: { details: AmbulanceDetails }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { pickup, destination, patientCondition, contactPhone } = details;

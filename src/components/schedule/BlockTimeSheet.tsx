@@ -9,8 +9,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { createBlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 import { blockedTimeSchema } from '../../utils/scheduleForms';
-import { DateTimeField, FormTextField, Row, Stack, SwitchRow } from '../common';
-import { FormSheet } from '../profile/FormSheet';
+import { DateTimeField, FormSheet, FormTextField, Row, Stack, SwitchRow } from '../common';
 import { ConflictSheet } from './ConflictSheet';
 import { ScheduleField } from './ScheduleField';
 

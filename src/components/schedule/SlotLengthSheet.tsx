@@ -5,8 +5,7 @@ import { useHoursMutation } from '../../hooks/useScheduleWrites';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { Schedule } from '../../services/api';
 import { slotLengthSchema } from '../../utils/scheduleForms';
-import { AppText } from '../common';
-import { FormSheet } from '../profile/FormSheet';
+import { AppText, FormSheet } from '../common';
 import { SlotLengthField } from './SlotLengthField';
 
 /** Sets one slot length on every interval of a schedule that has hours. */

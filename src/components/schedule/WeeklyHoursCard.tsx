@@ -9,6 +9,7 @@ import { colors, sizes } from '../../styles/theme';
 import {
   endsNextDay,
   formatEthiopianInterval,
+  formatInterval,
   type Interval,
   isAllDay,
   listDayIntervals,
@@ -51,7 +52,7 @@ function DayHours({ weekdayName, intervals }: DayHoursProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isClosed = intervals.length === 0;
-  const ranges = intervals.map(interval => formatInterval(interval, t));
+  const ranges = intervals.map(interval => describeInterval(interval, t));
   if (formatter.clock !== 'ethiopian' || isClosed || isAllDay(intervals[0])) {
     return (
       <Row $fill $spread $gap={8}>
@@ -76,11 +77,11 @@ function DayHours({ weekdayName, intervals }: DayHoursProps): ReactElement {
   );
 }
 
-function formatInterval(interval: Interval, t: TFunction): string {
+function describeInterval(interval: Interval, t: TFunction): string {
   if (isAllDay(interval)) {
     return t('schedule.hours.allDay');
   }
-  const range = `${interval.opens} – ${interval.closes}`;
+  const range = formatInterval(interval);
   return endsNextDay(interval) ? t('schedule.hours.untilNextDay', { range }) : range;
 }
 

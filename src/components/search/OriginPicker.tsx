@@ -1,13 +1,13 @@
 import Building from 'lucide-react-native/icons/building';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { createDeviceOrigin } from '../../hooks/useSearchOrigin';
 import { useAppDispatch } from '../../store';
 import { preferencesChanged, type SearchOrigin } from '../../store/preferencesSlice';
-import { MenuRow, Notice, PermissionNotice, Sheet } from '../common';
+import { MenuRow, Sheet } from '../common';
 import { AreaList } from '../location/AreaList';
+import { CurrentLocationRow } from '../location/CurrentLocationRow';
 import { CityForm } from './CityForm';
 
 interface OriginPickerProps {
@@ -44,14 +44,7 @@ export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps):
 
   return (
     <>
-      {status === 'denied' && <PermissionNotice permission="location" />}
-      {status === 'unavailable' && <Notice tone="failed" message={t('location.unavailable')} />}
-      <MenuRow
-        icon={LocateFixed}
-        title={t('location.current')}
-        subtitle={status === 'locating' ? t('location.locating') : undefined}
-        onPress={selectDevicePosition}
-      />
+      <CurrentLocationRow status={status} onPress={selectDevicePosition} />
       <CityForm onSubmit={city => selectOrigin({ kind: 'city', city })} />
       {isAreaListOpen ? (
         <AreaList

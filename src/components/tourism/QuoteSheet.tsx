@@ -6,8 +6,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { type Booking, type QuoteInput, sendQuote } from '../../services/api';
 import { addDays, getToday } from '../../utils/calendar';
 import { formatAmount } from '../../utils/money';
-import { Band, FormTextField, Notice, TitleBlock } from '../common';
-import { FormSheet } from '../profile/FormSheet';
+import { Band, FormSheet, FormTextField, Notice, TitleBlock } from '../common';
 import { FormDateField } from './FormDateField';
 import { quoteSchema } from './schemas';
 

@@ -8,7 +8,7 @@ import {
   Header,
   Screen,
 } from '../../components/common';
-import { useStoreBooking } from '../../hooks/useBooking';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
 import { AmbulanceRouteFields } from './AmbulanceRouteFields';
 import { ConditionField } from './ConditionField';

@@ -20,9 +20,10 @@ import {
 } from '../../components/common';
 import type { LocationChoice } from '../../components/location/locationChoice';
 import { LocationField } from '../../components/location/LocationField';
-import { useBooking, useStoreBooking } from '../../hooks/useBooking';
+import { useBooking } from '../../hooks/useBooking';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
 import {
   type Booking,

@@ -4,8 +4,8 @@ import { Button, ErrorNotice, Header, Notice, QueryContent, Screen } from '../..
 import { tourismRequestSchema } from '../../components/tourism/schemas';
 import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
 import { useAttachments } from '../../hooks/useAttachments';
-import { useStoreBooking } from '../../hooks/useBooking';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/types';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
-import { FormTextField, type TextFieldProps } from '../common';
+import { FormTextField } from './FormTextField';
+import type { TextFieldProps } from './TextField';
 
 interface CountedTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;

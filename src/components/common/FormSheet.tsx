@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Sheet } from '../common';
+import { Button } from './Button';
+import { ErrorNotice } from './Notice';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
