@@ -11,6 +11,11 @@ const Container = styled(Row)`
   margin: -4px 0px -8px;
 `;
 
+// The margin keeps a wrapped or enlarged title out of Container's negative margin.
+const Title = styled(AppText)`
+  margin: 8px 0px;
+`;
+
 const Action = styled(Touchable)`
   min-width: ${sizes.touchTarget}px;
   min-height: ${sizes.touchTarget}px;
@@ -32,9 +37,9 @@ export function SectionHeader({
 }): ReactElement {
   return (
     <Container $spread>
-      <AppText role="heading" preset="heading">
+      <Title role="heading" preset="heading">
         {title}
-      </AppText>
+      </Title>
       {action && (
         <Action onPress={() => action.onPress()}>
           <AppText preset="label" color="primary">

@@ -21,17 +21,19 @@ export function MessagesRow({ booking }: { booking: Booking }): ReactElement | n
       <Row>
         <IconTile icon={MessageCircle} />
         <Stack $fill $gap={0}>
-          <AppText preset="heading">{t('message.title')}</AppText>
+          <Row $spread $wrap $gap={4}>
+            <AppText preset="heading">{t('message.title')}</AppText>
+            {unreadMessageCount > 0 && (
+              <Tag
+                tone="failed"
+                label={t('message.unreadCount', { unreadCount: unreadMessageCount })}
+              />
+            )}
+          </Row>
           <AppText color={unreadMessageCount > 0 ? 'text' : 'textSecondary'} numberOfLines={2}>
             {hasMessages ? lastMessageText || t('message.attachment') : t('message.write')}
           </AppText>
         </Stack>
-        {unreadMessageCount > 0 && (
-          <Tag
-            tone="failed"
-            label={t('message.unreadCount', { unreadCount: unreadMessageCount })}
-          />
-        )}
         <ChevronRight size={20} color={colors.textSecondary} />
       </Row>
     </Card>
