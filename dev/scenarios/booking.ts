@@ -207,7 +207,7 @@ export const bookingScenarios: Scenario[] = [
   createScenario('dashboard-reject', doctor, [incoming], {
     listPresses: t => [t('booking.action.reject')],
     getForm: t => ({
-      submitLabel: t('booking.action.reject'),
+      submitLabel: t('booking.reason.rejectTitle'),
       values: { [t('common.reason')]: 'I am away until Monday' },
     }),
   }),

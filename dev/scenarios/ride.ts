@@ -31,6 +31,11 @@ const failedDelivery = buildOrder({
   ride: buildFailedRide('delivery'),
   allowedActions: [...recoveryActions, 'switch_to_pickup'],
 });
+export const sellerDelivery = buildOrder({
+  state: 'in_progress',
+  ride: buildFailedRide('delivery'),
+  allowedActions: [],
+});
 const runningDelivery = buildOrder({ state: 'in_progress', ride: buildRide() });
 const rideWithoutPosition = buildAssignedRide('ambulance', {
   driverPositionAt: getInstantFromNow(-4),
@@ -50,6 +55,15 @@ export function createRideSetup(
   };
 }
 
+export const failedOperatorRequestSetup: AppSetup = {
+  user: buildUser('provider', {
+    provider: { id: 'fetan', name: 'Fetan Ambulance', category: 'ambulance', status: 'verified' },
+  }),
+  prepare({ state }) {
+    state.bookings = [{ ...failedAmbulance, viewer: 'provider', allowedActions: ['reject'] }];
+  },
+};
+
 export const rideScenarios: Scenario[] = [
   {
     name: 'ride/ambulance-form',
@@ -60,6 +74,12 @@ export const rideScenarios: Scenario[] = [
       submitLabel: t('ride.ambulance.submit'),
       values: { [t('ride.ambulance.pickupAddress')]: 'Gerji, blue gate' },
     }),
+  },
+  {
+    name: 'ride/ambulance-form-at-operator',
+    user,
+    route: ['AmbulanceRequest', { providerId: 'fetan' }],
+    prepare: ({ state }) => state.ambulanceAvailability.items.splice(1),
   },
   {
     name: 'ride/ambulance-destination',
@@ -118,6 +138,8 @@ export const rideScenarios: Scenario[] = [
     ...createRideSetup(buildOrder({ state: 'completed', ride: buildRide({ state: 'delivered' }) })),
   },
   { name: 'ride/delivery-failed', ...createRideSetup(failedDelivery) },
+  { name: 'ride/delivery-by-seller', ...createRideSetup(sellerDelivery) },
+  { name: 'ride/operator-request-failed', ...failedOperatorRequestSetup },
   { name: 'ride/request', ...rideForm, hasNetworkStates: true },
   {
     name: 'ride/request-later',

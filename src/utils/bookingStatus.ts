@@ -80,7 +80,7 @@ export function getBookingStatus(booking: Booking): BookingStatus {
     return 'needsDriver';
   }
   if (state === 'requested' && kind === 'ambulance') {
-    return 'searching';
+    return booking.ride?.state === 'failed' ? 'needsDriver' : 'searching';
   }
   if (state === 'accepted' && quote) {
     return getQuoteStatus(booking, quote);

@@ -22,12 +22,26 @@ export function canRetryRide(booking: Booking): boolean {
   return booking.allowedActions.includes('retry_ride');
 }
 
+/** True when a delivery's ride has failed or was cancelled, and its order needs no other. */
+export function isDeliveryRideObsolete(booking: BookingWithRide): boolean {
+  const { purpose, state } = booking.ride;
+  return (
+    purpose === 'delivery' &&
+    (state === 'failed' || state === 'cancelled') &&
+    !canRetryRide(booking)
+  );
+}
+
 export function getRideStatus(ride: Ride): RideStatus {
   return ride.searchStartsAt ? 'scheduled' : ride.state;
 }
 
 export function isRideRunning(ride: Ride): boolean {
   return isRideOpen(ride) && getRideStatus(ride) !== 'scheduled';
+}
+
+export function isClientOfAmbulance({ kind, viewer }: Booking): boolean {
+  return kind === 'ambulance' && viewer === 'client';
 }
 
 export function isWaitingForAmbulance({ ride }: Booking): boolean {

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -17,6 +18,9 @@ import { Row, Stack } from './layout';
 import type { LabeledAction } from './SectionHeader';
 
 const Container = styled.View<{ $tone: Tone }>`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
   gap: 8px;
   padding: 10px 12px;
   border-radius: ${radii.control}px;
@@ -29,16 +33,29 @@ interface NoticeProps {
   tone?: Tone;
   icon?: Icon;
   action?: LabeledAction;
+  /** Puts the action beside a short message where both fit, instead of under it. */
+  isInline?: boolean;
 }
 
-export function Notice({ message, tone = 'primary', icon, action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'primary',
+  icon,
+  action,
+  isInline,
+}: NoticeProps): ReactElement {
   const isAlert = tone === 'failed';
   const NoticeIcon = icon ?? (isAlert ? CircleAlert : Info);
   const color = tones[tone].text;
   useAnnouncement(isAlert ? message : undefined);
   return (
     <Container $tone={tone}>
-      <Row accessible role={isAlert ? 'alert' : undefined} $gap={8}>
+      <Row
+        accessible
+        role={isAlert ? 'alert' : undefined}
+        $gap={8}
+        style={isInline ? styles.inlineMessage : styles.message}
+      >
         <NoticeIcon size={18} color={color} />
         <Stack $fill>
           <AppText preset="label" style={{ color }}>
@@ -46,7 +63,11 @@ export function Notice({ message, tone = 'primary', icon, action }: NoticeProps)
           </AppText>
         </Stack>
       </Row>
-      {action && <Button isCompact variant="outline" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button isCompact variant="outline" {...action} />
+        </View>
+      )}
     </Container>
   );
 }
@@ -65,7 +86,7 @@ export function ErrorNotice({
   }
   const action =
     onRetry && isRetryable(error) ? { label: t('common.retry'), onPress: onRetry } : undefined;
-  return <Notice tone="failed" message={getErrorMessage(error)} action={action} />;
+  return <Notice isInline tone="failed" message={getErrorMessage(error)} action={action} />;
 }
 
 /** Explains a denied permission, names the alternative and offers the system settings. */
@@ -83,3 +104,9 @@ export function PermissionNotice({ permission }: { permission: PermissionName })
     />
   );
 }
+
+const styles = StyleSheet.create({
+  message: { width: '100%' },
+  inlineMessage: { flexGrow: 100, flexShrink: 1, flexBasis: 180 },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -51,9 +51,12 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
       {booking.lines.some(line => line.availableStock !== undefined) && (
         <Notice tone="waiting" message={t('booking.dashboard.shortage')} />
       )}
-      {booking.kind === 'ambulance' && (
-        <AppText color="textSecondary">{t('booking.dashboard.driverAccepts')}</AppText>
-      )}
+      {booking.kind === 'ambulance' &&
+        (booking.ride?.state === 'failed' ? (
+          <Notice tone="failed" message={t('ride.ambulance.noneInFleet')} />
+        ) : (
+          <AppText color="textSecondary">{t('booking.dashboard.driverAccepts')}</AppText>
+        ))}
       <AnswerButtons booking={booking} isCompact />
     </Card>
   );

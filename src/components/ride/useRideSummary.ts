@@ -1,5 +1,6 @@
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Tone } from '../../styles/theme';
@@ -8,6 +9,7 @@ import {
   canRetryRide,
   getRideStatus,
   hasDriverWithdrawn,
+  isDeliveryRideObsolete,
   type RideStatus,
 } from '../../utils/rideStatus';
 import type { Icon } from '../common';
@@ -40,6 +42,11 @@ export function useRideSummary(booking: BookingWithRide): RideSummary {
   if (status === 'scheduled') {
     const title = t('ride.status.scheduled', { time: formatDateTime(scheduledAt ?? '') });
     return { ...appearance, title, message: t('ride.status.scheduledHint') };
+  }
+  if (isDeliveryRideObsolete(booking)) {
+    return booking.state === 'in_progress' && booking.fulfilment === 'delivery'
+      ? { icon: Store, tone: 'primary', title: t('ride.status.sellerDelivers') }
+      : { ...appearance, tone: 'neutral', title: t('ride.status.delivery.cancelled') };
   }
   const isInterrupted = failure === 'driver_reported' || failure === 'driver_unavailable';
   const sentences = [

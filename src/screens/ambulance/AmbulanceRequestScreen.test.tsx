@@ -137,6 +137,15 @@ it('keeps the Idempotency-Key when the hospitals load between two attempts', asy
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
+it('says that a request from an operator page goes to that operator only', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    route: ['AmbulanceRequest', { providerId: 'fetan' }],
+  });
+
+  expect(await screen.findByText('Only the operator that you chose is asked.')).toBeOnTheScreen();
+});
+
 it('can drop a chosen operator that has no free ambulance', async () => {
   const { api } = await renderApp({
     user: buildUser('client'),

@@ -33,16 +33,15 @@ export function NearbyAmbulances({ query, onClearOperator }: NearbyAmbulancesPro
       <CardSkeleton cardCount={1} bodyHeight={0} />
     );
   }
+  const anyOperatorAction = onClearOperator && {
+    label: t('ride.ambulance.askAnyOperator'),
+    onPress: onClearOperator,
+  };
   if (query.data.items.length === 0) {
-    return onClearOperator ? (
-      <Notice
-        tone="waiting"
-        message={t('ride.ambulance.noneAtOperator')}
-        action={{ label: t('ride.ambulance.askAnyOperator'), onPress: onClearOperator }}
-      />
-    ) : (
-      <Notice tone="waiting" message={t('ride.ambulance.noneAvailable')} />
+    const message = t(
+      onClearOperator ? 'ride.ambulance.noneAtOperator' : 'ride.ambulance.noneAvailable',
     );
+    return <Notice tone="waiting" message={message} action={anyOperatorAction} />;
   }
   return (
     <Field label={t('ride.ambulance.available')}>
@@ -58,6 +57,9 @@ export function NearbyAmbulances({ query, onClearOperator }: NearbyAmbulancesPro
           </Fragment>
         ))}
       </Card>
+      {anyOperatorAction && (
+        <Notice message={t('ride.ambulance.oneOperator')} action={anyOperatorAction} />
+      )}
     </Field>
   );
 }

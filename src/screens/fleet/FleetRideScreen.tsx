@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { AreaStops } from '../../components/driver/AreaStops';
 import { DriverIdentity } from '../../components/fleet/FleetDriverCard';
+import { useRideDriver } from '../../components/fleet/useRideDriver';
 import { CallButton } from '../../components/ride/CallButton';
 import { MapPanel } from '../../components/ride/MapPanel';
 import { RideStepper } from '../../components/ride/RideStepper';
@@ -21,12 +22,11 @@ import { TrackingTitle } from '../../components/ride/TrackingTitle';
 import { useDriverPosition } from '../../components/ride/useDriverPosition';
 import { VehicleMap } from '../../components/ride/VehicleMap';
 import type { ScreenProps } from '../../routes/types';
-import { type FleetDriver, type FleetJob, useListFleetDrivers } from '../../services/api';
+import type { FleetDriver, FleetJob } from '../../services/api';
 
 export function FleetRideScreen({ route, navigation }: ScreenProps<'FleetRide'>): ReactElement {
   const { t } = useTranslation();
-  const query = useListFleetDrivers({ rideId: route.params.rideId });
-  const driver = query.data?.items[0];
+  const { driver, query } = useRideDriver(route.params.rideId);
   const skeleton = (
     <View style={contentStyle}>
       <CardSkeleton cardCount={1} bodyHeight={160} />

@@ -5,7 +5,9 @@ import { AppText, Band, IconTile, Row, Stack, Tag } from '../../components/commo
 import { CallButton } from '../../components/ride/CallButton';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Ride } from '../../services/api';
+import { findNearestArea } from '../../utils/areas';
 import type { BookingWithRide } from '../../utils/rideStatus';
 
 export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | null {
@@ -30,11 +32,20 @@ export function DriverRow({ ride: { driver } }: { ride: Ride }): ReactElement | 
 
 export function RideRoute({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
-  const unnamedDrop = t(ride.dropLat === null ? 'ride.ambulance.nearestHospital' : 'location.pin');
+  const language = useLanguage();
+
+  function describePosition(lat: number | null, lng: number | null): string {
+    return lat === null || lng === null
+      ? t('ride.ambulance.nearestHospital')
+      : (findNearestArea({ lat, lng })?.[language] ?? t('location.pin'));
+  }
+
+  const pickupText = ride.pickupText || describePosition(ride.pickupLat, ride.pickupLng);
+  const dropText = ride.dropText || describePosition(ride.dropLat, ride.dropLng);
   return (
     <RouteStops
-      pickup={{ title: t('ride.pickup'), subtitle: ride.pickupText || t('location.pin') }}
-      drop={{ title: t('ride.destination'), subtitle: ride.dropText || unnamedDrop }}
+      pickup={{ title: t('ride.pickup'), subtitle: pickupText }}
+      drop={{ title: t('ride.destination'), subtitle: dropText }}
     />
   );
 }

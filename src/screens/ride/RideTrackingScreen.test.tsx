@@ -8,7 +8,7 @@ import {
 } from '../../../dev/fake-api/fixtures/rides';
 import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { addRecord } from '../../../dev/fake-api/records';
-import { cancelledAmbulance, createRideSetup } from '../../../dev/scenarios/ride';
+import { cancelledAmbulance, createRideSetup, sellerDelivery } from '../../../dev/scenarios/ride';
 import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
 import * as bookingHooks from '../../hooks/useBooking';
 import * as bookingListHooks from '../../hooks/useBookingList';
@@ -82,6 +82,33 @@ it('leads from a delivered ride to its booking', async () => {
   fireEvent.press(await screen.findByText('View details'));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('BookingDetail'));
+});
+
+it('names the area of a pickup that has no address', async () => {
+  const ride = buildSearchingRide('ambulance', {
+    pickupText: '',
+    pickupLat: 8.55,
+    pickupLng: 39.27,
+  });
+
+  await renderApp(createRideSetup(buildAmbulanceRequest({ ride })));
+
+  expect(await screen.findByText('Adama')).toBeOnTheScreen();
+});
+
+it('stops showing a ride whose booking is no longer accessible', async () => {
+  const { api } = await renderDelivery();
+
+  api.state.bookings = [];
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(await screen.findByText('This ride has ended')).toBeOnTheScreen();
+});
+
+it('says that the seller delivers an order whose ride has failed', async () => {
+  await renderApp(createRideSetup(sellerDelivery));
+
+  expect(await screen.findByText('The seller is delivering the order')).toBeOnTheScreen();
 });
 
 it('offers another driver once positions have stopped', async () => {

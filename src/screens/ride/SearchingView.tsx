@@ -12,7 +12,7 @@ import { MapPanel } from '../../components/ride/MapPanel';
 import { useRideSummary } from '../../components/ride/useRideSummary';
 import { VehicleMap } from '../../components/ride/VehicleMap';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { isRideRunning } from '../../utils/rideStatus';
+import { isClientOfAmbulance, isRideRunning } from '../../utils/rideStatus';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
@@ -20,7 +20,7 @@ import { useRidePins } from './useRidePins';
 
 /** A ride that has no driver yet: scheduled or searching. */
 export function SearchingView({ booking, query }: RideViewProps): ReactElement {
-  const { ride, viewer } = booking;
+  const { ride } = booking;
   const { icon, title, message } = useRideSummary(booking);
   const pins = useRidePins(ride, ride);
   useAnnouncement(title);
@@ -30,7 +30,7 @@ export function SearchingView({ booking, query }: RideViewProps): ReactElement {
       isScrollable={false}
       header={<RideHeader booking={booking} />}
       query={query}
-      footer={viewer === 'client' && ride.purpose === 'ambulance' && <EmergencyCallButton />}
+      footer={isClientOfAmbulance(booking) && <EmergencyCallButton />}
     >
       <VehicleMap vehicleType={ride.type} pins={pins} />
       <MapPanel>

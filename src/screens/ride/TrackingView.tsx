@@ -14,6 +14,7 @@ import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useChangeRideState } from '../../services/api';
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
+import { isClientOfAmbulance } from '../../utils/rideStatus';
 import { CancelRideButton } from './CancelRideButton';
 import { AmountDue, DriverRow, RideRoute } from './RideFacts';
 import { RideHeader, type RideViewProps } from './RideHeader';
@@ -45,7 +46,7 @@ export function TrackingView({ booking, query }: RideViewProps): ReactElement {
       isScrollable={false}
       header={<RideHeader booking={booking} />}
       query={query}
-      footer={isTrackingLost && ride.purpose === 'ambulance' && <EmergencyCallButton />}
+      footer={isTrackingLost && isClientOfAmbulance(booking) && <EmergencyCallButton />}
     >
       <VehicleMap vehicleType={ride.type} pins={pins} />
       <MapPanel>
