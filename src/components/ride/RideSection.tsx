@@ -9,15 +9,20 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { AmbulanceDetails, Booking } from '../../services/api';
 import { translateAreaName } from '../../utils/areas';
+import { isFinished } from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
 import { type BookingWithRide, canRetryRide, hasRide, isRideOpen } from '../../utils/rideStatus';
 import { Card, DetailRow, MenuRow } from '../common';
 import { RideRecovery } from './RideRecovery';
 import { RideStatusCard } from './RideStatusCard';
 
-/** A delivery ride that ended stops mattering once the order is collected or the seller brings it. */
+/** An ended delivery ride says less than its order's state, and a finished booking needs no missed ride. */
 function isRideRelevant(booking: BookingWithRide): boolean {
-  return booking.ride.purpose !== 'delivery' || isRideOpen(booking.ride) || canRetryRide(booking);
+  const { purpose, state } = booking.ride;
+  if (purpose === 'ambulance' || isRideOpen(booking.ride) || canRetryRide(booking)) {
+    return true;
+  }
+  return purpose !== 'delivery' && (state === 'delivered' || !isFinished(booking));
 }
 
 /** The part of a booking's detail that concerns its ride. */
