@@ -146,6 +146,16 @@ it('says that a request from an operator page goes to that operator only', async
   expect(await screen.findByText('Only the operator that you chose is asked.')).toBeOnTheScreen();
 });
 
+it('says that the request can be sent when the nearby list fails to load', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    route: ['AmbulanceRequest'],
+    prepare: api => api.failOnce('GET /ambulances/nearby', 429, 'rate_limited'),
+  });
+
+  expect(await screen.findByText(/could not be listed. You can still send/)).toBeOnTheScreen();
+});
+
 it('can drop a chosen operator that has no free ambulance', async () => {
   const { api } = await renderApp({
     user: buildUser('client'),

@@ -6,7 +6,6 @@ import {
   CardSkeleton,
   CategoryTile,
   Divider,
-  ErrorNotice,
   Field,
   Notice,
   type QueryState,
@@ -28,7 +27,11 @@ export function NearbyAmbulances({ query, onClearOperator }: NearbyAmbulancesPro
   const { formatDistance } = useFormatter();
   if (!query.data) {
     return query.isError ? (
-      <ErrorNotice error={query.error} onRetry={query.refetch} />
+      <Notice
+        tone="waiting"
+        message={t('ride.ambulance.listFailed')}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
     ) : (
       <CardSkeleton cardCount={1} bodyHeight={0} />
     );
