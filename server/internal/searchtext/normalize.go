@@ -41,6 +41,8 @@ func Normalize(text string) string {
 }
 
 func foldCharacters(text string) []rune {
+	// norm leaves the text after a truncated UTF-8 sequence as it is.
+	text = strings.ToValidUTF8(text, " ")
 	var folded strings.Builder
 	for _, character := range strings.ToLower(norm.NFKD.String(symbolReplacer.Replace(text))) {
 		switch {

@@ -50,7 +50,7 @@ func TestNormalize_MergesHomophones(t *testing.T) {
 
 func addSeedTexts(f *testing.F) {
 	f.Helper()
-	for _, text := range []string{"", "Amox 500mg/5ml", "መድኃኒት ቤት", "100% _ '", "1,000.5,25 .5", "\x00\xff", "İǅ½ﷺ한"} {
+	for _, text := range []string{"", "Amox 500mg/5ml", "መድኃኒት ቤት", "100% _ '", "1,000.5,25 .5", "\x00\xff", "\xf4ė", "İǅ½ﷺ한"} {
 		f.Add(text)
 	}
 }
