@@ -51,7 +51,8 @@ function listSplitWords(page) {
             const range = node.ownerDocument.createRange();
             range.setStart(node, index);
             range.setEnd(node, index + word.length);
-            return range.getClientRects().length > 1;
+            // Chromium returns each rectangle twice on a line that ends in an ellipsis.
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
           })
           .map(([word]) => word),
       ),
