@@ -44,6 +44,11 @@ export function isAtProvider({ fulfilment }: Booking): boolean {
   return fulfilment === 'visit' || fulfilment === 'pickup';
 }
 
+/** Deletion erases the provider's phone, which is otherwise required. */
+export function hasDeletedProvider({ provider }: Booking): boolean {
+  return provider?.phone === '';
+}
+
 export function hasOpenRide({ ride }: Booking): boolean {
   return ride !== undefined && isRideOpen(ride);
 }

@@ -12,7 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking } from '../../services/api';
-import { getBookingStatus, isAtProvider, isFinished } from '../../utils/bookingStatus';
+import {
+  getBookingStatus,
+  hasDeletedProvider,
+  isAtProvider,
+  isFinished,
+} from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
 import { Card, DetailRow, Divider, Notice, Touchable } from '../common';
 import { BookingHeading } from './BookingHeading';
@@ -71,7 +76,7 @@ function SummaryHeading({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const { kind, viewer, providerId } = booking;
   const heading = <BookingHeading booking={booking} isExpanded={kind !== 'order'} />;
-  return viewer === 'client' && providerId ? (
+  return viewer === 'client' && providerId && !hasDeletedProvider(booking) ? (
     <Touchable role="link" onPress={() => navigation.navigate('ProviderDetail', { providerId })}>
       {heading}
     </Touchable>

@@ -10,7 +10,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Booking } from '../../services/api';
 import type { Coordinates } from '../../services/platform/types';
-import { isAtProvider, isFinished } from '../../utils/bookingStatus';
+import { hasDeletedProvider, isAtProvider, isFinished } from '../../utils/bookingStatus';
 import type { Icon, LabeledAction } from '../common';
 
 interface Shortcut extends LabeledAction {
@@ -74,6 +74,7 @@ export function useShortcuts(booking: Booking): Shortcut[] {
     booking.viewer === 'client' &&
     booking.kind === 'appointment' &&
     isFinished(booking) &&
+    !hasDeletedProvider(booking) &&
     providerId
   ) {
     addShortcut(CalendarPlus, t('booking.shortcut.bookAgain'), () =>

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { useUser } from '../../contexts/UserContext';
 import { useCartUpdate } from '../../hooks/useCartUpdate';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,6 +13,11 @@ import { AppText, Button, Notice, PopIn, Row, Stack } from '../common';
 import { ItemPrice } from './ItemPrice';
 import { PrescriptionFlag } from './PrescriptionFlag';
 import { QuantityStepper } from './QuantityStepper';
+
+// With less room than flex-basis, the quantity control moves to its own line.
+const PriceAndStock = styled.View`
+  flex: 1 1 130px;
+`;
 
 interface CatalogItemRowProps {
   seller: CartSeller;
@@ -44,11 +50,11 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
         <AppText preset="label">{name}</AppText>
         {item.prescriptionOnly && <PrescriptionFlag />}
       </Stack>
-      <Row $gap={8}>
-        <Stack $fill $gap={0}>
+      <Row $wrap $gap={8}>
+        <PriceAndStock>
           <ItemPrice item={item} />
           {item.stock !== null && <StockAge item={item} />}
-        </Stack>
+        </PriceAndStock>
         {quantity > 0 && (
           <PopIn>
             <QuantityStepper itemName={name} quantity={quantity} onChange={changeQuantity} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCartUpdate } from '../../hooks/useCartUpdate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Booking, BookingProvider, BookingState } from '../../services/api';
-import { isFinished } from '../../utils/bookingStatus';
+import { hasDeletedProvider, isFinished } from '../../utils/bookingStatus';
 import { sumLines } from '../../utils/orderLines';
 import { AppText, Button, Card, Divider, Row } from '../common';
 import { OrderLineRow } from './OrderLineRow';
@@ -27,7 +27,10 @@ export function OrderSection({ booking }: { booking: Booking }): ReactElement | 
   const paymentNote = t(
     `order.payment.${booking.fulfilment === 'delivery' ? 'delivery' : 'pickup'}`,
   );
-  const canOrderAgain = booking.viewer === 'client' && REPEATABLE_STATES.includes(booking.state);
+  const canOrderAgain =
+    booking.viewer === 'client' &&
+    REPEATABLE_STATES.includes(booking.state) &&
+    !hasDeletedProvider(booking);
 
   async function orderAgain(seller: BookingProvider): Promise<void> {
     if (await updateCart(seller, lines)) {

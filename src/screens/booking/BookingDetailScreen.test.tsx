@@ -54,6 +54,17 @@ describe('for the client', () => {
     expect(screen.getByLabelText('Not yet: Quote confirmed')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Book again', buildAppointment],
+    ['Order again', buildOrder],
+  ])('does not offer %s with a deleted provider', async (label, buildBooking) => {
+    const provider = { ...buildBooking().provider, name: '', phone: '' };
+
+    await renderBookingDetail(buildBooking({ state: 'completed', provider }));
+
+    expect(screen.queryByText(label)).not.toBeOnTheScreen();
+  });
+
   it('cancels after a confirmation', async () => {
     await renderBookingDetail(buildAppointment());
 
