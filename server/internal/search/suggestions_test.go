@@ -26,6 +26,14 @@ func TestSearchDrugs_SuggestsInsteadOfCorrecting(t *testing.T) {
 	}
 }
 
+func TestSearchDrugs_SuggestsNoLongNameForAShortWordLikeItsStart(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createPharmacyWithDrugs(server, "Panadol", "Tanderil")
+
+	assert.Empty(t, searchDrugs(server, formatTextQuery("Tana Oxygen")).Suggestions)
+}
+
 func TestSearchDrugs_SuggestsAtMostFiveNames(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

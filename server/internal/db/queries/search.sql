@@ -50,7 +50,8 @@ SELECT EXISTS (
 
 -- name: ListSearchSimilarItems :many
 -- Returns one listed item for each dictionary name that has a word, or the start of one, within max_edit_count
--- of keyword. The fewest edits come first, then the names most like the whole text.
+-- of keyword. A start has at least five letters, since four resemble too many words (Tana, Panadol).
+-- The fewest edits come first, then the names most like the whole text.
 SELECT item.name, item.generic_name,
     (word_similarity(@text::text, candidate.normalized_generic_name) >= candidate.score)::boolean AS matches_generic_name
 FROM (
@@ -58,7 +59,8 @@ FROM (
         length(search_text) AS text_length
     FROM item_names CROSS JOIN LATERAL (
         SELECT min(least(
-            levenshtein(@keyword::text, left(word, 255)), levenshtein(@keyword::text, left(word, length(@keyword::text)))
+            levenshtein(@keyword::text, left(word, 255)),
+            levenshtein(@keyword::text, left(word, greatest(length(@keyword::text), 5)))
         )) AS edit_count
         FROM string_to_table(search_text, ' ') AS word
     ) AS closest_word
