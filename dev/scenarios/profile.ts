@@ -54,11 +54,6 @@ export const profileScenarios: Scenario[] = [
     listPresses: t => [t('profile.family.add'), t('common.save')],
   },
   {
-    name: 'profile/family-months',
-    ...family,
-    listPresses: t => [t('profile.family.add'), t('common.choose')],
-  },
-  {
     name: 'profile/family-delete',
     ...family,
     listPresses: t => [`${t('common.delete')}: Naol Tesfaye`],

@@ -14,6 +14,7 @@ import {
   IconButton,
   IconTile,
   Row,
+  Stack,
   Tile,
   Touchable,
 } from '../common';
@@ -38,13 +39,14 @@ export function PhotoField({ value, onChange, ...field }: PhotoFieldProps): Reac
       {value ? (
         <Row>
           <PhotoPreview photo={value} label={field.label} />
-          <Button
-            isCompact
-            flex={1}
-            variant="outline"
-            label={t('auth.field.changePhoto')}
-            onPress={openSheet}
-          />
+          <Stack $fill>
+            <Button
+              isCompact
+              variant="outline"
+              label={t('auth.field.changePhoto')}
+              onPress={openSheet}
+            />
+          </Stack>
           {field.isOptional && (
             <IconButton
               icon={Trash}

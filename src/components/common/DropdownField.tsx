@@ -61,7 +61,7 @@ export function DropdownField<Value extends string>({
 const styles = StyleSheet.create({
   box: { ...controlStyle, paddingHorizontal: 12 },
   invalid: { borderColor: colors.danger },
-  list: { overflow: 'hidden', borderRadius: radii.control },
+  list: { minWidth: 180, overflow: 'hidden', borderRadius: radii.control },
   option: { padding: 12 },
   text: {
     fontSize: textPresets.input.fontSize,
