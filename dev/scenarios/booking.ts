@@ -76,6 +76,7 @@ const incoming: Booking = {
 };
 const visitToday = buildAppointment({
   id: 'today',
+  reference: 'W-5NC8TA',
   viewer: 'provider',
   patient: { name: 'Kebede', birthDate: '1965-03-02', sex: 'male' },
   serviceName: 'Blood pressure review',
@@ -87,6 +88,7 @@ const doctorBookings = [
   buildAppointment({
     ...buildRequestFields('provider'),
     patient: { name: 'Marta', birthDate: '1992-08-20', sex: 'female' },
+    reference: 'W-8RJ3WE',
     serviceName: 'Antenatal check',
     fulfilment: 'home',
     address: homePlace,
