@@ -26,10 +26,11 @@ export function FleetScreen(): ReactElement {
     fetchPage: (cursor, signal) => listFleetDrivers({ cursor }, undefined, signal),
     refetchInterval: useIsFocused() && REFETCH_INTERVAL_MS,
   });
+  const title = t(isTabScreen ? 'common.tabs.fleet' : 'profile.menu.Fleet');
   const firstPage = query.data?.pages[0];
   return (
     <Screen
-      header={<Header title={t('profile.menu.Fleet')} action={isTabScreen && <InboxButton />} />}
+      header={<Header title={title} action={isTabScreen && <InboxButton />} />}
       query={query}
       isScrollable={false}
     >

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import {
   AppText,
+  Divider,
   EmergencyCallButton,
   IconTile,
   Pulse,
   Row,
   Screen,
-  Stack,
 } from '../../components/common';
 import { MapPanel } from '../../components/ride/MapPanel';
 import { useRideSummary } from '../../components/ride/useRideSummary';
@@ -24,7 +24,7 @@ export function SearchingView({ booking, query }: RideViewProps): ReactElement {
   const { icon, title, message } = useRideSummary(booking);
   const pins = useRidePins(ride, ride);
   useAnnouncement(title);
-  const tile = <IconTile icon={icon} size={48} />;
+  const tile = <IconTile icon={icon} size={44} />;
   return (
     <Screen
       isScrollable={false}
@@ -34,15 +34,14 @@ export function SearchingView({ booking, query }: RideViewProps): ReactElement {
     >
       <VehicleMap vehicleType={ride.type} pins={pins} />
       <MapPanel>
+        <AppText role="heading" preset="title">
+          {title}
+        </AppText>
         <Row>
           {isRideRunning(ride) ? <Pulse>{tile}</Pulse> : tile}
-          <Stack $fill $gap={0}>
-            <AppText role="heading" preset="title">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{message}</AppText>
-          </Stack>
+          <AppText color="textSecondary">{message}</AppText>
         </Row>
+        <Divider />
         <RideRoute ride={ride} />
         <AmountDue booking={booking} />
         <CancelRideButton booking={booking} />
