@@ -29,7 +29,7 @@ type FakedService =
   | 'pickers'
   | 'files';
 
-export interface FakeDevice {
+interface FakeDevice {
   services: Pick<PlatformServices, FakedService> & { notifications: MemoryNotifications };
   setNetworkMode(mode: NetworkMode): void;
 }

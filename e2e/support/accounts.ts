@@ -8,7 +8,7 @@ export const ADMIN_PHONE = '+251911000000';
 export const PHOTO_PATH = join(__dirname, 'document.jpg');
 
 /** Returns functions that call the real API, return its JSON and throw on an error status. */
-export function createApi(accessToken?: string) {
+function createApi(accessToken?: string) {
   async function sendRequest(method: string, path: string, body?: unknown) {
     const isForm = body instanceof FormData;
     const response = await fetch(`http://${process.env.HTTP_ADDR}${path}`, {

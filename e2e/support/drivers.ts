@@ -17,7 +17,7 @@ export async function createVerifiedDriver({ fullName = 'Dawit Girma', ...fields
   return { ...account, driver };
 }
 
-export function setDriverOnline(account, { lat, lng }) {
+function setDriverOnline(account, { lat, lng }) {
   return account.api.put('/me/driver/presence', { isOnline: true, lat, lng });
 }
 

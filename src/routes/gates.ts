@@ -20,7 +20,7 @@ import { suspensionScreens } from './groups/suspension';
 import { ProviderTabs } from './ProviderTabs';
 import type { ScreenGroup, StackParams } from './types';
 
-export type Gate = User['role'] | 'signedOut' | 'suspended' | 'applicant';
+type Gate = User['role'] | 'signedOut' | 'suspended' | 'applicant';
 
 export function selectGate(user: User | null): Gate {
   if (!user) {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../services/api';
 
-export interface AuthState {
+interface AuthState {
   /** Persisted, so that the app opens signed in without a network. Tokens are in secure storage. */
   user: User | null;
   /** True from a sign-out that the server forced until the next sign-in. */

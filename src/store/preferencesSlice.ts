@@ -12,7 +12,7 @@ export type SearchOrigin =
   | { kind: 'area'; position: Coordinates }
   | { kind: 'city'; city: string };
 
-export interface PreferencesState {
+interface PreferencesState {
   /** Null until the user chooses one or signs in. */
   language: Language | null;
   /** Null follows the language. */

@@ -12,7 +12,7 @@ export interface PendingRegistration {
 }
 
 /** Persisted, because a phone with little memory ends the app while the user reads the email. */
-export interface RegistrationState {
+interface RegistrationState {
   /** A registration that waits for its code. */
   pending: PendingRegistration | null;
   /** A complete first application that the server has not received. */

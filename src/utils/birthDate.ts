@@ -14,7 +14,7 @@ export interface BirthDateInput {
   year: string;
 }
 
-export type BirthDateResult =
+type BirthDateResult =
   | { date: string; error?: undefined }
   | { date?: undefined; error: 'incomplete' | 'invalidYear' | 'invalidDay' | 'future' };
 

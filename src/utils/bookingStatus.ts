@@ -23,7 +23,7 @@ export const toneByStatus = {
 } as const satisfies Record<string, Tone>;
 
 /** A booking's state, refined into what it means for its kind. */
-export type BookingStatus = keyof typeof toneByStatus;
+type BookingStatus = keyof typeof toneByStatus;
 
 export function isUpcoming({ state }: Booking): boolean {
   return state === 'requested' || state === 'accepted';

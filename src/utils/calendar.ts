@@ -12,7 +12,7 @@ export type CalendarName = 'gregorian' | 'ethiopian';
 /** An ISO 8601 instant, a `YYYY-MM-DD` date, or milliseconds since the epoch. */
 export type DateValue = string | number;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12, or to 13 in the Ethiopian calendar. */
   month: number;

@@ -9,7 +9,7 @@ export function hasRide(booking: Booking): booking is BookingWithRide {
   return booking.ride !== undefined;
 }
 
-export function hasDriver(ride: Ride): boolean {
+function hasDriver(ride: Ride): boolean {
   return ride.state === 'assigned' || ride.state === 'arrived' || ride.state === 'picked_up';
 }
 

@@ -44,7 +44,7 @@ function useIsBefore(deadline: number): boolean {
   return deadline !== passedDeadline && Date.now() < deadline;
 }
 
-export interface DriverPresence {
+interface DriverPresence {
   query: QueryState<Presence>;
   /** `unreachable`: the switch is on, but the server's last position is too old for offers. */
   status: 'offline' | 'online' | 'unreachable';

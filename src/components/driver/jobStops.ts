@@ -1,7 +1,7 @@
 import type { Contact, Job } from '../../services/api';
 import type { Coordinates } from '../../services/platform/types';
 
-export interface JobStop {
+interface JobStop {
   /** Absent for an ambulance without a destination pin. */
   position?: Coordinates;
   isApproximate: boolean;

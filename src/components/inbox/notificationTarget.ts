@@ -7,7 +7,7 @@ import type { Notification } from '../../services/api';
 type Target = { [Name in keyof StackParams]: [Name, StackParams[Name]?] }[keyof StackParams];
 
 /** A reminder has a bookingId and no type. */
-export type NotificationLink = Partial<Pick<Notification, 'type' | 'bookingId' | 'slotStart'>>;
+type NotificationLink = Partial<Pick<Notification, 'type' | 'bookingId' | 'slotStart'>>;
 
 function selectBookingTarget(bookingId: string, { type, slotStart }: NotificationLink): Target {
   switch (type) {

@@ -5,7 +5,7 @@ import { ApiError, hasErrorCode, hasErrorStatus } from './ApiError';
 /** The server's value. A wrong one costs a request, because a refused token is refreshed too. */
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 
-export interface Tokens {
+interface Tokens {
   accessToken: string;
   refreshToken: string;
   /** When accessToken expires, by this device's clock. */

@@ -92,7 +92,7 @@ export interface CameraViewProps {
   onError(): void;
 }
 
-export interface TransferRequest {
+interface TransferRequest {
   url: string;
   headers: Record<string, string>;
 }
