@@ -8,16 +8,28 @@ CREATE TYPE actor AS ENUM ('client', 'provider', 'driver', 'system');
 -- There are 31^6 references. The sequence fails rather than repeat one.
 CREATE SEQUENCE booking_numbers MAXVALUE 887503680;
 
--- Writes booking_number times a constant as six base-31 digits. The constant is coprime with 31, so distinct numbers
--- get distinct references, and consecutive ones look unrelated. The digits leave out 0, O, 1, I and L, which are misread.
-CREATE FUNCTION format_booking_reference(booking_number bigint) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
+-- A client gives the reference to collect an order, so one reference must reveal neither the next nor the number of
+-- bookings. With another secret, new references could repeat old ones.
+CREATE TABLE booking_reference_key (secret uuid NOT NULL);
+INSERT INTO booking_reference_key VALUES (gen_random_uuid());
+
+-- Permutes booking_number with a Feistel network, so distinct numbers get distinct references, and writes the result
+-- as six base-31 digits. The digits leave out 0, O, 1, I and L, which are misread.
+CREATE FUNCTION format_booking_reference(booking_number bigint) RETURNS text LANGUAGE plpgsql STABLE AS $$
 DECLARE
-    remainder bigint := booking_number * 548507441;
+    half_range CONSTANT integer := 31 * 31 * 31;
+    hash_key CONSTANT text := (SELECT secret FROM booking_reference_key);
+    permuted integer := booking_number;
+    round_hash integer;
     reference text := 'W-';
 BEGIN
+    FOR round_index IN 1..8 LOOP
+        round_hash := ('x' || md5(concat_ws(' ', hash_key, round_index, permuted % half_range)))::bit(28)::integer;
+        permuted := (permuted % half_range) * half_range + (permuted / half_range + round_hash) % half_range;
+    END LOOP;
     FOR digit_index IN 1..6 LOOP
-        reference := reference || substr('23456789ABCDEFGHJKMNPQRSTUVWXYZ', (remainder % 31)::integer + 1, 1);
-        remainder := remainder / 31;
+        reference := reference || substr('23456789ABCDEFGHJKMNPQRSTUVWXYZ', permuted % 31 + 1, 1);
+        permuted := permuted / 31;
     END LOOP;
     RETURN reference;
 END

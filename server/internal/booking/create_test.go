@@ -37,6 +37,20 @@ func TestFormatBookingReference_IsDistinctForDistinctNumbers(t *testing.T) {
 	assert.Equal(t, numberCount, referenceCount)
 }
 
+func TestFormatBookingReference_DependsOnTheSecret(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	formatFirstReference := func() (reference string) {
+		require.NoError(t, server.DB.Pool.QueryRow(t.Context(), "SELECT format_booking_reference(1)").Scan(&reference))
+		return reference
+	}
+	originalReference := formatFirstReference()
+
+	server.ExecSQL("UPDATE booking_reference_key SET secret = gen_random_uuid()")
+
+	assert.NotEqual(t, originalReference, formatFirstReference())
+}
+
 func TestCreateBooking_AddsEntryToProvidersInbox(t *testing.T) {
 	t.Parallel()
 	f := newClinicFixture(t)
