@@ -4,53 +4,55 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
-import { type ApiError, hasErrorCode, isRetryable } from '../services/api';
+import { useRef } from 'react';
+import { type ApiError, isRetryable } from '../services/api';
 import type { RequestOptions } from '../services/api/httpClient';
-import { type AttemptStorage, createMemoryAttemptStorage } from '../services/api/createAttempts';
 import { createRandomId } from '../utils/randomId';
 
-export interface CreateMutationOptions<Input, Result> extends Omit<
+/** A request that got no answer, and that the server may have stored. */
+interface Attempt {
+  idempotencyKey: string;
+  inputHash: string;
+}
+
+interface CreateMutationOptions<Input, Result> extends Omit<
   UseMutationOptions<Result, ApiError, Input>,
   'mutationFn'
 > {
   /**
-   * Runs when stored may hold the input of an unanswered attempt instead of input. It applies input to
-   * stored, or rejects with `already_created`. Without it, each distinct input creates its own record.
+   * Applies input to stored, which may hold the input of an earlier attempt instead.
+   * Without it, each distinct input creates its own record.
    */
   reconcile?(stored: Result, input: Input, options: RequestOptions): Promise<Result>;
-  /** For an input that outlives the component. */
-  attemptStorage?: AttemptStorage;
 }
 
 /** A mutation for a create route. It keeps its Idempotency-Key while the outcome of an attempt is unknown. */
 export function useCreateMutation<Input, Result>(
   create: (input: Input, options: RequestOptions) => Promise<Result>,
-  { reconcile, attemptStorage, ...options }: CreateMutationOptions<Input, Result> = {},
+  { reconcile, ...options }: CreateMutationOptions<Input, Result> = {},
 ): UseMutationResult<Result, ApiError, Input> {
-  const [memoryStorage] = useState(createMemoryAttemptStorage);
-  const { getAttempts, setAttempts } = attemptStorage ?? memoryStorage;
+  const attempts = useRef<Attempt[]>([]);
 
   async function sendAttempt(input: Input): Promise<Result> {
     const inputHash = hashKey([input]);
-    const earlierAttempts = getAttempts();
+    const earlierAttempts = attempts.current;
     const otherAttempts = earlierAttempts.filter(attempt => attempt.inputHash !== inputHash);
     const retriedAttempt = earlierAttempts.find(
       attempt => reconcile !== undefined || attempt.inputHash === inputHash,
     );
     const idempotencyKey = retriedAttempt?.idempotencyKey ?? createRandomId();
-    setAttempts([...otherAttempts, { idempotencyKey, inputHash }]);
+    attempts.current = [...otherAttempts, { idempotencyKey, inputHash }];
     try {
       let result = await create(input, { idempotencyKey });
       if (reconcile && otherAttempts.length > 0) {
         result = await reconcile(result, input, { idempotencyKey });
       }
-      setAttempts([]);
+      attempts.current = [];
       return result;
     } catch (error) {
       if (!isRetryable(error)) {
-        // Any other refusal, such as a rate limit, says nothing about the earlier attempts.
-        setAttempts(hasErrorCode(error, 'already_created') ? [] : earlierAttempts);
+        // A refusal, such as a rate limit, says nothing about the earlier attempts.
+        attempts.current = earlierAttempts;
       }
       throw error;
     }

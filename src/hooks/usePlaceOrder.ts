@@ -1,10 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { useAlerts } from '../contexts/AlertContext';
 import { type ApiError, type Booking, type BookingInput, hasErrorCode } from '../services/api';
-import type { RootState } from '../store';
-import { cartAttemptsSet, cartCleared } from '../store/cartSlice';
+import { useAppDispatch } from '../store';
+import { cartCleared } from '../store/cartSlice';
 import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
 import { useFormatter } from './useFormatter';
@@ -27,19 +26,14 @@ export function usePlaceOrder({
   const { t } = useTranslation();
   const { confirm } = useAlerts();
   const { formatMoney } = useFormatter();
-  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
   const storeBooking = useStoreBooking();
 
   const mutation = useSubmitBooking<OrderInput>({
-    // The cart outlives this screen and a restart, so its unanswered attempts must too.
-    attemptStorage: {
-      getAttempts: () => store.getState().cart.attempts ?? [],
-      setAttempts: attempts => store.dispatch(cartAttemptsSet(attempts)),
-    },
     onSuccess(booking) {
       storeBooking(booking);
       onPlaced(booking.id);
-      store.dispatch(cartCleared());
+      dispatch(cartCleared());
     },
     onError(error, input) {
       if (error.status === CONFLICT_STATUS || error.code === 'prescription_required') {

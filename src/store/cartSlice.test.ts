@@ -1,17 +1,11 @@
 import { buildCart } from '../../dev/fake-api/fixtures/catalog';
 import { signedOut } from './authSlice';
-import { cartAttemptsSet, cartLineRemoved, cartRepriced, cartSlice } from './cartSlice';
+import { cartLineRemoved, cartRepriced, cartSlice } from './cartSlice';
 
 const emptyCart = { seller: null, lines: [] };
 
 it('empties on sign-out', () => {
   expect(cartSlice.reducer(buildCart(), signedOut())).toEqual(emptyCart);
-});
-
-it('keeps no attempt in an empty cart', () => {
-  const attempts = [{ idempotencyKey: 'key', inputHash: 'hash' }];
-
-  expect(cartSlice.reducer(emptyCart, cartAttemptsSet(attempts))).toEqual(emptyCart);
 });
 
 it('drops the seller with the last line', () => {

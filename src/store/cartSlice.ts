@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OrderLine, Seller } from '../services/api';
-import type { CreateAttempt } from '../services/api/createAttempts';
 import { signedOut } from './authSlice';
 
 export type CartSeller = Pick<Seller, 'id' | 'name' | 'category'>;
@@ -12,8 +11,6 @@ export interface CartState {
   /** Null while the cart is empty. */
   seller: CartSeller | null;
   lines: CartLine[];
-  /** The submissions of this cart that got no answer. */
-  attempts?: CreateAttempt[];
 }
 
 const initialState: CartState = { seller: null, lines: [] };
@@ -47,12 +44,6 @@ export const cartSlice = createSlice({
         }
       }
     },
-    /** An empty cart keeps none, so a request that ends after sign-out leaves no input behind. */
-    cartAttemptsSet(state, { payload: attempts }: PayloadAction<CreateAttempt[]>) {
-      if (state.seller) {
-        state.attempts = attempts;
-      }
-    },
     cartCleared: () => initialState,
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
@@ -63,6 +54,5 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { cartLinesSet, cartLineRemoved, cartRepriced, cartAttemptsSet, cartCleared } =
-  cartSlice.actions;
+export const { cartLinesSet, cartLineRemoved, cartRepriced, cartCleared } = cartSlice.actions;
 export const { selectCartLineCount, selectCartQuantity } = cartSlice.selectors;

@@ -4,11 +4,18 @@ import { FLUSH, PERSIST, persistReducer } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import type { KeyValueStorage } from '../services/platform/types';
 import { authSlice } from './authSlice';
+import { bookingKeysSlice } from './bookingKeysSlice';
 import { cartSlice } from './cartSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { registrationSlice } from './registrationSlice';
 
-const rootReducer = combineSlices(authSlice, cartSlice, preferencesSlice, registrationSlice);
+const rootReducer = combineSlices(
+  authSlice,
+  bookingKeysSlice,
+  cartSlice,
+  preferencesSlice,
+  registrationSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
