@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import {
@@ -38,6 +38,12 @@ async function renderFormWhileLocating() {
   await navigateTo('AmbulanceRequest');
   await screen.findByText('Finding your location…');
   return { ...app, positionRequest };
+}
+
+async function placePin() {
+  await pressButton('Pin on the map');
+  fireEvent.press(await screen.findByLabelText('map'));
+  await pressButton('Use this location');
 }
 
 function listIdempotencyKeys(api) {
@@ -93,6 +99,32 @@ it('needs a typed address when the pickup is an area', async () => {
   expect(
     await screen.findByText('Type the address, so that the driver can find you'),
   ).toBeOnTheScreen();
+});
+
+it('needs a typed address with a map pin when location is denied', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    route: ['AmbulanceRequest'],
+    permissions: { location: 'blocked' },
+  });
+  await pressButton(/Where is the patient/);
+  await placePin();
+
+  await pressButton('Request ambulance now');
+
+  expect(
+    await screen.findByText('Type the address, so that the driver can find you'),
+  ).toBeOnTheScreen();
+});
+
+it('accepts a map pin without text when location is allowed', async () => {
+  await renderForm();
+  await pressButton(/Current location/);
+  await placePin();
+
+  await pressButton('Request ambulance now');
+
+  expect(await screen.findByText('Finding an ambulance')).toBeOnTheScreen();
 });
 
 it('marks an area as approximate', async () => {

@@ -13,7 +13,11 @@ import {
   useGetAmbulanceAvailability,
 } from '../../services/api';
 import { formatPhone } from '../../utils/phone';
-import { type AmbulanceFormControl, ambulanceFormSchema, toDestination } from './ambulanceForm';
+import {
+  type AmbulanceFormControl,
+  createAmbulanceFormSchema,
+  toDestination,
+} from './ambulanceForm';
 
 interface AmbulanceRequest {
   control: AmbulanceFormControl;
@@ -33,11 +37,12 @@ export function useAmbulanceRequest(
   providerId: string | undefined,
   onSuccess: (booking: Booking) => void,
 ): AmbulanceRequest {
-  const { control, getValues, setValue, watch, handleSubmit } = useZodForm(ambulanceFormSchema, {
+  const { status: positionStatus, requestPosition } = useCurrentPosition();
+  const schema = createAmbulanceFormSchema(positionStatus === 'denied');
+  const { control, getValues, setValue, watch, handleSubmit } = useZodForm(schema, {
     patientCondition: '',
     contactPhone: formatPhone(useUser().phone),
   });
-  const { status: positionStatus, requestPosition } = useCurrentPosition();
   useEffect(() => {
     void requestPosition().then(position => {
       if (position && !getValues('pickup')) {
