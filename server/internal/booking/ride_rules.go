@@ -99,6 +99,9 @@ func canRequestRide(booking view, purpose api.RidePurpose, now time.Time) bool {
 		hasSlotStarted := booking.SlotStart != nil && !now.Before(*booking.SlotStart)
 		return hasSlotStarted || hasRideIn(booking, api.RidePurposeOutbound, api.RideStateDelivered) ||
 			lo.FromPtr(booking.Ride).Purpose == api.RidePurposeReturn
+	case booking.Kind == api.BookingKindTourism:
+		// A return ride starts at the agency, which the client has left once the trip has begun.
+		return false
 	case booking.State == api.BookingStateCompleted:
 		return !now.After(getReturnRideDeadline(booking))
 	default:

@@ -45,3 +45,15 @@ func TestListRideActions_OffersOnlyOutboundRideToReadyOrder(t *testing.T) {
 
 	assert.Equal(t, []api.BookingAction{api.BookingActionRequestRide}, listRideActions(ready, time.Time{}))
 }
+
+func TestListRideActions_OffersNoReturnRideFromTourismTrip(t *testing.T) {
+	now := time.Date(2027, time.January, 11, 12, 0, 0, 0, time.UTC)
+	for _, state := range []api.BookingState{api.BookingStateInProgress, api.BookingStateCompleted} {
+		trip := view{Booking: api.Booking{
+			Kind: api.BookingKindTourism, Viewer: api.PartyClient, Fulfilment: api.FulfilmentVisit,
+			State: state, Timeline: []api.TimelineEvent{{State: state, CreatedAt: now}},
+		}}
+
+		assert.Empty(t, listRideActions(trip, now), state)
+	}
+}
