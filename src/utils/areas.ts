@@ -1,5 +1,5 @@
 import areaList from '../assets/areas.json';
-import type { Language } from '../services/api';
+import { Language } from '../services/api';
 import type { Coordinates } from '../services/platform/types';
 
 /** A city, or a sub-city of Addis Ababa, with its name in each language. The API stores `en`. */
@@ -37,4 +37,12 @@ export function translateAreaName(englishName: string, language: Language): stri
 export function searchAreas(text: string): Area[] {
   const query = text.trim().toLowerCase();
   return areas.filter(area => `${area.en} ${area.am} ${area.om}`.toLowerCase().includes(query));
+}
+
+/** Returns the first area of the city that has cityName in any language. */
+export function findCityArea(cityName: string): Area | undefined {
+  const name = cityName.toLowerCase();
+  return areas.find(area =>
+    Object.values(Language).some(language => getCityName(area, language).toLowerCase() === name),
+  );
 }

@@ -1,5 +1,6 @@
 import type { Category, DrugSort, SearchProvidersParams } from '../services/api';
 import type { SearchOrigin } from '../store/preferencesSlice';
+import { findCityArea } from './areas';
 
 export interface SearchFilters {
   category: Category | undefined;
@@ -20,14 +21,25 @@ export const DEFAULT_FILTERS: SearchFilters = {
   sort: 'closest',
 };
 
-/** Returns undefined at the largest radius, and for a city, which has none. */
-export function findWiderRadiusKm(
+/** A typed city has no radius. Widening it searches this far around its bundled position. */
+const AROUND_CITY_RADIUS_KM = 25;
+
+/** Returns undefined at the largest radius, and for a typed city that is not among the bundled areas. */
+export function findWiderSearch(
   filters: SearchFilters,
   origin: SearchOrigin,
-): number | undefined {
-  return origin.kind === 'city'
-    ? undefined
-    : RADIUS_OPTIONS_KM.find(radiusKm => radiusKm > filters.radiusKm);
+): { origin: SearchOrigin; radiusKm: number } | undefined {
+  if (origin.kind === 'city') {
+    const area = findCityArea(origin.city);
+    return (
+      area && {
+        origin: { kind: 'area', position: { lat: area.lat, lng: area.lng } },
+        radiusKm: AROUND_CITY_RADIUS_KM,
+      }
+    );
+  }
+  const radiusKm = RADIUS_OPTIONS_KM.find(option => option > filters.radiusKm);
+  return radiusKm ? { origin, radiusKm } : undefined;
 }
 
 /** Returns the parameters that provider search and item search share. */

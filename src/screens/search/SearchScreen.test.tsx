@@ -130,6 +130,26 @@ describe('provider results', () => {
     await expectLastQuery(api, PROVIDER_ROUTE, { radiusKm: 25 });
   });
 
+  function renderEmptyCitySearch(city: string) {
+    const preferences = { searchOrigin: { kind: 'city', city } };
+    return renderSearch({ category: 'dental' }, { storedState: { preferences } });
+  }
+
+  it('widens a typed city to a radius around it', async () => {
+    const { api } = await renderEmptyCitySearch('adaamaa');
+    await screen.findByText('No providers found; widen the radius');
+
+    await pressButton('Search within 25 km');
+
+    await expectLastQuery(api, PROVIDER_ROUTE, { lat: 8.55, lng: 39.27, radiusKm: 25 });
+  });
+
+  it('offers another origin for a typed city without a bundled position', async () => {
+    await renderEmptyCitySearch('Nairobi');
+
+    expect(await screen.findByRole('button', { name: 'Search somewhere else' })).toBeOnTheScreen();
+  });
+
   it('opens the booking form with a pressed slot', async () => {
     await renderSearch({ category: 'doctor' });
 
