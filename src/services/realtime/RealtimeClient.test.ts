@@ -84,6 +84,19 @@ it('reports a gap when the first socket opens later', async () => {
   expect(onGap).toHaveBeenCalledTimes(1);
 });
 
+it('reports a gap when the first attempt has failed', async () => {
+  const { onGap } = await startClient(
+    jest
+      .fn()
+      .mockRejectedValueOnce(new Error('request got no response'))
+      .mockResolvedValue('token'),
+  );
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(onGap).toHaveBeenCalledTimes(1);
+});
+
 it('reports a gap that the server announces', async () => {
   const { emitter, onGap } = await startClient();
 

@@ -29,7 +29,7 @@ export class RealtimeClient {
   private retryCount = 0;
   private hasReceivedFrame = false;
   private isLive = false;
-  /** The time of start, until the first socket opens. */
+  /** The time of start, until a connection attempt succeeds or fails. */
   private startTime: number | null = null;
 
   constructor(private readonly options: RealtimeClientOptions) {}
@@ -136,6 +136,8 @@ export class RealtimeClient {
 
   private scheduleReconnect(): void {
     this.stop();
+    // The requests beside a failed first attempt have probably failed too, and only a gap repeats them.
+    this.startTime = null;
     const maxDelayMs = Math.min(
       MIN_RECONNECT_DELAY_MS * 2 ** this.retryCount,
       MAX_RECONNECT_DELAY_MS,
