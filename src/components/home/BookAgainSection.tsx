@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookAgain } from '../../hooks/useBookAgain';
 import { useBookingList } from '../../hooks/useBookingList';
 import type { Booking, BookingProvider } from '../../services/api';
+import { hasDeletedProvider } from '../../utils/bookingStatus';
 import { MenuRow, SectionHeader, Stack } from '../common';
 
 const MAX_VISIT_COUNT = 3;
@@ -17,7 +18,8 @@ function listLatestVisits(bookings: Booking[]): Visit[] {
       (booking): booking is Visit =>
         booking.kind === 'appointment' &&
         booking.state === 'completed' &&
-        booking.provider !== undefined,
+        booking.provider !== undefined &&
+        !hasDeletedProvider(booking),
     )
     .filter(
       (visit, index, visits) =>

@@ -73,3 +73,11 @@ it('repeats a completed visit with its service and patient', async () => {
     params: { providerId: 'doctor', serviceId: 'visit', patientId: 'naol' },
   });
 });
+
+it('offers no repeat of a visit to a deleted provider', async () => {
+  const visit = buildAppointment({ state: 'completed' });
+  await renderHome({ bookings: [{ ...visit, provider: { ...visit.provider, phone: '' } }] });
+  await screen.findByText('No upcoming bookings');
+
+  expect(screen.queryByText('Book again')).toBeNull();
+});
