@@ -55,7 +55,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
       icon: MapPin,
       label: t(`booking.location.${booking.fulfilment}`),
       value: isOwnAddress && kind === 'order' ? t('booking.clientCollects') : address,
-      note: [area, isApproximate && t('booking.approximate')].filter(Boolean).join(' · '),
+      note: [area, isApproximate && t('location.approximate')].filter(Boolean).join(' · '),
     },
     {
       icon: Phone,
