@@ -55,7 +55,7 @@ async function addFamilyMember(page, name: string) {
   await page.getByLabel('Full name').fill(name);
   await getOption(page, 'Male').click();
   await page.getByLabel('Day', { exact: true }).fill('14');
-  await page.getByLabel('Month', { exact: true }).click();
+  await page.getByLabel(/^Month:/).click();
   await page.getByText('February', { exact: true }).click();
   await page.getByLabel('Year', { exact: true }).fill('2020');
   await pressButton(page, 'Save');

@@ -95,7 +95,7 @@ test('a family member’s birth date can be entered in the Ethiopian calendar', 
   await page.getByRole('radio', { name: 'Female' }).click();
   await page.getByRole('radio', { name: 'Ethiopian' }).click();
   await page.getByLabel('Day', { exact: true }).fill('24');
-  await page.getByLabel('Month', { exact: true }).click();
+  await page.getByLabel(/^Month:/).click();
   await page.getByText('Tir', { exact: true }).click();
   await page.getByLabel('Year', { exact: true }).fill('2014');
   await pressButton(page, 'Save');
@@ -108,7 +108,7 @@ test('the month list of a birth date shows several months at once', async ({ ope
   await pressProfileRow(page, 'Family members');
   await pressButton(page, 'Add a family member');
 
-  await page.getByLabel('Month', { exact: true }).click();
+  await page.getByLabel(/^Month:/).click();
 
   await expect(page.getByText('May', { exact: true })).toBeInViewport();
 });

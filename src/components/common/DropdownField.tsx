@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { colors, radii } from '../../styles/theme';
-import { getFontFamily, textPresets } from '../../styles/typography';
+import { getFontFamily, MAX_FONT_SCALE, textPresets } from '../../styles/typography';
 import { AppText } from './AppText';
 import { controlStyle, Field, type FieldProps } from './Field';
 import type { ChoiceProps, Option } from './SegmentedControl';
 
 function renderChevron(): ReactElement {
-  return <ChevronDown size={20} color={colors.primary} />;
+  return <ChevronDown size={20} color={colors.primary} style={styles.chevron} />;
 }
 
-function renderOption({ label }: Option<unknown>): ReactElement {
+function renderOption({ label }: Option<unknown>, isSelected?: boolean): ReactElement {
   return (
-    <AppText preset="input" style={styles.option}>
+    <AppText preset="input" weight={isSelected ? 'Bold' : undefined} style={styles.option}>
       {label}
     </AppText>
   );
@@ -30,11 +30,13 @@ export function DropdownField<Value extends string>({
 }: FieldProps & ChoiceProps<Value>): ReactElement {
   const { t } = useTranslation();
   const placeholder = t('common.choose');
+  const text = options.find(option => option.value === value)?.label ?? placeholder;
   const fontFamily = getFontFamily(placeholder, 'Regular');
   return (
     <Field {...field}>
       <Dropdown
-        accessibilityLabel={field.label}
+        accessibilityLabel={`${field.label}: ${text}`}
+        flatListProps={{ accessibilityLabel: field.label }}
         data={options}
         labelField="label"
         valueField="value"
@@ -48,9 +50,9 @@ export function DropdownField<Value extends string>({
         renderItem={renderOption}
         renderRightIcon={renderChevron}
         activeColor={colors.primaryTint}
-        style={[styles.box, Boolean(field.error) && styles.invalid]}
+        style={[controlStyle, Boolean(field.error) && styles.invalid]}
         containerStyle={styles.list}
-        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
         selectedTextStyle={[styles.text, { fontFamily }]}
         placeholderStyle={[styles.text, { fontFamily, color: colors.textSecondary }]}
       />
@@ -59,11 +61,14 @@ export function DropdownField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  box: { ...controlStyle, paddingHorizontal: 12 },
+  chevron: { marginRight: 12 },
   invalid: { borderColor: colors.danger },
   list: { minWidth: 180, overflow: 'hidden', borderRadius: radii.control },
   option: { padding: 12 },
+  // Only the text and the chevron take presses, so the padding is theirs and not the box's.
   text: {
+    paddingLeft: 12,
+    paddingVertical: 12,
     fontSize: textPresets.input.fontSize,
     lineHeight: textPresets.input.lineHeight,
     color: colors.text,

@@ -8,7 +8,7 @@ const renderFamily = () => renderApp({ user: buildUser('client'), route: ['Famil
 async function chooseMonth(name: string) {
   // The dropdown renders its list only after it has been measured.
   View.prototype.measureInWindow.mockImplementation(onMeasured => onMeasured(0, 0, 160, 50));
-  fireEvent.press(screen.getByLabelText('Month'));
+  fireEvent.press(screen.getByLabelText(/^Month:/));
   fireEvent.press(await screen.findByText(name));
 }
 
