@@ -15,11 +15,8 @@ import { UnreadMessagesLabel } from './UnreadMessagesLabel';
 export function AppointmentRow({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatter = useFormatter();
   const { patient, subject } = useBookingText(booking);
-  const start = booking.slotStart ?? booking.createdAt;
   const details = [
-    formatter.clock === 'ethiopian' && formatter.formatEthiopianTime(start),
     subject,
     booking.scheduleName,
     booking.fulfilment === 'home' && t('booking.location.home'),
@@ -29,11 +26,7 @@ export function AppointmentRow({ booking }: { booking: Booking }): ReactElement 
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       style={styles.row}
     >
-      <Band>
-        <AppText preset="heading" color="primary">
-          {formatter.format24HourTime(start)}
-        </AppText>
-      </Band>
+      <TimeTile start={booking.slotStart ?? booking.createdAt} />
       <Stack $fill $gap={2} $align="flex-start">
         <AppText preset="heading">{patient}</AppText>
         <AppText color="textSecondary">{details.filter(Boolean).join(' · ')}</AppText>
@@ -42,6 +35,25 @@ export function AppointmentRow({ booking }: { booking: Booking }): ReactElement 
       </Stack>
       <ChevronRight size={20} color={colors.textSecondary} />
     </Card>
+  );
+}
+
+function TimeTile({ start }: { start: string }): ReactElement {
+  const { clock, format24HourTime, formatEthiopianHour } = useFormatter();
+  const isEthiopian = clock === 'ethiopian';
+  return (
+    <Band>
+      <Stack $gap={0} $align="center">
+        <AppText preset="heading" color="primary">
+          {isEthiopian ? formatEthiopianHour(start) : format24HourTime(start)}
+        </AppText>
+        {isEthiopian && (
+          <AppText preset="caption" color="textSecondary">
+            ({format24HourTime(start)})
+          </AppText>
+        )}
+      </Stack>
+    </Band>
   );
 }
 

@@ -5,30 +5,34 @@ import { useServices } from '../../contexts/RuntimeContext';
 import { type Formatter, useFormatter } from '../../hooks/useFormatter';
 import type { DateTimePickerProps } from '../../services/platform/types';
 import { getToday, toInstant } from '../../utils/calendar';
-import type { FieldProps } from './Field';
+import type { PairableFieldProps } from './Field';
 import { PickerField } from './PickerField';
 
 const DEFAULT_TIME = '09:00';
 
 interface DateTimeFieldProps
-  extends FieldProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
+  extends PairableFieldProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   /** `YYYY-MM-DD` or `HH:mm`. */
   value: string | undefined;
   onChange(value: string): void;
 }
 
-/** The system picker knows only the Gregorian calendar and clock, so the field shows both readings. */
+/** The system picker knows only the Gregorian calendar and clock, so the field shows both readings, the user's first. */
 function describeValue(
   formatter: Formatter,
   mode: DateTimePickerProps['mode'],
   value: string,
 ): { valueText: string; note: string } {
-  return mode === 'date'
-    ? {
-        valueText: formatter.formatFullDate(value),
-        note: formatter.formatFullDate(value, formatter.otherCalendar),
-      }
-    : { valueText: value, note: formatter.formatEthiopianTime(toInstant(getToday(), value)) };
+  if (mode === 'date') {
+    return {
+      valueText: formatter.formatFullDate(value),
+      note: formatter.formatFullDate(value, formatter.otherCalendar),
+    };
+  }
+  const ethiopianTime = formatter.formatEthiopianTime(toInstant(getToday(), value));
+  return formatter.clock === 'ethiopian'
+    ? { valueText: ethiopianTime, note: `(${value})` }
+    : { valueText: value, note: ethiopianTime };
 }
 
 export function DateTimeField({

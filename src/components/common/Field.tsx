@@ -22,18 +22,24 @@ export interface FieldProps {
   error?: string;
 }
 
+export interface PairableFieldProps extends FieldProps {
+  /** Shares the width and the height of a stretching Row with the field beside it. */
+  isPaired?: boolean;
+}
+
 /** Puts a label above a control, and its hint or error below. */
 export function Field({
   label,
   isOptional,
   hint,
   error,
+  isPaired,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: PairableFieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <Stack $gap={6}>
+    <Stack $gap={6} $fill={isPaired}>
       <AppText preset="label">{isOptional ? t('common.optionalLabel', { label }) : label}</AppText>
       {children}
       {error ? (

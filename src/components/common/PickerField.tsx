@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../styles/theme';
 import { AppText } from './AppText';
-import { controlStyle, Field, type FieldProps } from './Field';
+import { controlStyle, Field, type PairableFieldProps } from './Field';
 import type { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Touchable } from './Touchable';
 
-interface PickerFieldProps extends FieldProps {
+interface PickerFieldProps extends PairableFieldProps {
   valueText?: string;
   /** A second, smaller line under the value. */
   note?: string;
@@ -57,6 +57,7 @@ export function PickerField({
 const styles = StyleSheet.create({
   box: {
     ...controlStyle,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: 12,
     paddingVertical: 8,

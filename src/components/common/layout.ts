@@ -12,7 +12,7 @@ export const labeledColumnStyles = StyleSheet.create({
 export const Stack = styled.View<{
   $gap?: number;
   $fill?: boolean;
-  $align?: 'flex-start' | 'center' | 'flex-end';
+  $align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
 }>`
   gap: ${({ $gap = spacing.gap }) => $gap}px;
   align-items: ${({ $align }) => $align ?? 'stretch'};

@@ -9,7 +9,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { createBlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 import { blockedTimeSchema } from '../../utils/scheduleForms';
-import { DateTimeField, FormSheet, FormTextField, Row, Stack, SwitchRow } from '../common';
+import { DateTimeField, FormSheet, FormTextField, Row, SwitchRow } from '../common';
 import { ConflictSheet } from './ConflictSheet';
 import { ScheduleField } from './ScheduleField';
 
@@ -110,25 +110,23 @@ function RangeFields({ form }: { form: BlockedTimeForm }): ReactElement {
         onChange={isAllDay => form.setValue('isAllDay', isAllDay)}
       />
       {(['start', 'end'] as const).map(bound => (
-        <Row key={bound} $gap={8} $align="flex-start">
-          <Stack $fill>
-            <DateTimeField
-              mode="date"
-              label={t(`schedule.blocks.${bound}Date`)}
-              value={values[`${bound}Date`]}
-              minimumDate={bound === 'start' ? getToday() : values.startDate}
-              onChange={date => setDate(`${bound}Date`, date)}
-            />
-          </Stack>
+        <Row key={bound} $gap={8} $align="stretch">
+          <DateTimeField
+            isPaired
+            mode="date"
+            label={t(`schedule.blocks.${bound}Date`)}
+            value={values[`${bound}Date`]}
+            minimumDate={bound === 'start' ? getToday() : values.startDate}
+            onChange={date => setDate(`${bound}Date`, date)}
+          />
           {!values.isAllDay && (
-            <Stack $fill>
-              <DateTimeField
-                mode="time"
-                label={t(`schedule.blocks.${bound}Time`)}
-                value={values[`${bound}Time`]}
-                onChange={time => form.setValue(`${bound}Time`, time, DIRTY)}
-              />
-            </Stack>
+            <DateTimeField
+              isPaired
+              mode="time"
+              label={t(`schedule.blocks.${bound}Time`)}
+              value={values[`${bound}Time`]}
+              onChange={time => form.setValue(`${bound}Time`, time, DIRTY)}
+            />
           )}
         </Row>
       ))}

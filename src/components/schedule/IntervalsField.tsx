@@ -87,16 +87,16 @@ function IntervalFields({ interval, onChange, onRemove }: IntervalFieldsProps): 
   const { t } = useTranslation();
   return (
     <Stack $gap={4}>
-      <Row $gap={8} $align="flex-start">
+      <Row $gap={8} $align="stretch">
         {(['opens', 'closes'] as const).map(bound => (
-          <Stack key={bound} $fill>
-            <DateTimeField
-              mode="time"
-              label={t(`schedule.hours.${bound}`)}
-              value={interval[bound]}
-              onChange={time => onChange({ ...interval, [bound]: time })}
-            />
-          </Stack>
+          <DateTimeField
+            key={bound}
+            isPaired
+            mode="time"
+            label={t(`schedule.hours.${bound}`)}
+            value={interval[bound]}
+            onChange={time => onChange({ ...interval, [bound]: time })}
+          />
         ))}
       </Row>
       {endsNextDay(interval) && <Notice tone="waiting" message={t('schedule.hours.overnight')} />}

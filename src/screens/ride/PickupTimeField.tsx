@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField, Field, Row, SegmentedControl, Stack } from '../../components/common';
+import { DateTimeField, Field, Row, SegmentedControl } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getToday, toInstant, toLocalDate } from '../../utils/calendar';
 
@@ -41,24 +41,22 @@ export function PickupTimeField({
         />
       </Field>
       {value !== undefined && (
-        <Row $align="flex-start" $gap={8}>
-          <Stack $fill>
-            <DateTimeField
-              mode="date"
-              label={t('ride.request.date')}
-              minimumDate={getToday()}
-              value={toLocalDate(value)}
-              onChange={date => onChange(toInstant(date, format24HourTime(value)))}
-            />
-          </Stack>
-          <Stack $fill>
-            <DateTimeField
-              mode="time"
-              label={t('ride.request.time')}
-              value={format24HourTime(value)}
-              onChange={time => onChange(toInstant(toLocalDate(value), time))}
-            />
-          </Stack>
+        <Row $align="stretch" $gap={8}>
+          <DateTimeField
+            isPaired
+            mode="date"
+            label={t('ride.request.date')}
+            minimumDate={getToday()}
+            value={toLocalDate(value)}
+            onChange={date => onChange(toInstant(date, format24HourTime(value)))}
+          />
+          <DateTimeField
+            isPaired
+            mode="time"
+            label={t('ride.request.time')}
+            value={format24HourTime(value)}
+            onChange={time => onChange(toInstant(toLocalDate(value), time))}
+          />
         </Row>
       )}
     </>

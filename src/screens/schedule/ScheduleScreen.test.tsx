@@ -3,11 +3,18 @@ import { buildAppointment } from '../../../dev/fake-api/fixtures/bookings';
 import { buildBlockedTime } from '../../../dev/fake-api/fixtures/schedules';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { fillField, getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  getCurrentRoute,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from '../../../test/renderApp';
 import { addDays, getToday } from '../../utils/calendar';
 
-function renderSchedule(state = {}) {
+function renderSchedule(state = {}, preferences = {}) {
   return renderApp({
+    storedState: { preferences },
     user: buildUser('provider'),
     route: ['ProviderTabs', { screen: 'Schedule' }],
     prepare: api => Object.assign(api.state, state),
@@ -41,6 +48,28 @@ it('shows only the blocked times of the selected day', async () => {
 
   expect(await screen.findByText('Staff meeting')).toBeOnTheScreen();
   expect(screen.queryByText('Holiday')).toBeNull();
+});
+
+describe('on the Ethiopian clock', () => {
+  it("shows an appointment's Ethiopian hour before its 24-hour time", async () => {
+    const booking = buildAppointment({
+      viewer: 'provider',
+      slotStart: getInstantOnDay(0, '10:00'),
+    });
+
+    await renderSchedule({ bookings: [booking] }, { clock: 'ethiopian' });
+
+    expect(await screen.findByRole('button', { name: /Naol/ })).toHaveTextContent(/^4:00\(10:00\)/);
+  });
+
+  it("shows the Ethiopian time as a time field's value", async () => {
+    await renderSchedule({}, { clock: 'ethiopian' });
+
+    await pressButton('Block time');
+    await pressByRole('switch', 'All day');
+
+    expect(screen.getByRole('button', { name: 'From: 6:00 in the afternoon' })).toBeOnTheScreen();
+  });
 });
 
 it('opens the slot editor from the header', async () => {
