@@ -54,7 +54,14 @@ export const accountScenarios: Scenario[] = [
     route: ['RequestReset', { phone: '0911234567' }],
     getForm: t => ({ submitLabel: t('auth.reset.send') }),
   },
-  { name: 'account/reset-confirm', route: ['ConfirmReset', { phone: '0911234567' }] },
+  {
+    name: 'account/reset-confirm',
+    route: ['ConfirmReset', { phone: '0911234567' }],
+    getForm: t => ({
+      submitLabel: t('auth.reset.submit'),
+      values: { [t('auth.code.label')]: '482913', [t('auth.newPassword')]: 'another-password' },
+    }),
+  },
   {
     name: 'account/register',
     route: ['Register'],

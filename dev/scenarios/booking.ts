@@ -162,7 +162,10 @@ export const bookingScenarios: Scenario[] = [
 
   createDetailScenario('accepted', client, accepted, { hasNetworkStates: true }),
   createDetailScenario('requested', client, requested),
-  createDetailScenario('edit-notes', client, requested, { listPresses: t => [t('common.edit')] }),
+  createDetailScenario('edit-notes', client, requested, {
+    listPresses: t => [t('common.edit')],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  }),
   createDetailScenario('cancel', client, accepted, {
     listPresses: t => [t('booking.cancel.booking')],
   }),
@@ -172,6 +175,9 @@ export const bookingScenarios: Scenario[] = [
     allowedActions: ['message', 'request_ride'],
   }),
   createDetailScenario('completed', client, completed),
+  createDetailScenario('remove', client, completed, {
+    listPresses: t => [t('booking.remove.label')],
+  }),
   createDetailScenario('order-rejected', client, rejectedOrder),
   createDetailScenario(
     'order-ready',
@@ -187,6 +193,9 @@ export const bookingScenarios: Scenario[] = [
   ),
   createDetailScenario('ambulance', client, ambulance),
   createDetailScenario('quote', client, buildQuotedTourism()),
+  createDetailScenario('quote-confirm', client, buildQuotedTourism(), {
+    listPresses: t => [t('tourism.quote.confirm')],
+  }),
   createDetailScenario(
     'quote-expired',
     client,
@@ -197,6 +206,12 @@ export const bookingScenarios: Scenario[] = [
   ),
   createDetailScenario('provider-request', doctor, incoming),
   createDetailScenario('provider-visit', doctor, visitToday),
+  createDetailScenario('provider-no-show', doctor, visitToday, {
+    listPresses: t => [t('booking.action.noShow')],
+  }),
+  createDetailScenario('provider-deliver', buildPharmacist(), orderToDeliver, {
+    listPresses: t => [t('booking.action.deliver')],
+  }),
   createDetailScenario('provider-order', buildPharmacist(), orderToDeliver),
   createDetailScenario('provider-quote', buildAgencyOwner(), agencyBookings[1]),
 
@@ -248,6 +263,14 @@ export const bookingScenarios: Scenario[] = [
   createScenario('tourism-request', client, [], {
     route: ['TourismRequest', { providerId: 'agency' }],
     hasNetworkStates: true,
+    getForm: t => ({
+      submitLabel: t('tourism.submit'),
+      values: { [t('tourism.treatment')]: 'Knee replacement', [t('tourism.facility')]: 'Bangkok' },
+      presses: [t('tourism.departure'), t('tourism.return')].flatMap(label => [
+        `${label}: ${t('common.choose')}`,
+        t('common.done'),
+      ]),
+    }),
   }),
   createScenario('tourism-request-invalid', client, [], {
     route: ['TourismRequest', { providerId: 'agency' }],

@@ -1,10 +1,19 @@
+import type { TFunction } from 'i18next';
 import { buildPharmacist, buildUser } from '../fake-api/fixtures/users';
-import type { AppSetup, Scenario } from './types';
+import type { AppSetup, Press, Scenario } from './types';
 
 const user = buildUser('client');
 const account: AppSetup = { user, route: ['Account'] };
 const family: AppSetup = { user, route: ['FamilyMembers'] };
 const addresses: AppSetup = { user, route: ['Addresses'] };
+
+function listEmailPresses(t: TFunction): Press[] {
+  return [
+    t('auth.email'),
+    { label: t('profile.account.newEmail'), text: 'hana.tesfaye@example.com' },
+    { label: t('profile.account.currentPassword'), text: 'sample-password' },
+  ];
+}
 
 export const profileScenarios: Scenario[] = [
   { name: 'profile/client', user, route: ['ClientTabs', { screen: 'Profile' }] },
@@ -25,8 +34,28 @@ export const profileScenarios: Scenario[] = [
     listPresses: t => [t('profile.signOut.action')],
   },
   { name: 'profile/account', ...account },
-  { name: 'profile/account-name', ...account, listPresses: t => [t('auth.fullName')] },
-  { name: 'profile/account-email', ...account, listPresses: t => [t('auth.email')] },
+  {
+    name: 'profile/account-name',
+    ...account,
+    listPresses: t => [t('auth.fullName')],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  },
+  {
+    name: 'profile/account-email',
+    ...account,
+    listPresses: listEmailPresses,
+    getForm: t => ({ submitLabel: t('auth.reset.send') }),
+  },
+  {
+    name: 'profile/account-email-code',
+    ...account,
+    listPresses: t => [...listEmailPresses(t), t('auth.reset.send')],
+  },
+  {
+    name: 'profile/account-email-discard',
+    ...account,
+    listPresses: t => [...listEmailPresses(t), t('common.close')],
+  },
   {
     name: 'profile/account-password',
     ...account,
@@ -54,6 +83,11 @@ export const profileScenarios: Scenario[] = [
     listPresses: t => [t('profile.family.add'), t('common.save')],
   },
   {
+    name: 'profile/family-months',
+    ...family,
+    listPresses: t => [t('profile.family.add'), t('common.choose')],
+  },
+  {
     name: 'profile/family-delete',
     ...family,
     listPresses: t => [`${t('common.delete')}: Naol Tesfaye`],
@@ -68,6 +102,23 @@ export const profileScenarios: Scenario[] = [
   },
   { name: 'profile/privacy', user, route: ['Privacy'] },
   { name: 'profile/delete-account', user, route: ['DeleteAccount'] },
+  {
+    name: 'profile/delete-account-confirm',
+    user,
+    route: ['DeleteAccount'],
+    listPresses: t => [
+      { label: t('profile.account.currentPassword'), text: 'sample-password' },
+      t('profile.deletion.submit'),
+    ],
+  },
+  {
+    name: 'profile/crash',
+    ...family,
+    prepare(api) {
+      api.routes['GET /me/family-members'] = () => ({ items: [null], nextCursor: null });
+    },
+    expectedError: /TypeError.*null/,
+  },
   {
     name: 'profile/suspended',
     user: buildUser('provider', { status: 'suspended', statusReason: 'Overcharging' }),

@@ -62,12 +62,19 @@ export const reviewScenarios: Scenario[] = [
     route: ['MyReviews'],
     prepare: api => (api.state.reviews = []),
   },
+  {
+    name: 'review/report-provider',
+    user,
+    route: ['ProviderDetail', { providerId: 'doctor' }],
+    listPresses: t => [t('search.detail.report')],
+  },
   { name: 'review/reports', user, route: ['MyReports'], hasNetworkStates: true },
   {
     name: 'review/reports-edit',
     user,
     route: ['MyReports'],
     listPresses: t => [`${t('common.edit')}: Abay Pharmacy`],
+    getForm: t => ({ submitLabel: t('review.report.send') }),
   },
   {
     name: 'review/reports-empty',

@@ -116,6 +116,11 @@ export const rideScenarios: Scenario[] = [
   },
   { name: 'ride/ambulance-searching', ...createRideSetup(buildAmbulanceRequest()) },
   {
+    name: 'ride/ambulance-cancel',
+    ...createRideSetup(buildAmbulanceRequest()),
+    listPresses: t => [t('ride.cancel.request')],
+  },
+  {
     name: 'ride/ambulance-failed',
     ...createRideSetup(failedAmbulance),
     getForm: t => ({ submitLabel: t('common.retry') }),
@@ -138,6 +143,11 @@ export const rideScenarios: Scenario[] = [
     ...createRideSetup(buildOrder({ state: 'completed', ride: buildRide({ state: 'delivered' }) })),
   },
   { name: 'ride/delivery-failed', ...createRideSetup(failedDelivery) },
+  {
+    name: 'ride/delivery-to-pickup',
+    ...createRideSetup(failedDelivery),
+    listPresses: t => [t('ride.switchToPickup.action')],
+  },
   { name: 'ride/delivery-by-seller', ...createRideSetup(sellerDelivery) },
   { name: 'ride/operator-request-failed', ...failedOperatorRequestSetup },
   { name: 'ride/request', ...rideForm, hasNetworkStates: true },

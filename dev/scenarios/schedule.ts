@@ -73,11 +73,17 @@ export const scheduleScenarios: Scenario[] = [
     prepare: clearHours,
     listPresses: t => [t('schedule.hours.set')],
   },
-  { name: 'schedule/slot-length', ...editor, listPresses: t => [t('schedule.slotLength.title')] },
+  {
+    name: 'schedule/slot-length',
+    ...editor,
+    listPresses: t => [t('schedule.slotLength.title')],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  },
   {
     name: 'schedule/block-time',
     ...editor,
     listPresses: t => [t('schedule.blocks.add'), t('schedule.blocks.allDay')],
+    getForm: t => ({ submitLabel: t('schedule.blocks.submit') }),
   },
   {
     name: 'schedule/conflicts',

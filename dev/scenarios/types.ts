@@ -17,14 +17,23 @@ export interface AppSetup extends DeviceSetup {
   prepare?(api: FakeApi): void;
 }
 
+/** A label or text to press, or a field's label with the text to type into it. */
+export type Press = string | { label: string; text: string };
+
 /** One screen in one state. Screenshots, the axe run and the render test all use the same list. */
 export interface Scenario extends AppSetup {
   /** `<area>/<screen>[-<state>]` */
   name: string;
-  /** Returns the labels or texts to press in order, to reach a sheet or a later step. */
-  listPresses?(t: TFunction): string[];
+  /** Returns the presses that reach a sheet or a later step, in order. */
+  listPresses?(t: TFunction): Press[];
+  /** The only error that the scenario may log. */
+  expectedError?: RegExp;
   /** Also captures the screen while loading, after an error and offline. */
   hasNetworkStates?: boolean;
-  /** Also captures the form while it submits and after a failure. `values` is typed first, by field label. */
-  getForm?(t: TFunction): { submitLabel: string; values?: Record<string, string> };
+  /** Also captures the form while it submits and after a failure. `values`, by field label, and `presses` fill it. */
+  getForm?(t: TFunction): {
+    submitLabel: string;
+    values?: Record<string, string>;
+    presses?: Press[];
+  };
 }

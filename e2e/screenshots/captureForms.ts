@@ -3,17 +3,25 @@ import type { NetworkMode } from '../../dev/fake-api/FakeApi';
 import { scenarios } from '../../dev/scenarios';
 import type { Scenario } from '../../dev/scenarios/types';
 import { i18n } from '../../src/translations';
-import { openScenario, saveScreenshot, test, waitForLayout } from './scenarioPage';
+import {
+  fillField,
+  openScenario,
+  performPresses,
+  saveScreenshot,
+  test,
+  waitForLayout,
+} from './scenarioPage';
 
 const t = i18n.getFixedT('en');
 
 /** Opens the scenario's form, types its values and returns its submit button. */
 async function fillForm(page: Page, scenario: Scenario) {
-  const { submitLabel, values = {} } = scenario.getForm(t);
+  const { submitLabel, values = {}, presses } = scenario.getForm(t);
   await openScenario(page, scenario);
   for (const [label, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name: label }).last().fill(value);
+    await fillField(page, label, value);
   }
+  await performPresses(page, presses);
   return page.getByRole('button', { name: submitLabel, exact: true }).last();
 }
 

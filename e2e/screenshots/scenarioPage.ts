@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import type { Scenario } from '../../dev/scenarios/types';
+import type { Press, Scenario } from '../../dev/scenarios/types';
 import { i18n } from '../../src/translations';
 
 /** Time for a sheet to measure its content and settle. */
@@ -30,6 +30,18 @@ async function pressByLabelOrText(page: Page, label: string) {
   await ((await labelMatches.count()) > 0 ? labelMatches : textMatches).last().click();
 }
 
+export function fillField(page: Page, label: string, text: string) {
+  return page.getByRole('textbox', { name: label }).last().fill(text);
+}
+
+export async function performPresses(page: Page, presses: Press[] = []) {
+  for (const press of presses) {
+    await (typeof press === 'string'
+      ? pressByLabelOrText(page, press)
+      : fillField(page, press.label, press.text));
+  }
+}
+
 export async function openScenario(
   page: Page,
   scenario: Scenario,
@@ -42,9 +54,7 @@ export async function openScenario(
   await page.locator('body[data-ready]').waitFor();
   if (network === 'online') {
     const t = i18n.getFixedT(language);
-    for (const label of scenario.listPresses?.(t) ?? []) {
-      await pressByLabelOrText(page, label);
-    }
+    await performPresses(page, scenario.listPresses?.(t));
     await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
   }
   await waitForLayout(page);
