@@ -34,7 +34,7 @@ CREATE INDEX item_names_words ON item_names USING gin (array_to_tsvector(array_r
     WITH (gin_pending_list_limit = 64);
 CREATE INDEX item_names_generic_name ON item_names (normalized_generic_name);
 
--- Each item has a copy of its seller's category and place, so that an index alone finds the offers in an area.
+-- Each item has a copy of its seller's category, city and location, so that an index alone finds the offers in an area.
 -- The two triggers cannot race, because an insert holds the lock of the provider's row (LockCatalog).
 ALTER TABLE catalog_items
     ADD COLUMN seller_category category NOT NULL,

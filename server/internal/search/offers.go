@@ -5,7 +5,8 @@ import "github.com/samber/lo"
 // An offer is an item that is in stock. Its offerColumns come from an index alone.
 const (
 	offerColumns = "i.id, i.provider_id, i.price"
-	inStockSQL   = "i.active AND i.kind <> 'service' AND (i.stock IS NULL OR i.stock > 0)"
+	// inStockSQL must equal the predicate of the partial indexes on catalog_items.
+	inStockSQL = "i.active AND i.kind <> 'service' AND (i.stock IS NULL OR i.stock > 0)"
 	// hasNameSQL looks each offer up in a hash table of the names.
 	hasNameSQL = "coalesce(i.name_id IN (SELECT unnest(@name_ids::bigint[])), false)"
 	// offerDistanceSQL equals the distanceSQL of the offer's seller.
@@ -17,11 +18,11 @@ func (q stockQuery) selectOffers(fromOffersSQL string) string {
 	return "SELECT " + offerColumns + ", " + lo.Ternary(q.filter.hasOrigin(), offerDistanceSQL, "0::float8") + " AS distance" + fromOffersSQL
 }
 
-// formatFromLocalOffers returns the FROM and WHERE clauses for all offers of the names in the city or the radius.
-func (q stockQuery) formatFromLocalOffers() string {
-	return q.formatFromOffersWithin("@radius")
+func (q stockQuery) selectLocalOffers() string {
+	return q.selectOffers(q.formatFromOffersWithin("@radius"))
 }
 
+// formatFromOffersWithin returns the FROM and WHERE clauses for all offers of the names in the city or the radius.
 func (q stockQuery) formatFromOffersWithin(radiusSQL string) string {
 	where := q.buildAreaConditions(radiusSQL).
 		addPredicate("i.name_id = ANY (@name_ids::bigint[]) AND i.seller_category = @category AND "+inStockSQL, nil)

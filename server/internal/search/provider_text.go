@@ -45,7 +45,7 @@ func (m textMatch) formatQuery() string {
 }
 
 // completeWords matches each of words by prefix. It lists the completions where they are few,
-// because the nearest-neighbour index can only reject a row by a whole word.
+// because GIN reads every match of a prefix, but can skip through those of a whole word.
 func (s *Service) completeWords(ctx context.Context, words []string) (textMatch, error) {
 	rows, err := s.DB.ListSearchCompletions(ctx, db.ListSearchCompletionsParams{
 		Words: words, MaxCharacter: string(unicode.MaxRune), WordLimit: maxCompletionCount + 1,

@@ -71,8 +71,11 @@ func (s *Service) queryStock(ctx context.Context, query stockQuery) ([]stockRow,
 	var pageRows []stockRow
 	for _, buildStatement := range builders {
 		rows, err := queryRows[stockRow](ctx, s.DB, buildStatement(query), query.buildArgs(), query.page.RowLimit()-len(pageRows))
-		if pageRows = append(pageRows, rows...); err != nil || len(pageRows) == query.page.RowLimit() {
-			return pageRows, err
+		if err != nil {
+			return nil, err
+		}
+		if pageRows = append(pageRows, rows...); len(pageRows) == query.page.RowLimit() {
+			break
 		}
 		if lastRow, hasRows := lo.Last(pageRows); hasRows {
 			query.page.After = new(lastRow.getKey())
@@ -81,8 +84,7 @@ func (s *Service) queryStock(ctx context.Context, query stockQuery) ([]stockRow,
 	return pageRows, nil
 }
 
-// selectStatementBuilders returns the statements to run in turn until the page is full. The last can reach every result;
-// one before it reads only the closest or the cheapest offers.
+// selectStatementBuilders returns the statements to run in turn until the page is full. The last can reach every result.
 func (s *Service) selectStatementBuilders(ctx context.Context, query stockQuery) ([]statementBuilder, error) {
 	isByPrice := query.sort == api.DrugSortCheapest
 	isByDistance := !isByPrice && query.filter.hasOrigin()
@@ -90,7 +92,7 @@ func (s *Service) selectStatementBuilders(ctx context.Context, query stockQuery)
 	// Sorting by price or distance needs only an index, so it is fast enough for a few names however common they are.
 	isCommon := false
 	if len(query.nameIDs) >= broadTextNameCount || (!isByPrice && !isByDistance) {
-		offerCount, err := countRows(ctx, s.DB, query.formatFromLocalOffers(), query.buildArgs(), commonOfferCount)
+		offerCount, err := countRows(ctx, s.DB, query.formatFromOffersWithin("@radius"), query.buildArgs(), commonOfferCount)
 		if err != nil || offerCount == 0 {
 			return nil, err
 		}
@@ -98,17 +100,17 @@ func (s *Service) selectStatementBuilders(ctx context.Context, query stockQuery)
 	}
 	switch {
 	case isByPrice && isCommon:
-		return []statementBuilder{stockQuery.scanCheapOffers, stockQuery.sortOffersByPrice}, nil
+		return []statementBuilder{stockQuery.buildPartialPriceScan, stockQuery.buildPriceSort}, nil
 	case isByPrice:
-		return []statementBuilder{stockQuery.sortCheapOffersByPrice, stockQuery.sortOffersByPrice}, nil
+		return []statementBuilder{stockQuery.buildPartialPriceSort, stockQuery.buildPriceSort}, nil
 	case isByDistance && isCommon:
-		return []statementBuilder{stockQuery.scanSellersByDistance}, nil
+		return []statementBuilder{stockQuery.buildDistanceScan}, nil
 	case isByDistance:
-		return []statementBuilder{stockQuery.sortNearbyOffersByDistance, stockQuery.sortOffersByDistance}, nil
+		return []statementBuilder{stockQuery.buildPartialDistanceSort, stockQuery.buildDistanceSort}, nil
 	case isCommon:
-		return []statementBuilder{stockQuery.scanSellersByName}, nil
+		return []statementBuilder{stockQuery.buildSellerNameScan}, nil
 	default:
-		return []statementBuilder{stockQuery.sortOffersBySellerName}, nil
+		return []statementBuilder{stockQuery.buildSellerNameSort}, nil
 	}
 }
 

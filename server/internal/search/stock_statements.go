@@ -1,56 +1,64 @@
 package search
 
+// Every statement here has three layers: the offers i, from an index alone; their sellers p, which the filter and the
+// cursor reduce to one page; and the whole items of that page. The statements differ in the first layer:
+//   - A sort reads all offers of the names in the area. It suits few offers.
+//   - A scan follows an index in result order and skips the offers of other names. It suits many offers.
+//   - A partial sort or scan reads only the closest or the cheapest offers, so it may not fill the page.
+
 const (
 	sellerColumns = "p.name AS seller_name, p.city, p.lat, p.lng, p.home_service"
 	// nearbyRadiusSQL reaches 2 km beyond the cursor, which in a large city holds a page of a common drug.
 	nearbyRadiusSQL = "least(@radius::float8, @distance::float8 + 2000)"
 	// priceOrderSQL puts the closest first among equal prices.
 	priceOrderSQL = " ORDER BY price, distance, id"
+	// partialSortLimitSQL lets PostgreSQL use a top-N heapsort.
+	partialSortLimitSQL = " LIMIT 200"
+	// partialScanLimitSQL ends the scan for names that are never cheap. Without the ties it could skip a result.
+	partialScanLimitSQL = " FETCH FIRST 30000 ROWS WITH TIES"
 )
 
-func (q stockQuery) sortNearbyOffersByDistance() string {
-	return q.sortOffersWithin(nearbyRadiusSQL)
+func (q stockQuery) buildPartialDistanceSort() string {
+	return q.buildDistanceSortWithin(nearbyRadiusSQL)
 }
 
-func (q stockQuery) sortOffersByDistance() string {
-	return q.sortOffersWithin("@radius")
+func (q stockQuery) buildDistanceSort() string {
+	return q.buildDistanceSortWithin("@radius")
 }
 
-func (q stockQuery) scanSellersByDistance() string {
-	return q.selectByDistance(distanceSQL, joinOffersToSellers())
+func (q stockQuery) buildDistanceScan() string {
+	return q.selectPageByDistance(distanceSQL, joinOffersToSellers())
 }
 
-func (q stockQuery) sortOffersBySellerName() string {
-	return q.selectBySellerName(joinSellersToOffers(q.selectOffers(q.formatFromLocalOffers())))
+func (q stockQuery) buildSellerNameSort() string {
+	return q.selectPageBySellerName(joinSellersToOffers(q.selectLocalOffers()))
 }
 
-func (q stockQuery) scanSellersByName() string {
-	return q.selectBySellerName(joinOffersToSellers())
+func (q stockQuery) buildSellerNameScan() string {
+	return q.selectPageBySellerName(joinOffersToSellers())
 }
 
-// sortCheapOffersByPrice keeps only the first offers, which spares a full sort.
-func (q stockQuery) sortCheapOffersByPrice() string {
-	return q.selectByPrice("SELECT * FROM " + isolateSubquery(q.selectOffers(q.formatFromLocalOffers())) + " i" + priceOrderSQL + " LIMIT 200")
+func (q stockQuery) buildPartialPriceSort() string {
+	return q.selectPageByPrice("SELECT * FROM " + isolateSubquery(q.selectLocalOffers()) + " i" + priceOrderSQL + partialSortLimitSQL)
 }
 
-func (q stockQuery) sortOffersByPrice() string {
-	return q.selectByPrice(q.selectOffers(q.formatFromLocalOffers()) + priceOrderSQL)
+func (q stockQuery) buildPriceSort() string {
+	return q.selectPageByPrice(q.selectLocalOffers() + priceOrderSQL)
 }
 
-// scanCheapOffers reads the offers of all names in order of price. The limit ends the scan for names that are never cheap.
-func (q stockQuery) scanCheapOffers() string {
+func (q stockQuery) buildPartialPriceScan() string {
 	cheapOffersSQL := "SELECT " + offerColumns + ", name_id, seller_location, seller_city_key FROM catalog_items i" +
-		" WHERE i.seller_category = @category AND " + inStockSQL + " ORDER BY price FETCH FIRST 30000 ROWS WITH TIES"
+		" WHERE i.seller_category = @category AND " + inStockSQL + " ORDER BY price" + partialScanLimitSQL
 	where := q.buildAreaConditions("@radius").addPredicate(hasNameSQL, nil)
-	return q.selectByPrice(q.selectOffers(" FROM ("+cheapOffersSQL+") AS i"+where.formatWhere()) + priceOrderSQL)
+	return q.selectPageByPrice(q.selectOffers(" FROM ("+cheapOffersSQL+") AS i"+where.formatWhere()) + priceOrderSQL)
 }
 
-func (q stockQuery) sortOffersWithin(radiusSQL string) string {
+func (q stockQuery) buildDistanceSortWithin(radiusSQL string) string {
 	offersSQL := q.selectOffers(q.formatFromOffersWithin(radiusSQL)) + " ORDER BY distance"
-	return q.selectByDistance("i.distance", joinSellersToOffers(offersSQL))
+	return q.selectPageByDistance("i.distance", joinSellersToOffers(offersSQL))
 }
 
-func (q stockQuery) selectByDistance(distance, tables string) string {
+func (q stockQuery) selectPageByDistance(distance, tables string) string {
 	where := q.buildPageConditions("("+distance+", i.provider_id, i.price, i.id) > (@distance, @provider_id, @price, @id)").
 		addPredicate(boundingBoxSQL, nil)
 	const tieBreakers = "provider_id, price, id"
@@ -58,13 +66,13 @@ func (q stockQuery) selectByDistance(distance, tables string) string {
 	return addItemColumns(pageSQL, "distance") + " ORDER BY distance, " + tieBreakers
 }
 
-func (q stockQuery) selectBySellerName(tables string) string {
+func (q stockQuery) selectPageBySellerName(tables string) string {
 	where := q.buildPageConditions("(p.sort_name, p.id, i.price, i.id) > (@sort_name, @provider_id, @price, @id)")
 	pageSQL := selectWithSellers("p.sort_name", tables, where) + " ORDER BY p.sort_name, p.id" + firstPageSQL
 	return addItemColumns(pageSQL, "sort_name") + " ORDER BY sort_name, provider_id, price, id LIMIT @row_limit::integer"
 }
 
-func (q stockQuery) selectByPrice(orderedOffersSQL string) string {
+func (q stockQuery) selectPageByPrice(orderedOffersSQL string) string {
 	where := q.buildPageConditions("(i.price, i.distance, i.id) > (@price, @distance, @id)")
 	pageSQL := selectWithSellers("i.distance", joinSellersToOffers(orderedOffersSQL), where) + priceOrderSQL + " LIMIT @row_limit::integer"
 	return addItemColumns(pageSQL, "distance") + priceOrderSQL
