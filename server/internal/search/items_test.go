@@ -2,6 +2,7 @@ package search_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/samber/lo"
@@ -42,6 +43,7 @@ func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {
 		"amox 125mg":      {"Amoxicillin 125 mg/5 ml syrup"},
 		"heparin 5000":    {"Heparin 5,000 IU"},
 		"dextrose 5%":     {"Dextrose 5%"},
+		"0.5":             {"Dexamethasone 0.5mg"},
 		"heparin 500":     {},
 		"amox 5mg":        {},
 		"dexamethasone 5": {},
@@ -49,6 +51,23 @@ func TestSearchDrugs_MatchesWordsByPrefixAndNumbersWhole(t *testing.T) {
 	} {
 		assert.ElementsMatch(t, expected, listItemNames(server, formatTextQuery(text)), text)
 	}
+}
+
+func TestSearchDrugs_MatchesAnEthiopicName(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createPharmacyWithDrugs(server, "ፓራሲታሞል 500", "አስፕሪን 500")
+
+	assert.Equal(t, []string{"ፓራሲታሞል 500"}, listItemNames(server, formatTextQuery("ፓራሲ 500")))
+}
+
+func TestSearchDrugs_MatchesANameThatNormalizesToAnOverlongWord(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	name := strings.Repeat("㌖", 300) // Each decomposes into six letters.
+	createPharmacyWithDrugs(server, name)
+
+	assert.Equal(t, []string{name}, listItemNames(server, formatTextQuery("㌖")))
 }
 
 func TestSearchDrugs_TreatsWildcardsAsText(t *testing.T) {
@@ -111,12 +130,14 @@ func checkInsulinSearches(t *testing.T, server *apitest.Server) {
 
 	for query, expected := range map[string][]string{
 		origin:                                 {"Tana", "Tana", "Abay", "Entoto"},
+		origin + "&radiusKm=25":                {"Tana", "Tana", "Abay", "Entoto", "Rift"},
 		origin + "&sort=cheapest":              {"Entoto", "Tana", "Abay", "Tana"},
 		origin + "&sort=cheapest&radiusKm=25":  {"Entoto", "Tana", "Rift", "Abay", "Tana"},
 		origin + "&openNow=true":               {"Abay"},
 		origin + "&openNow=true&sort=cheapest": {"Abay"},
 		origin + "&homeService=true":           {"Entoto"},
 		origin + "&category=pharma_wholesaler": {"Wholesale"},
+		"category=pharmacy":                    {"Abay", "Entoto", "Rift", "Tana", "Tana"},
 		"city=Finfinnee":                       {"Abay", "Entoto", "Tana", "Tana"},
 		"city=Finfinnee&sort=cheapest":         {"Entoto", "Tana", "Abay", "Tana"},
 	} {
@@ -181,4 +202,16 @@ func TestSearchDrugs_FindsTheCheapestOfACommonDrugThatCostsMoreThanMostItems(t *
 	page := searchDrugs(server, "q=insulin&sort=cheapest")
 
 	assert.Equal(t, expected.ID, page.Items[0].Item.ID)
+}
+
+func TestSearchDrugs_ListsEachOfferOnceBeyondThe200Cheapest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	addStrengths(server, server.CreateProvider(api.CategoryPharmacy).CreateItem(buildDrug("Insulin", "", 100)), 1)
+
+	results := listDrugResults(server, formatTextQuery("insulin")+"&sort=cheapest&limit=70")
+
+	itemIDs := lo.Map(results, func(result api.DrugResult, _ int) api.ID { return result.Item.ID })
+	assert.Len(t, itemIDs, 301)
+	assert.Empty(t, lo.FindDuplicates(itemIDs))
 }
