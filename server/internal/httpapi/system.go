@@ -1,11 +1,14 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 	"net/http"
+	"strconv"
 	"time"
 
 	"wanza.et/server/api"
+	"wanza.et/server/internal/apperror"
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/realtime"
 )
@@ -37,7 +40,12 @@ func (h *Handler) acceptWebSocket(writer http.ResponseWriter, request *http.Requ
 		writeError(writer, request, err)
 		return
 	}
-	h.Events.Accept(writer, request, principal.UserID, principal.SessionID)
+	lookbackSeconds, err := strconv.ParseUint(cmp.Or(request.URL.Query().Get("lookbackSeconds"), "0"), 10, 16)
+	if err != nil {
+		writeError(writer, request, apperror.Invalid("invalid_request", "lookbackSeconds", "lookbackSeconds must be an integer from 0 to 65535"))
+		return
+	}
+	h.Events.Accept(writer, request, principal.UserID, principal.SessionID, time.Duration(uint16(lookbackSeconds))*time.Second)
 	// A revocation between the first check and Accept found no socket to close.
 	if _, err := h.authorizeWebSocket(request); err != nil {
 		h.Events.DisconnectSession(principal.UserID, principal.SessionID)

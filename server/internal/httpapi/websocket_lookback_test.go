@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -37,4 +38,13 @@ func TestWebSocket_RequestsNoRefetchAfterAnotherUsersEvent(t *testing.T) {
 	publishAccountUpdate(server, user.UserID)
 
 	assert.Equal(t, api.EventTypeAccountUpdated, socket.ReadEventType())
+}
+
+func TestWebSocket_RefusesALookbackThatIsNoInteger(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser(api.RoleClient)
+
+	response := user.WithHeader("Sec-WebSocket-Protocol", "wanza, "+user.IssueAccessToken()).Get("/ws?lookbackSeconds=NaN")
+
+	response.RequireError(http.StatusBadRequest, "invalid_request")
 }

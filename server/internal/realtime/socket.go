@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"net/http"
-	"strconv"
 	"sync"
 	"time"
 
@@ -46,17 +45,11 @@ func ReadAccessToken(request *http.Request) string {
 	return ""
 }
 
-// readLookback returns the lookbackSeconds parameter of a handshake, or 0 when it is not a number.
-func readLookback(request *http.Request) time.Duration {
-	seconds, _ := strconv.ParseUint(request.URL.Query().Get("lookbackSeconds"), 10, 16)
-	return time.Duration(uint16(seconds)) * time.Second
-}
-
 // Accept upgrades an authenticated request and serves the socket in the background.
-func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, userID, sessionID uuid.UUID) {
+func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, userID, sessionID uuid.UUID, lookback time.Duration) {
 	accepted := &socket{sessionID: sessionID, frames: make(chan []byte, sendBufferFrames), closed: make(chan struct{})}
 	// The socket joins before the handshake ends, so no event falls between it and the client's refetch.
-	h.addSocket(userID, accepted, readLookback(request))
+	h.addSocket(userID, accepted, lookback)
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		h.removeSocket(userID, accepted) // Upgrade has written the error response.
