@@ -17,7 +17,8 @@ import (
 
 const accessTokenLifetime = 15 * time.Minute
 
-var errUnauthenticated = apperror.New(apperror.KindUnauthenticated, "unauthenticated",
+// ErrUnauthenticated answers a caller that has no session.
+var ErrUnauthenticated = apperror.New(apperror.KindUnauthenticated, "unauthenticated",
 	"the access token is missing, invalid, expired or revoked")
 
 // Authenticator issues and checks access tokens.
@@ -41,11 +42,11 @@ func (a *Authenticator) IssueAccessToken(userID, sessionID uuid.UUID) (string, e
 func (a *Authenticator) Authenticate(ctx context.Context, accessToken string) (Principal, error) {
 	sessionID, err := a.parseSessionID(accessToken)
 	if err != nil {
-		return Principal{}, errUnauthenticated
+		return Principal{}, ErrUnauthenticated
 	}
 	row, err := a.DB.GetPrincipal(ctx, sessionID)
 	if postgres.IsNoRows(err) {
-		return Principal{}, errUnauthenticated
+		return Principal{}, ErrUnauthenticated
 	}
 	if err != nil {
 		return Principal{}, fmt.Errorf("get principal: %w", err)

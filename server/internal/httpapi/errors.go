@@ -8,6 +8,7 @@ import (
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/postgres"
 )
 
@@ -28,6 +29,9 @@ var statusByKind = map[apperror.Kind]int{
 
 // writeError is the only mapping from errors to responses. It logs and hides any error that is not an apperror.
 func writeError(writer http.ResponseWriter, request *http.Request, err error) {
+	if postgres.ViolatesConstraint(err, "user_not_deleted") {
+		err = auth.ErrUnauthenticated
+	}
 	status := http.StatusInternalServerError
 	body := api.Error{Code: "internal", Message: "internal server error"}
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {

@@ -10,6 +10,7 @@ import (
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apperror"
+	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/idempotency"
 	"wanza.et/server/internal/notification"
@@ -49,6 +50,10 @@ func (s *Service) createMessage(ctx context.Context, tx *postgres.Tx, conversati
 	text, attachmentURLs := textinput.TrimOrEmpty(input.Text), lo.FromPtr(input.AttachmentUrls)
 	if text == "" && len(attachmentURLs) == 0 {
 		return db.Message{}, apperror.Invalid("required", "text", "text or attachmentUrls is required")
+	}
+	// A deletion or suspension can commit while the request waits for the booking's lock.
+	if !conversation.caller.isActive {
+		return db.Message{}, auth.ErrUnauthenticated
 	}
 	if !conversation.peer.isActive {
 		return db.Message{}, apperror.Conflict("recipient_unavailable", "the booking has no %s to receive the message", conversation.peer.party)

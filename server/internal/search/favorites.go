@@ -35,15 +35,21 @@ func (s *Service) AddFavorite(ctx context.Context, userID, providerID uuid.UUID)
 	if _, err := s.DB.GetSearchVerifiedProvider(ctx, providerID); err != nil {
 		return postgres.MapNotFound(err, "provider")
 	}
-	favoriteCount, err := s.DB.CountOtherFavorites(ctx, db.CountOtherFavoritesParams{UserID: userID, ProviderID: providerID})
-	if err != nil {
-		return err
-	}
-	if favoriteCount >= maxFavoriteCount {
-		return apperror.Conflict("too_many_favorites", "a user can have at most %d favorites", maxFavoriteCount).
-			WithDetail("limit", maxFavoriteCount)
-	}
-	return s.DB.InsertFavorite(ctx, db.InsertFavoriteParams{UserID: userID, ProviderID: providerID, CreatedAt: s.Clock.Now()})
+	return s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
+		// The lock holds the limit under concurrent requests.
+		if _, err := tx.LockAccountRow(ctx, userID); err != nil {
+			return err
+		}
+		favoriteCount, err := tx.CountOtherFavorites(ctx, db.CountOtherFavoritesParams{UserID: userID, ProviderID: providerID})
+		if err != nil {
+			return err
+		}
+		if favoriteCount >= maxFavoriteCount {
+			return apperror.Conflict("too_many_favorites", "a user can have at most %d favorites", maxFavoriteCount).
+				WithDetail("limit", maxFavoriteCount)
+		}
+		return tx.InsertFavorite(ctx, db.InsertFavoriteParams{UserID: userID, ProviderID: providerID, CreatedAt: s.Clock.Now()})
+	})
 }
 
 // RemoveFavorite succeeds also when the provider is not a favorite.
