@@ -9,9 +9,11 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apitest"
+	"wanza.et/server/internal/apperror"
 )
 
 const catalogPath = "/me/provider/catalog"
@@ -32,6 +34,18 @@ func formatPublicPath(provider *apitest.Provider) string {
 
 func listNames(response *apitest.Response) []string {
 	return lo.Map(apitest.Decode[api.CatalogItemPage](response).Items, func(item api.CatalogItem, _ int) string { return item.Name })
+}
+
+func TestCreateItem_RefusesACallerWhoWasDeletedAfterAuthentication(t *testing.T) {
+	t.Parallel()
+	server, pharmacy := createPharmacy(t)
+	caller, err := server.App.Services.Authenticator.Authenticate(t.Context(), pharmacy.IssueAccessToken())
+	require.NoError(t, err)
+	pharmacy.Post("/me/deletion", api.AccountDeletion{Password: apitest.Password}).RequireStatus(http.StatusNoContent)
+
+	_, err = server.App.Services.Catalog.CreateItem(t.Context(), caller, api.CatalogItemInput{Name: "Gauze", Kind: api.ItemKindProduct}, nil)
+
+	assert.Equal(t, apperror.NotFound("provider"), err)
 }
 
 func TestCreateItem_RetryCreatesOneItem(t *testing.T) {

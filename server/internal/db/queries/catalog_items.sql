@@ -1,6 +1,7 @@
 -- name: LockCatalog :one
 -- Serializes every write to a provider's items. Row locks on the items alone deadlock between orders.
-SELECT category FROM providers WHERE id = @provider_id FOR NO KEY UPDATE;
+-- The status refuses a write that was authorized before its provider's suspension or deletion.
+SELECT category FROM providers WHERE id = @provider_id AND status <> 'suspended' FOR NO KEY UPDATE;
 
 -- name: IsCatalogPublic :one
 SELECT EXISTS (SELECT FROM providers WHERE id = @provider_id AND status = 'verified');
