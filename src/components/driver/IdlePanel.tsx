@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useListJobs } from '../../services/api';
+import { hasErrorCode, useListJobs } from '../../services/api';
 import {
   AppText,
   Band,
@@ -24,6 +24,7 @@ const tiles = {
   offline: { icon: Power, tone: 'neutral' },
   online: { icon: Radar, tone: 'primary' },
   unreachable: { icon: WifiOff, tone: 'failed' },
+  disconnected: { icon: WifiOff, tone: 'neutral' },
 } as const;
 
 interface IdlePanelProps {
@@ -35,17 +36,26 @@ interface IdlePanelProps {
 export function IdlePanel({ onlineSwitch, notices }: IdlePanelProps): ReactElement {
   const { t } = useTranslation();
   const { query: presenceQuery, status } = usePresence();
-  const queries = [presenceQuery, useActiveJob().query];
+  const { query: jobQuery } = useActiveJob();
+  const queries = [presenceQuery, jobQuery];
   const isLoading = useIsJobChanging() || queries.some(query => !query.data);
   const failedQuery = queries.find(query => query.isError);
+  const refetchQueries = (): void => queries.forEach(query => query.refetch());
+  if (hasErrorCode(jobQuery.error, 'no_connection')) {
+    return (
+      <MapPanel
+        footer={<Button variant="outline" label={t('common.retry')} onPress={refetchQueries} />}
+      >
+        <StatusRow status="disconnected" />
+        <LastFare />
+      </MapPanel>
+    );
+  }
   if (failedQuery || isLoading) {
     return (
       <MapPanel>
         {failedQuery ? (
-          <ErrorState
-            error={failedQuery.error}
-            onRetry={() => queries.forEach(query => query.refetch())}
-          />
+          <ErrorState error={failedQuery.error} onRetry={refetchQueries} />
         ) : (
           <CardSkeleton cardCount={1} />
         )}
@@ -61,16 +71,23 @@ export function IdlePanel({ onlineSwitch, notices }: IdlePanelProps): ReactEleme
   );
   return (
     <MapPanel footer={status === 'offline' && goOnlineButton}>
-      <Row>
-        <IconTile size={48} {...tiles[status]} />
-        <TitleBlock
-          title={t(`driver.idle.${status}.title`)}
-          subtitle={t(`driver.idle.${status}.message`)}
-        />
-      </Row>
+      <StatusRow status={status} />
       {notices}
       <LastFare />
     </MapPanel>
+  );
+}
+
+function StatusRow({ status }: { status: keyof typeof tiles }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <IconTile size={48} {...tiles[status]} />
+      <TitleBlock
+        title={t(`driver.idle.${status}.title`)}
+        subtitle={t(`driver.idle.${status}.message`)}
+      />
+    </Row>
   );
 }
 

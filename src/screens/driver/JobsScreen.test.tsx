@@ -27,6 +27,18 @@ it('tells an ambulance driver that an unverified operator gets no calls', async 
   ).toBeOnTheScreen();
 });
 
+it("shows an idle driver's last fare after a restart without a connection", async () => {
+  const { setNetworkMode, restartApp } = await renderApp({ user });
+  await screen.findByText('Last fare');
+  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  await setNetworkMode('offline');
+
+  await restartApp();
+
+  await screen.findByText(/as soon as you are connected/);
+  expect(screen.getByText('Last fare')).toBeOnTheScreen();
+});
+
 describe('online switch', () => {
   it('goes online with the current position', async () => {
     const { api } = await renderApp({ user });
