@@ -1,4 +1,4 @@
-import { translateAreaName } from './areas';
+import { getShortName, searchAreas, translateAreaName } from './areas';
 
 it.each([
   { englishName: 'Bole, Addis Ababa', language: 'am', expectedName: 'ቦሌ፣ አዲስ አበባ' },
@@ -14,4 +14,12 @@ it.each([
 
 it('keeps a name that is not in the bundled list', () => {
   expect(translateAreaName('Wukro', 'am')).toBe('Wukro');
+});
+
+it.each([
+  { text: 'bole', language: 'en', expectedName: 'Bole' },
+  { text: 'bole', language: 'am', expectedName: 'ቦሌ' },
+  { text: 'adama', language: 'om', expectedName: 'Adaamaa' },
+] as const)('shortens $text to $expectedName in $language', ({ text, language, expectedName }) => {
+  expect(getShortName(searchAreas(text)[0], language)).toBe(expectedName);
 });

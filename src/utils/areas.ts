@@ -25,6 +25,15 @@ export function getCityName(area: Area, language: Language = 'en'): string {
   return area[language].replace(/^.*[,፣] /, '');
 }
 
+/** Returns the area's name without the city that contains it. */
+export function getShortName(area: Area, language: Language): string {
+  return area[language].replace(/[,፣] .*$/, '');
+}
+
+export function isSubCity(area: Area): boolean {
+  return getCityName(area) !== area.en;
+}
+
 /** Translates an area or city name from the API. An unknown name stays as it is. */
 export function translateAreaName(englishName: string, language: Language): string {
   const area = areas.find(entry => [entry.en, getCityName(entry)].includes(englishName));
