@@ -12,7 +12,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { CartScreen } from '../screens/order/CartScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { useAppSelector } from '../store';
-import { selectCartLineCount } from '../store/cartSlice';
+import { selectCartItemCount } from '../store/cartSlice';
 import { createTabOptions, renderTabBar } from './TabBar';
 import type { ClientTabParams, ScreenProps } from './types';
 
@@ -22,7 +22,7 @@ const Tabs = createBottomTabNavigator<ClientTabParams>();
 export function ClientTabs({ navigation }: ScreenProps<'ClientTabs'>): ReactElement {
   const { t } = useTranslation();
   const { role } = useUser();
-  const cartLineCount = useAppSelector(selectCartLineCount);
+  const cartItemCount = useAppSelector(selectCartItemCount);
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -38,7 +38,7 @@ export function ClientTabs({ navigation }: ScreenProps<'ClientTabs'>): ReactElem
       <Tabs.Screen
         name="Cart"
         component={CartScreen}
-        options={createTabOptions(t('common.tabs.cart'), ShoppingBag, cartLineCount)}
+        options={createTabOptions(t('common.tabs.cart'), ShoppingBag, cartItemCount)}
       />
       {role === 'provider' ? (
         <Tabs.Screen

@@ -13,7 +13,7 @@ export function createTabOptions(
   return {
     title,
     headerShown: false,
-    tabBarBadge: badgeCount || undefined,
+    tabBarBadge: badgeCount > 99 ? '99+' : badgeCount || undefined,
     tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
   };
 }

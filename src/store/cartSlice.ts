@@ -48,11 +48,11 @@ export const cartSlice = createSlice({
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
   selectors: {
-    selectCartLineCount: state => state.lines.length,
+    selectCartItemCount: state => state.lines.reduce((sum, line) => sum + line.qty, 0),
     selectCartQuantity: (state, itemId: string) =>
       state.lines.find(line => line.itemId === itemId)?.qty ?? 0,
   },
 });
 
 export const { cartLinesSet, cartLineRemoved, cartRepriced, cartCleared } = cartSlice.actions;
-export const { selectCartLineCount, selectCartQuantity } = cartSlice.selectors;
+export const { selectCartItemCount, selectCartQuantity } = cartSlice.selectors;

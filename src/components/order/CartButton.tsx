@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../store';
+import { selectCartItemCount } from '../../store/cartSlice';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { sumLines } from '../../utils/orderLines';
 import { AppText, PopIn, Touchable } from '../common';
@@ -25,14 +26,15 @@ export function CartButton(): ReactElement | null {
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
   const lines = useAppSelector(state => state.cart.lines);
-  if (lines.length === 0) {
+  const itemCount = useAppSelector(selectCartItemCount);
+  if (itemCount === 0) {
     return null;
   }
   return (
     <PopIn>
       <Container onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}>
         <AppText preset="button" color="onPrimary">
-          {t('order.viewCart', { count: lines.reduce((sum, line) => sum + line.qty, 0) })}
+          {t('order.viewCart', { count: itemCount })}
         </AppText>
         <AppText preset="button" color="onPrimary" align="right">
           {formatMoney(sumLines(lines))}

@@ -19,6 +19,10 @@ const PriceAndStock = styled.View`
   flex: 1 1 130px;
 `;
 
+const StepperSlot = styled(PopIn)`
+  margin-left: auto;
+`;
+
 interface CatalogItemRowProps {
   seller: CartSeller;
   item: CatalogItem;
@@ -56,9 +60,9 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
           {item.stock !== null && <StockAge item={item} />}
         </PriceAndStock>
         {quantity > 0 && (
-          <PopIn>
+          <StepperSlot>
             <QuantityStepper itemName={name} quantity={quantity} onChange={changeQuantity} />
-          </PopIn>
+          </StepperSlot>
         )}
         {quantity === 0 && canAdd && (
           <Button

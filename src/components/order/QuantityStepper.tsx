@@ -42,7 +42,7 @@ export function QuantityStepper({
   }
 
   return (
-    <Row $gap={0}>
+    <Row $gap={0} style={styles.row}>
       <IconButton
         icon={quantity > 1 ? Minus : Trash}
         fill="primaryTint"
@@ -71,6 +71,8 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
+  // Keeps the stepper on the right when it wraps to its own line.
+  row: { marginLeft: 'auto' },
   input: {
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,

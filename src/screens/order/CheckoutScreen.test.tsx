@@ -150,3 +150,17 @@ it('repeats a completed order at the current price', async () => {
   expect(await screen.findByText('ETB 120 per strip')).toBeOnTheScreen();
   expect(screen.getByLabelText(/Quantity of Amoxicillin/)).toHaveDisplayValue('2');
 });
+
+it.each([
+  [2, '2'],
+  [100, '99+'],
+])('shows a quantity of %i as %s on the Cart tab', async (quantity, expectedBadge) => {
+  await renderApp({
+    user: buildUser('client'),
+    storedState: { cart: buildCart([buildDrug()], quantity) },
+  });
+
+  expect(await screen.findByRole('tab', { name: /Cart/ })).toHaveTextContent(
+    `Cart${expectedBadge}`,
+  );
+});

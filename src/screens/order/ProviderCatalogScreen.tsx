@@ -19,7 +19,7 @@ import { useProviderCatalog } from '../../hooks/useProviderCatalog';
 import type { ScreenProps } from '../../routes/types';
 import { useGetProvider } from '../../services/api';
 import { useAppSelector } from '../../store';
-import { selectCartLineCount } from '../../store/cartSlice';
+import { selectCartItemCount } from '../../store/cartSlice';
 import { spacing } from '../../styles/theme';
 
 const Gutter = styled.View`
@@ -32,7 +32,7 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
   const callPhone = useCallPhone();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim() || undefined);
-  const hasCart = useAppSelector(selectCartLineCount) > 0;
+  const hasCart = useAppSelector(selectCartItemCount) > 0;
   const sellerQuery = useGetProvider(providerId);
   const itemsQuery = useProviderCatalog(providerId, { q });
   const skeleton = <CardSkeleton cardCount={5} bodyHeight={0} />;

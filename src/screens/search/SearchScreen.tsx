@@ -9,12 +9,12 @@ import { SearchSheets } from '../../components/search/SearchSheets';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../routes/types';
 import { useAppSelector } from '../../store';
-import { selectCartLineCount } from '../../store/cartSlice';
+import { selectCartItemCount } from '../../store/cartSlice';
 
 export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
   const search = useSearch(params?.category, params?.text);
-  const hasCart = useAppSelector(selectCartLineCount) > 0;
+  const hasCart = useAppSelector(selectCartItemCount) > 0;
   return (
     <Screen
       header={<SearchHeader search={search} autoFocus={!params} />}
