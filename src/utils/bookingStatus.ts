@@ -96,3 +96,12 @@ export function getBookingStatus(booking: Booking): BookingStatus {
 export function needsPrescription({ lines }: Booking): boolean {
   return lines.some(line => line.prescriptionOnly);
 }
+
+export function getOtherPartyPhone({
+  viewer,
+  provider,
+  ambulance,
+  client,
+}: Booking): string | undefined {
+  return viewer === 'client' ? provider?.phone : ambulance?.contactPhone || client.phone;
+}

@@ -10,7 +10,12 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useOpenMap } from '../../hooks/useOpenMap';
 import type { Booking } from '../../services/api';
 import type { Coordinates } from '../../services/platform/types';
-import { hasDeletedProvider, isAtProvider, isFinished } from '../../utils/bookingStatus';
+import {
+  getOtherPartyPhone,
+  hasDeletedProvider,
+  isAtProvider,
+  isFinished,
+} from '../../utils/bookingStatus';
 import type { Icon, LabeledAction } from '../common';
 
 interface Shortcut extends LabeledAction {
@@ -26,10 +31,6 @@ function getTravelTarget(booking: Booking): Coordinates | undefined {
     return isAtProvider(booking) ? booking.provider : undefined;
   }
   return isAtProvider(booking) ? undefined : booking.address;
-}
-
-function getOtherPartyPhone({ viewer, provider, ambulance, client }: Booking): string | undefined {
-  return viewer === 'client' ? provider?.phone : ambulance?.contactPhone || client.phone;
 }
 
 /** Returns what the viewer can do next without changing the booking's state. */

@@ -6,10 +6,11 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../services/api';
-import { needsPrescription } from '../../utils/bookingStatus';
+import { getOtherPartyPhone, needsPrescription } from '../../utils/bookingStatus';
 import { AnswerButtons } from '../booking/AnswerButtons';
 import { BookingHeading } from '../booking/BookingHeading';
 import { IconLabel } from '../booking/IconLabel';
@@ -53,7 +54,7 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
       )}
       {booking.kind === 'ambulance' &&
         (booking.ride?.state === 'failed' ? (
-          <Notice tone="failed" message={t('ride.ambulance.noneInFleet')} />
+          <NoDriverNotice booking={booking} />
         ) : (
           <AppText color="textSecondary">{t('booking.dashboard.driverAccepts')}</AppText>
         ))}
@@ -85,6 +86,16 @@ function RequestFacts({ booking }: { booking: Booking }): ReactElement {
       )}
     </Band>
   );
+}
+
+function NoDriverNotice({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const callPhone = useCallPhone();
+  const phone = getOtherPartyPhone(booking);
+  const action = phone
+    ? { label: t('booking.shortcut.callClient'), onPress: () => callPhone(phone) }
+    : undefined;
+  return <Notice tone="failed" message={t('ride.ambulance.noneInFleet')} action={action} />;
 }
 
 function TimeLeftTag({ expiresAt }: { expiresAt: string }): ReactElement {

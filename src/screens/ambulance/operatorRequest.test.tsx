@@ -8,6 +8,12 @@ it('tells the operator that none of its drivers took the request', async () => {
   expect(await screen.findByText(/None of your drivers took this request/)).toBeOnTheScreen();
 });
 
+it('lets the operator call the client from the failed request', async () => {
+  await renderApp(failedOperatorRequestSetup);
+
+  expect(await screen.findByRole('button', { name: 'Call client' })).toBeOnTheScreen();
+});
+
 it('tags the failed request "No driver" for the operator', async () => {
   await renderApp(failedOperatorRequestSetup);
 
