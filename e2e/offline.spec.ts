@@ -69,7 +69,9 @@ test('a booking opens after an offline cold start with an expired access token',
 
   await pressButton(page, /Antenatal check/);
 
-  await expect(getVisibleText(page, `Booking ${booking.reference}`)).toBeVisible();
+  await expect(
+    getVisibleText(page, `Booking ${booking.reference.replace('-', '-\u2060')}`),
+  ).toBeVisible();
   await expect(getVisibleText(page, /No connection · saved/)).toBeVisible();
 });
 

@@ -34,7 +34,10 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
   const booking = hasErrorCode(result.error, 'not_found') ? undefined : result.data;
   const query = { ...result, data: booking };
   useAnnouncement(booking && formatStatus(t, booking));
-  const title = booking ? formatReference(t, booking) : t('booking.title', { reference: '' });
+  // U+2060 keeps a wrapped title from splitting the reference at its hyphen.
+  const title = booking
+    ? formatReference(t, booking).replace('-', '-\u2060')
+    : t('booking.title', { reference: '' });
   return (
     <Screen
       header={<Header title={title} action={booking && <ShareButton booking={booking} />} />}

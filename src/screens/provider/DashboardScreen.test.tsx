@@ -81,7 +81,7 @@ it('opens a request’s detail before any response', async () => {
 
   await pressButton(/Naol, 6 years/);
 
-  expect(screen.getByText('Booking W-7K4Q2M')).toBeOnTheScreen();
+  expect(screen.getByText('Booking W-\u20607K4Q2M')).toBeOnTheScreen();
 });
 
 it('leads a provider without hours to the slot editor', async () => {
