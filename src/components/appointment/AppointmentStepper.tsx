@@ -82,9 +82,12 @@ function StepFooter({ form }: { form: AppointmentForm }): ReactElement {
     form.schedule?.instantConfirmation ? 'appointment.bookNow' : 'appointment.sendRequest',
   );
   const isLastStep = form.steps.current === 'confirm';
+  const startsByDate = form.slotsQuery.data;
+  const isFullyBooked =
+    form.steps.current === 'time' && startsByDate && Object.keys(startsByDate).length === 0;
   const mainAction = isLastStep
     ? { label: submitLabel, onPress: form.submit }
-    : { label: t('common.next'), onPress: form.completeStep };
+    : { label: t('common.next'), onPress: form.completeStep, isDisabled: isFullyBooked };
   return (
     <>
       {form.missingField && (

@@ -236,3 +236,13 @@ it('keeps the form when it is offline', async () => {
   expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
   expect(screen.getByText('Fever since Monday')).toBeOnTheScreen();
 });
+
+it('disables Next when no time is free', async () => {
+  await renderForm({ serviceId: 'visit' }, buildDoctor(), {
+    'GET /providers/{id}/slots': () => toPage([]),
+  });
+
+  await screen.findByText('Fully booked');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
