@@ -1,23 +1,11 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCallPhone } from '../../hooks/useCallPhone';
 import { useCardAction } from '../../hooks/useCardAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type AdminReport, type AdminUser, type Report, setReportStatus } from '../../services/api';
-import {
-  AppText,
-  Band,
-  Button,
-  Card,
-  IconButton,
-  IconTile,
-  Row,
-  Stack,
-  Tag,
-  TaggedTitle,
-} from '../common';
+import { AppText, Band, Button, Card, IconTile, Row, Stack, Tag, TaggedTitle } from '../common';
+import { CallButton } from '../ride/CallButton';
 import { SuspensionButton } from './SuspensionButton';
 import { ADMIN_PATHS } from './useAdminWrite';
 
@@ -54,7 +42,6 @@ export function AdminReportCard({ report, reporter, subject }: AdminReport): Rea
 
 function ContactRow({ label, account }: { label: string; account: AdminUser }): ReactElement {
   const { t } = useTranslation();
-  const callPhone = useCallPhone();
   const { fullName, phone } = account;
   return (
     <Row>
@@ -64,13 +51,7 @@ function ContactRow({ label, account }: { label: string; account: AdminUser }): 
         </AppText>
         <AppText preset="label">{fullName || t('profile.deletedAccount')}</AppText>
       </Stack>
-      {phone !== null && (
-        <IconButton
-          icon={Phone}
-          label={`${t('common.call')}: ${fullName}`}
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      {phone !== null && <CallButton name={fullName} phone={phone} />}
     </Row>
   );
 }

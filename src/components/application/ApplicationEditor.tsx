@@ -83,7 +83,7 @@ function EditorForm({
   const { form, status, submitForm, isSaving, error } = useApplicationEditor(saved);
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={submitForm} />
       <Button
         label={t(status === 'rejected' ? 'auth.application.resubmit' : 'common.save')}
         isBusy={isSaving}

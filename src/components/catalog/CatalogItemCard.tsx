@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CatalogItem } from '../../services/api';
 import { colors } from '../../styles/theme';
 import { formatItemName } from '../../utils/orderLines';
-import { AppText, Card, Row, Stack, Tag } from '../common';
+import { AppText, Card, IconTile, Row, Stack, Tag } from '../common';
 import { ItemPrice } from '../order/ItemPrice';
 import { PrescriptionFlag } from '../order/PrescriptionFlag';
 
@@ -19,7 +20,8 @@ export function CatalogItemCard({
   const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
-      <Row $gap={8}>
+      <Row>
+        {item.kind === 'service' && <IconTile icon={Stethoscope} />}
         <Stack $fill $gap={2}>
           <AppText preset="label">{formatItemName(item)}</AppText>
           <Row $spread $wrap $gap={4}>

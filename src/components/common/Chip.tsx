@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.chip,

@@ -10,6 +10,9 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './layout';
 
+/** A longer title, such as one with a drug's full name, would push the buttons off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 interface DialogProps extends Confirmation {
   onAnswer(isConfirmed: boolean): void;
 }
@@ -40,7 +43,11 @@ export function Dialog({
               icon={isDestructive ? TriangleAlert : CircleHelp}
               tone={isDestructive ? 'failed' : 'primary'}
             />
-            <AppText role="heading" preset="title" align="center">
+            <AppText
+              role="heading"
+              preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              align="center"
+            >
               {title}
             </AppText>
             {message ? (

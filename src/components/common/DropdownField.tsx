@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { controlStyle, Field, type FieldProps } from './Field';
 import type { ChoiceProps, Option } from './SegmentedControl';
 
+/** Six and a half options, so that the list visibly scrolls. */
+const MAX_LIST_HEIGHT = 316;
+
 function renderChevron(): ReactElement {
   return <ChevronDown size={20} color={colors.primary} style={styles.chevron} />;
 }
@@ -42,6 +45,7 @@ export function DropdownField<Value extends string>({
         valueField="value"
         value={value}
         placeholder={placeholder}
+        maxHeight={MAX_LIST_HEIGHT}
         autoScroll={false}
         // At the bottom of a sheet, `auto` opens downwards with room for one option.
         dropdownPosition="top"
@@ -63,7 +67,13 @@ export function DropdownField<Value extends string>({
 const styles = StyleSheet.create({
   chevron: { marginRight: 12 },
   invalid: { borderColor: colors.danger },
-  list: { minWidth: 180, overflow: 'hidden', borderRadius: radii.control },
+  list: {
+    minWidth: 180,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radii.control,
+  },
   option: { padding: 12 },
   // Only the text and the chevron take presses, so the padding is theirs and not the box's.
   text: {

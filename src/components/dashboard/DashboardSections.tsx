@@ -16,6 +16,7 @@ import {
   PopIn,
   Row,
   SectionHeader,
+  Stack,
   TitleBlock,
 } from '../common';
 import { RequestCard } from './RequestCard';
@@ -119,8 +120,10 @@ export function OverdueSection({
   }
   return (
     <>
-      <SectionHeader title={t('booking.dashboard.overdue')} />
-      <AppText color="textSecondary">{t('booking.dashboard.overdueHint')}</AppText>
+      <Stack $gap={0}>
+        <SectionHeader title={t('booking.dashboard.overdue')} />
+        <AppText color="textSecondary">{t('booking.dashboard.overdueHint')}</AppText>
+      </Stack>
       {overdue.map(booking => (
         <BookingCard key={booking.id} booking={booking} isCompact />
       ))}

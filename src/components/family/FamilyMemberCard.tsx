@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -26,8 +28,13 @@ export function FamilyMemberCard({ member }: { member: FamilyMember }): ReactEle
         />
       </Row>
       <Divider />
-      <DetailRow label={t('profile.family.sex')} value={t(`profile.sex.${member.sex}`)} />
       <DetailRow
+        icon={UserRound}
+        label={t('profile.family.sex')}
+        value={t(`profile.sex.${member.sex}`)}
+      />
+      <DetailRow
+        icon={CalendarDays}
         label={t('profile.family.birthDate')}
         value={formatFullDate(member.birthDate)}
         note={formatFullDate(member.birthDate, otherCalendar)}

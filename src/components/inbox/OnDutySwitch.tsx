@@ -2,10 +2,12 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/RuntimeContext';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { preferencesChanged } from '../../store/preferencesSlice';
+import { spacing } from '../../styles/theme';
 import { Card, IconTile, PermissionNotice, SwitchRow } from '../common';
 
 /** Lets a provider hear requests with the screen locked. It needs Android's foreground service. */
@@ -27,7 +29,7 @@ export function OnDutySwitch(): ReactElement | null {
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SwitchRow
         title={t('inbox.onDuty.title')}
         subtitle={t(isOnDuty ? 'inbox.onDuty.on' : 'inbox.onDuty.off')}
@@ -47,3 +49,5 @@ export function OnDutySwitch(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: spacing.gap } });

@@ -67,7 +67,7 @@ export function DayHoursSheet({
         />
       )}
       {mutation.isError && (
-        <HoursError error={mutation.error} submittedHours={mutation.variables} />
+        <HoursError error={mutation.error} submittedHours={mutation.variables} onRetry={submit} />
       )}
       <Button label={t('schedule.hours.save')} isBusy={mutation.isPending} onPress={submit} />
     </Sheet>
@@ -77,13 +77,15 @@ export function DayHoursSheet({
 function HoursError({
   error,
   submittedHours,
+  onRetry,
 }: {
   error: unknown;
   submittedHours: OpeningHours[];
+  onRetry(): void;
 }): ReactElement {
   const { t } = useTranslation();
   if (!hasErrorCode(error, 'hours_overlap')) {
-    return <ErrorNotice error={error} />;
+    return <ErrorNotice error={error} onRetry={onRetry} />;
   }
   const [first, second] = [error.details.firstIndex, error.details.secondIndex].map(index => {
     const { weekday, opens, closes } = submittedHours[Number(index)];

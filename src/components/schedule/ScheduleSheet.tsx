@@ -54,7 +54,7 @@ export function ScheduleSheet({ schedule, onSaved, onClose }: ScheduleSheetProps
         label={t('schedule.schedules.name')}
         placeholder={t('schedule.schedules.nameExample')}
       />
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={mutation.error} onRetry={submit} />
       <Button label={t('common.save')} isBusy={mutation.isPending} onPress={submit} />
       {schedule && !schedule.isDefault && (
         <DeleteScheduleButton schedule={schedule} onDeleted={onClose} />
