@@ -58,6 +58,11 @@ export const adminScenarios: Scenario[] = [
     listPresses: t => [t('admin.accounts.release')],
   },
   {
+    name: 'admin/accounts-reinstate',
+    ...openTab('Accounts'),
+    listPresses: t => [t('admin.suspension.reinstate')],
+  },
+  {
     name: 'admin/accounts-empty',
     ...openTab('Accounts'),
     prepare: api => (api.state.accounts = []),

@@ -212,6 +212,12 @@ export const bookingScenarios: Scenario[] = [
   createDetailScenario('provider-deliver', buildPharmacist(), orderToDeliver, {
     listPresses: t => [t('booking.action.deliver')],
   }),
+  createDetailScenario(
+    'provider-start-early',
+    doctor,
+    { ...visitToday, slotStart: accepted.slotStart, allowedActions: ['start', 'cancel'] },
+    { listPresses: t => [t('booking.action.startVisit')] },
+  ),
   createDetailScenario('provider-order', buildPharmacist(), orderToDeliver),
   createDetailScenario('provider-quote', buildAgencyOwner(), agencyBookings[1]),
 

@@ -66,6 +66,7 @@ export const catalogScenarios: Scenario[] = [
     hasNetworkStates: true,
     getForm: t => ({ submitLabel: t('order.placeOrder') }),
   },
+  { ...checkout, name: 'order/checkout-clear', listPresses: t => [t('order.clearCart.confirm')] },
   {
     ...checkout,
     name: 'order/checkout-delivery',
@@ -151,6 +152,11 @@ export const catalogScenarios: Scenario[] = [
     name: 'catalog/item-invalid',
     listPresses: t => [t('catalog.item.add'), t('common.save')],
   },
+  {
+    ...stockEditor,
+    name: 'catalog/item-delete',
+    listPresses: t => [insulinShortage.name, t('common.delete')],
+  },
   { ...stockEditor, name: 'catalog/tools', listPresses: t => [t('catalog.actions')] },
   {
     ...stockEditor,
@@ -159,6 +165,16 @@ export const catalogScenarios: Scenario[] = [
       t('catalog.actions'),
       t('catalog.selection.start'),
       'Paracetamol 500 mg tablet',
+    ],
+  },
+  {
+    ...stockEditor,
+    name: 'catalog/selection-release',
+    listPresses: t => [
+      t('catalog.actions'),
+      t('catalog.selection.start'),
+      'Amoxicillin 500 mg capsule',
+      t('catalog.selection.release'),
     ],
   },
   { ...serviceEditor, name: 'catalog/services', hasNetworkStates: true },

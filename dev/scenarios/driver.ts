@@ -147,6 +147,16 @@ export const driverScenarios: Scenario[] = [
   },
   { name: 'driver/link-requested', ...createFleetLinkSetup('requested') },
   { name: 'driver/link-confirmed', ...createFleetLinkSetup('confirmed') },
+  {
+    name: 'driver/link-leave',
+    ...createFleetLinkSetup('confirmed'),
+    listPresses: t => [t('driver.link.confirmed.action')],
+  },
+  {
+    name: 'driver/fleet-remove',
+    user: buildFleetOwner(),
+    listPresses: t => [t('driver.fleet.remove.label', { name: 'Dawit Girma' })],
+  },
   { name: 'driver/fleet', user: buildFleetOwner(), hasNetworkStates: true },
   {
     name: 'driver/fleet-empty',

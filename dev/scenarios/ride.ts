@@ -175,6 +175,11 @@ export const rideScenarios: Scenario[] = [
       }),
     ),
   },
+  {
+    name: 'ride/taxi-cancel',
+    ...createRideSetup(buildAppointment({ ride: buildSearchingRide('outbound') })),
+    listPresses: t => [t('ride.cancel.ride')],
+  },
   { name: 'ride/choose-booking', user, route: ['ChooseRideBooking'], hasNetworkStates: true },
   {
     name: 'ride/choose-booking-empty',

@@ -21,6 +21,10 @@ function clearHours({ state }: FakeApi): void {
   state.schedules = [buildSchedule({ hours: [] })];
 }
 
+function selectAddedSchedule({ state }: FakeApi): void {
+  state.schedules = buildClinicSchedules().reverse();
+}
+
 function fillToday({ state }: FakeApi): void {
   const visits = [
     { time: '09:00', state: 'completed', patient: { name: 'Naol', birthDate: '2020-06-14' } },
@@ -56,10 +60,15 @@ export const scheduleScenarios: Scenario[] = [
   {
     name: 'schedule/edit-schedule',
     ...editor,
-    prepare: ({ state }) => {
-      state.schedules = buildClinicSchedules().reverse();
-    },
+    prepare: selectAddedSchedule,
     listPresses: t => [t('schedule.schedules.edit')],
+    getForm: t => ({ submitLabel: t('common.save') }),
+  },
+  {
+    name: 'schedule/delete-schedule',
+    ...editor,
+    prepare: selectAddedSchedule,
+    listPresses: t => [t('schedule.schedules.edit'), t('schedule.schedules.delete')],
   },
   {
     name: 'schedule/day-hours',
@@ -84,6 +93,18 @@ export const scheduleScenarios: Scenario[] = [
     ...editor,
     listPresses: t => [t('schedule.blocks.add'), t('schedule.blocks.allDay')],
     getForm: t => ({ submitLabel: t('schedule.blocks.submit') }),
+  },
+  {
+    name: 'schedule/unblock-time',
+    ...editor,
+    prepare: ({ state }) => {
+      state.blockedTimes = [
+        buildBlockedTime({ start: getInstantOnDay(1, '00:00'), end: getInstantOnDay(2, '00:00') }),
+      ];
+    },
+    listPresses: t => [
+      `${t('schedule.blocks.unblock')}: ${t('date.tomorrow')} · ${t('schedule.blocks.allDay')}`,
+    ],
   },
   {
     name: 'schedule/conflicts',

@@ -2,6 +2,7 @@ import type { Category, DrugResultPage, ProviderDetail } from '../../src/service
 import { bookingKindByCategory } from '../../src/utils/categories';
 import type { FakeApi } from '../fake-api/FakeApi';
 import { buildAppointment } from '../fake-api/fixtures/bookings';
+import { buildCart } from '../fake-api/fixtures/catalog';
 import {
   buildDoctor,
   buildDrug,
@@ -112,6 +113,12 @@ export const searchScenarios: Scenario[] = [
     listPresses: t => [t('common.distance', { distance: 10 })],
   },
   { name: 'search/drugs', ...drugSearch, listPresses: t => [t('common.add')] },
+  {
+    name: 'search/drugs-replace-cart',
+    ...drugSearch,
+    storedState: { cart: buildCart() },
+    listPresses: t => [t('common.add')],
+  },
   { name: 'search/drugs-map', ...drugSearch, listPresses: t => [t('search.results.map')] },
   {
     name: 'search/drugs-sort-sheet',

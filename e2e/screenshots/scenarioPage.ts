@@ -30,8 +30,10 @@ async function pressByLabelOrText(page: Page, label: string) {
   await ((await labelMatches.count()) > 0 ? labelMatches : textMatches).last().click();
 }
 
-export function fillField(page: Page, label: string, text: string) {
-  return page.getByRole('textbox', { name: label }).last().fill(text);
+export async function fillField(page: Page, label: string, text: string) {
+  // The browser scrolls the whole app to a focused field whose sheet has not settled.
+  await waitForLayout(page);
+  await page.getByRole('textbox', { name: label }).last().fill(text);
 }
 
 export async function performPresses(page: Page, presses: Press[] = []) {

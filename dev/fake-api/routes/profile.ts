@@ -32,7 +32,7 @@ export function createProfileState(): ProfileState {
         text: 'Gerji, behind the school',
         lat: 8.985,
         lng: 38.823,
-        area: 'Bole',
+        area: 'Bole, Addis Ababa',
         isApproximate: false,
       },
     ],
