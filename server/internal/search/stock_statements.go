@@ -8,8 +8,8 @@ package search
 
 const (
 	sellerColumns = "p.name AS seller_name, p.city, p.lat, p.lng, p.home_service"
-	// nearbyRadiusSQL reaches 2 km beyond the cursor, which in a large city holds a page of a common drug.
-	nearbyRadiusSQL = "least(@radius::float8, @distance::float8 + 2000)"
+	// nearbyRadiusSQL reaches 3 km beyond the cursor, which in a large city holds a page of a common drug.
+	nearbyRadiusSQL = "least(@radius::float8, @distance::float8 + 3000)"
 	// priceOrderSQL puts the closest first among equal prices.
 	priceOrderSQL = " ORDER BY price, distance, id"
 	// partialSortLimitSQL lets PostgreSQL use a top-N heapsort.
