@@ -44,9 +44,7 @@ for (const scenario of scenarios.filter(({ getForm }) => getForm)) {
     await saveScreenshot(page, scenario, 'submitting');
   });
 
-  test(`${scenario.name} keeps its content beside the error of a failed submit`, async ({
-    page,
-  }) => {
+  test(`${scenario.name} can be sent again after a failed submit`, async ({ page }) => {
     const submitButton = await fillForm(page, scenario);
     const expectedValues = await listFieldValues(page);
 
@@ -61,6 +59,7 @@ for (const scenario of scenarios.filter(({ getForm }) => getForm)) {
     await waitForLayout(page);
     await saveScreenshot(page, scenario, 'submit-failed');
     await expect(alert).toBeInViewport();
+    await expect(page.getByRole('button', { name: t('common.retry') }).last()).toBeInViewport();
     expect(await listFieldValues(page)).toEqual(expectedValues);
   });
 }

@@ -77,7 +77,7 @@ function StepForm({ role, draft, stepIndex, ...props }: StepFormProps): ReactEle
       <FormProvider {...form}>
         <Fields />
       </FormProvider>
-      {isLastStep && <ErrorNotice error={props.error} />}
+      {isLastStep && <ErrorNotice error={props.error} onRetry={goForward} />}
       <Button
         label={isLastStep ? props.submitLabel : t('common.next')}
         isBusy={props.isSubmitting}

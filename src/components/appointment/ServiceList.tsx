@@ -43,7 +43,9 @@ function ServiceSearch(props: ServiceListProps): ReactElement {
       <QueryContent query={query} skeleton={<CardSkeleton bodyHeight={0} />}>
         {({ pages }) => <ServiceOptions {...props} items={pages.flatMap(page => page.items)} />}
       </QueryContent>
-      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
+      {query.isFetchNextPageError && (
+        <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />
+      )}
       {query.hasNextPage && (
         <Button
           variant="text"

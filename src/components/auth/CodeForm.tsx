@@ -39,7 +39,7 @@ export function CodeForm({
         onChangeText={field.onChange}
         onComplete={isSubmitting ? undefined : () => submitCode()}
       />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={submitCode} />
       <Button label={t('common.confirm')} isBusy={isSubmitting} onPress={submitCode} />
       <ResendCodeButton {...resendProps} />
     </Stack>

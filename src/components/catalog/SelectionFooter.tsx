@@ -64,19 +64,27 @@ export function SelectionFooter({
     }
   }
 
+  function selectAll(): void {
+    listing.mutate(filter, {
+      onSuccess: itemIds => onChange(new Set([...selectedIds, ...itemIds])),
+    });
+  }
+
+  const failedUpdate = update.isError ? update.variables.data : undefined;
   return (
     <>
-      <ErrorNotice error={update.error ?? listing.error} />
+      <ErrorNotice
+        error={update.error ?? listing.error}
+        onRetry={
+          failedUpdate ? () => setPrescriptionOnly(failedUpdate.prescriptionOnly) : selectAll
+        }
+      />
       <Button
         isCompact
         variant="text"
         label={t('catalog.selection.selectAll')}
         isBusy={listing.isPending}
-        onPress={() =>
-          listing.mutate(filter, {
-            onSuccess: itemIds => onChange(new Set([...selectedIds, ...itemIds])),
-          })
-        }
+        onPress={selectAll}
       />
       <Row $gap={8}>
         {[false, true].map(prescriptionOnly => (

@@ -35,7 +35,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement | null {
   };
   return (
     <>
-      <ErrorNotice error={step.error} />
+      <ErrorNotice error={step.error} onRetry={advanceJob} />
       <Button label={t(`driver.job.step.${state}`)} isBusy={step.isPending} onPress={advanceJob} />
     </>
   );
@@ -64,7 +64,7 @@ function WithdrawButton({ rideId }: { rideId: string }): ReactElement {
   }
   return (
     <>
-      <ErrorNotice error={withdrawal.error} />
+      <ErrorNotice error={withdrawal.error} onRetry={confirmWithdrawal} />
       <Button
         isCompact
         variant="dangerText"

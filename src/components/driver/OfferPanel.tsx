@@ -64,7 +64,7 @@ function OfferActions({ rideId }: { rideId: string }): ReactElement {
   const pendingAnswer = isPending ? variables : undefined;
   return (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={variables && (() => mutate(variables))} />
       <Row $gap={8}>
         <Button
           flex={1}

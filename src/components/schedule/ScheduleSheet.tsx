@@ -92,7 +92,7 @@ function DeleteScheduleButton({
 
   return (
     <>
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={mutation.error} onRetry={confirmDeletion} />
       <Button
         variant="dangerText"
         icon={Trash}

@@ -35,7 +35,7 @@ export function AmbulanceRequestScreen({
       header={<Header title={t('ride.purpose.ambulance')} />}
       footer={
         <>
-          <ErrorNotice error={request.error} />
+          <ErrorNotice error={request.error} onRetry={request.submit} />
           {request.error ? <EmergencyCallButton variant="dangerOutline" /> : null}
           <Button
             variant="danger"

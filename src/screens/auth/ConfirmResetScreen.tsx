@@ -22,6 +22,7 @@ export function ConfirmResetScreen({ route }: ScreenProps<'ConfirmReset'>): Reac
   const { control, handleSubmit, setFocus } = useZodForm(formSchema, { code: '', password: '' });
   const { field, fieldState } = useController({ control, name: 'code' });
   const confirmation = useConfirmPasswordReset({ mutation: { onSuccess: signIn } });
+  const submitForm = handleSubmit(values => confirmation.mutate({ data: { ...values, phone } }));
   return (
     <AuthLayout title={t('auth.code.title')} subtitle={t('auth.code.subtitle')}>
       <AppText color="textSecondary">
@@ -40,12 +41,8 @@ export function ConfirmResetScreen({ route }: ScreenProps<'ConfirmReset'>): Reac
         label={t('auth.newPassword')}
         hint={t('auth.passwordHint')}
       />
-      <ErrorNotice error={confirmation.error} />
-      <Button
-        label={t('auth.reset.submit')}
-        isBusy={confirmation.isPending}
-        onPress={handleSubmit(values => confirmation.mutate({ data: { ...values, phone } }))}
-      />
+      <ErrorNotice error={confirmation.error} onRetry={submitForm} />
+      <Button label={t('auth.reset.submit')} isBusy={confirmation.isPending} onPress={submitForm} />
       <ResendCodeButton onResend={() => requestPasswordReset({ phone })} />
     </AuthLayout>
   );

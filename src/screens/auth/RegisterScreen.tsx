@@ -38,6 +38,9 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
       />
     );
   }
+  const submitForm = accountForm.handleSubmit(() =>
+    role === 'client' ? registerAccount(null) : setStage('application'),
+  );
   return (
     <AuthLayout
       title={t('auth.register.title')}
@@ -55,13 +58,11 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
       <RoleField form={accountForm} />
       {role !== 'client' && <RegistrationStepper role={role} currentIndex={0} />}
       <AccountFields form={accountForm} />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={submitForm} />
       <Button
         label={t(role === 'client' ? 'auth.register.submit' : 'common.next')}
         isBusy={isSubmitting}
-        onPress={accountForm.handleSubmit(() =>
-          role === 'client' ? registerAccount(null) : setStage('application'),
-        )}
+        onPress={submitForm}
       />
       {isPhoneTaken && (
         <Button

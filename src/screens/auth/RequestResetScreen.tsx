@@ -22,16 +22,13 @@ export function RequestResetScreen({
   const reset = useRequestPasswordReset({
     mutation: { onSuccess: (_, { data }) => openConfirmation(data) },
   });
+  const submitForm = handleSubmit(data => reset.mutate({ data }));
   return (
     <AuthLayout title={t('auth.reset.title')} subtitle={t('auth.reset.subtitle')}>
       <Illustration icon={KeyRound} />
       <FormTextField control={control} name="phone" kind="phone" label={t('common.phone')} />
-      <ErrorNotice error={reset.error} />
-      <Button
-        label={t('auth.reset.send')}
-        isBusy={reset.isPending}
-        onPress={handleSubmit(data => reset.mutate({ data }))}
-      />
+      <ErrorNotice error={reset.error} onRetry={submitForm} />
+      <Button label={t('auth.reset.send')} isBusy={reset.isPending} onPress={submitForm} />
       {/* The system may end the app while the user reads the email, and a new request voids that code. */}
       <Button
         isCompact

@@ -24,6 +24,16 @@ it('shows "Phone or password incorrect" for wrong details', async () => {
   expect(await screen.findByText('Phone or password incorrect')).toBeVisible();
 });
 
+it('signs in with Retry after a server error', async () => {
+  const { api } = await renderApp({ route: ['SignIn'] });
+  api.failOnce('POST /auth/login', 500, 'internal');
+  await submitCredentials();
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Home'));
+});
+
 it('stores nothing when the server is unreachable', async () => {
   const { services, setNetworkMode } = await renderApp({ route: ['SignIn'] });
   await setNetworkMode('offline');

@@ -49,7 +49,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         enterKeyHint="go"
         onSubmitEditing={login.isPending ? undefined : () => submitForm()}
       />
-      <ErrorNotice error={login.error} />
+      <ErrorNotice error={login.error} onRetry={submitForm} />
       <Button label={t('auth.signIn.action')} isBusy={login.isPending} onPress={submitForm} />
       <Button
         isCompact

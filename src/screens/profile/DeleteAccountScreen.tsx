@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactElement {
   });
   const footer = (
     <>
-      <ErrorNotice error={deletion.error} />
+      <ErrorNotice error={deletion.error} onRetry={submitForm} />
       <Button
         variant="danger"
         label={t('profile.deletion.submit')}
