@@ -44,8 +44,10 @@ func WriteXLSX(items []api.CatalogItem) (*bytes.Buffer, error) {
 // newFastZipWriter replaces the default compression, which takes half of an export's time.
 func newFastZipWriter(output io.Writer) excelize.ZipWriter {
 	archive := zip.NewWriter(output)
+	compressor := lo.Must(flate.NewWriter(nil, flate.BestSpeed)) // Entries are written in turn, so they share it.
 	archive.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) {
-		return flate.NewWriter(entry, flate.BestSpeed)
+		compressor.Reset(entry)
+		return compressor, nil
 	})
 	return archive
 }
