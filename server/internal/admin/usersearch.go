@@ -34,12 +34,11 @@ func (s *Service) SearchUsers(ctx context.Context, params api.SearchUsersParams)
 	}
 	after := lo.FromPtr(page.After)
 	rows, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) ([]db.AdminSearchUsersRow, error) {
-		if err := tx.UseCustomPlans(ctx); err != nil {
-			return nil, err
-		}
-		return tx.AdminSearchUsers(ctx, db.AdminSearchUsersParams{
-			Pattern:   buildSearchPattern(lo.FromPtr(params.Q)),
-			HasCursor: page.After != nil, AfterTime: after.Time, AfterID: after.ID, RowLimit: page.RowLimit(),
+		return postgres.QueryWithCustomPlans(ctx, tx, func() ([]db.AdminSearchUsersRow, error) {
+			return tx.AdminSearchUsers(ctx, db.AdminSearchUsersParams{
+				Pattern:   buildSearchPattern(lo.FromPtr(params.Q)),
+				HasCursor: page.After != nil, AfterTime: after.Time, AfterID: after.ID, RowLimit: page.RowLimit(),
+			})
 		})
 	})
 	if err != nil {

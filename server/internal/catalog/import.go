@@ -12,6 +12,7 @@ import (
 	"wanza.et/server/internal/auth"
 	"wanza.et/server/internal/catalog/stocksheet"
 	"wanza.et/server/internal/db"
+	"wanza.et/server/internal/postgres"
 	"wanza.et/server/internal/ratelimit"
 )
 
@@ -49,8 +50,8 @@ func (s *Service) Import(ctx context.Context, caller auth.Principal, input Impor
 			"columnMapping needs a name column and a price or stock column; a dry run lists the file's columns")
 	}
 	var plan stocksheet.Plan
-	err = s.runWithCatalogLock(ctx, caller, func(q *db.Queries, category api.Category) error {
-		rows, err := q.ListAllCatalogItems(ctx, caller.ProviderID)
+	err = s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, category api.Category) error {
+		rows, err := tx.ListAllCatalogItems(ctx, caller.ProviderID)
 		if err != nil {
 			return err
 		}
@@ -63,7 +64,7 @@ func (s *Service) Import(ctx context.Context, caller auth.Principal, input Impor
 		if err != nil || input.IsDryRun {
 			return err
 		}
-		return saveItems(ctx, q, caller.ProviderID, plan.Items...)
+		return saveItems(ctx, tx, caller.ProviderID, plan.Items...)
 	})
 	plan.Result.IsApplied = !input.IsDryRun
 	return plan.Result, err

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo"
 	"github.com/samber/lo/parallel"
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
@@ -37,6 +38,17 @@ func TestImport_CreatesPrescriptionOnlyDrugsForPharmacy(t *testing.T) {
 		ID: actual.ID, ProviderID: pharmacy.ProviderID, Name: "Insulin", Kind: api.ItemKindDrug, Price: decimal.RequireFromString("900.5"),
 		Stock: new(5), StockUpdatedAt: apitest.StartTime, PrescriptionOnly: true, Active: true,
 	}, actual)
+}
+
+func TestImport_IndexesTheLastItemOfALargeFileUnderItsOwnName(t *testing.T) {
+	t.Parallel()
+	_, pharmacy := createPharmacy(t)
+	items := lo.Times(2001, buildBenchmarkItem)
+
+	importFile(pharmacy, formatCSV(items), nil)
+
+	results := apitest.Decode[api.DrugResultPage](pharmacy.Get("/drugs/search?q=brand+2000")).Items
+	assert.Equal(t, items[2000].Name, lo.FirstOrEmpty(results).Item.Name)
 }
 
 func TestImport_NeedsNoPrescriptionForOxygen(t *testing.T) {

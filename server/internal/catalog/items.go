@@ -40,10 +40,10 @@ func (s *Service) CreateItem(ctx context.Context, caller auth.Principal, input a
 	if item.Name == "" {
 		return item, apperror.Required("name")
 	}
-	err := s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
-		firstRow, err := q.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: item.ID, ProviderID: caller.ProviderID})
+	err := s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, _ api.Category) error {
+		firstRow, err := tx.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: item.ID, ProviderID: caller.ProviderID})
 		if postgres.IsNoRows(err) {
-			return saveItems(ctx, q, caller.ProviderID, item)
+			return saveItems(ctx, tx, caller.ProviderID, item)
 		}
 		item = ToAPIItem(firstRow)
 		return err
@@ -54,8 +54,8 @@ func (s *Service) CreateItem(ctx context.Context, caller auth.Principal, input a
 // UpdateItem changes only the fields that update names, so an edit never restores stock that was sold meanwhile.
 func (s *Service) UpdateItem(ctx context.Context, caller auth.Principal, itemID uuid.UUID, update api.CatalogItemUpdate) (api.CatalogItem, error) {
 	var item api.CatalogItem
-	err := s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
-		row, err := q.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
+	err := s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, _ api.Category) error {
+		row, err := tx.GetCatalogItem(ctx, db.GetCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
 		if err != nil {
 			return postgres.MapNotFound(err, "item")
 		}
@@ -63,11 +63,11 @@ func (s *Service) UpdateItem(ctx context.Context, caller auth.Principal, itemID 
 		if item.Name == "" {
 			return apperror.Required("name")
 		}
-		if err := saveItems(ctx, q, caller.ProviderID, item); err != nil {
+		if err := saveItems(ctx, tx, caller.ProviderID, item); err != nil {
 			return err
 		}
 		if row.Kind == api.ItemKindService && !isService(item) {
-			return searchindex.RefreshProvider(ctx, q, caller.ProviderID)
+			return searchindex.RefreshProvider(ctx, tx.Queries, caller.ProviderID)
 		}
 		return nil
 	})
@@ -94,8 +94,8 @@ func applyUpdate(item api.CatalogItem, update api.CatalogItemUpdate, now time.Ti
 
 // UpdateItems sets prescriptionOnly on the listed items. It ignores the ids that are not in the caller's catalog.
 func (s *Service) UpdateItems(ctx context.Context, caller auth.Principal, update api.CatalogBulkUpdate) error {
-	return s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
-		return q.SetCatalogPrescriptionOnly(ctx, db.SetCatalogPrescriptionOnlyParams{
+	return s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, _ api.Category) error {
+		return tx.SetCatalogPrescriptionOnly(ctx, db.SetCatalogPrescriptionOnlyParams{
 			ProviderID: caller.ProviderID, ItemIds: update.ItemIds, PrescriptionOnly: update.PrescriptionOnly,
 		})
 	})
@@ -103,50 +103,58 @@ func (s *Service) UpdateItems(ctx context.Context, caller auth.Principal, update
 
 // DeleteItem removes an item of the caller. Bookings keep their snapshot of it.
 func (s *Service) DeleteItem(ctx context.Context, caller auth.Principal, itemID uuid.UUID) error {
-	return s.runWithCatalogLock(ctx, caller, func(q *db.Queries, _ api.Category) error {
-		kind, err := q.DeleteCatalogItem(ctx, db.DeleteCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
+	return s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, _ api.Category) error {
+		kind, err := tx.DeleteCatalogItem(ctx, db.DeleteCatalogItemParams{ID: itemID, ProviderID: caller.ProviderID})
 		if err != nil || kind != api.ItemKindService {
 			return postgres.MapNotFound(err, "item")
 		}
-		return searchindex.RefreshProvider(ctx, q, caller.ProviderID)
+		return searchindex.RefreshProvider(ctx, tx.Queries, caller.ProviderID)
 	})
 }
 
 // runWithCatalogLock runs write in a transaction that excludes other edits, imports and stock deductions.
-func (s *Service) runWithCatalogLock(ctx context.Context, caller auth.Principal, write func(*db.Queries, api.Category) error) error {
+func (s *Service) runWithCatalogLock(ctx context.Context, caller auth.Principal, write func(*postgres.Tx, api.Category) error) error {
 	return s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
-		// One import can outgrow the plans that were made for the tables before it.
-		if err := tx.UseCustomPlans(ctx); err != nil {
-			return err
-		}
 		category, err := tx.LockCatalog(ctx, caller.ProviderID)
 		if err != nil {
 			return postgres.MapNotFound(err, "provider")
 		}
-		return write(tx.Queries, category)
+		return write(tx, category)
 	})
 }
 
-// saveItems inserts or replaces items in one statement and keeps the search index current.
-func saveItems(ctx context.Context, q *db.Queries, providerID uuid.UUID, items ...api.CatalogItem) error {
+// saveItems inserts or replaces items and keeps the search index current.
+func saveItems(ctx context.Context, tx *postgres.Tx, providerID uuid.UUID, items ...api.CatalogItem) error {
 	if len(items) == 0 {
 		return nil
 	}
-	nameIDs, err := searchindex.ResolveItemNames(ctx, q, lo.Map(items, func(item api.CatalogItem, _ int) searchindex.ItemName {
+	names := lo.Map(items, func(item api.CatalogItem, _ int) searchindex.ItemName {
 		return searchindex.ItemName{Name: item.Name, GenericName: item.GenericName}
-	}))
+	})
+	// One import can outgrow the plan that was made for the dictionary before it.
+	nameIDs, err := postgres.QueryWithCustomPlans(ctx, tx, func() ([]int64, error) {
+		return searchindex.ResolveItemNames(ctx, tx.Queries, names)
+	})
 	if err != nil {
 		return err
 	}
-	encodedItems, err := json.Marshal(items)
-	if err != nil {
-		return fmt.Errorf("encode %d items: %w", len(items), err)
+	// Batches bound the memory, since encoding and sending a statement copies its JSON several times.
+	const batchSize = 2000
+	for start := 0; start < len(items); start += batchSize {
+		end := min(start+batchSize, len(items))
+		encodedItems, err := json.Marshal(items[start:end])
+		if err != nil {
+			return fmt.Errorf("encode items %d to %d: %w", start, end, err)
+		}
+		err = tx.UpsertCatalogItems(ctx, db.UpsertCatalogItemsParams{ProviderID: providerID, Items: encodedItems, NameIds: nameIDs[start:end]})
+		if err != nil {
+			return err
+		}
 	}
-	err = q.UpsertCatalogItems(ctx, db.UpsertCatalogItemsParams{ProviderID: providerID, Items: encodedItems, NameIds: nameIDs})
-	if err != nil || !slices.ContainsFunc(items, isService) {
-		return err
+	if !slices.ContainsFunc(items, isService) {
+		return nil
 	}
-	return searchindex.RefreshProvider(ctx, q, providerID)
+	return searchindex.RefreshProvider(ctx, tx.Queries, providerID)
 }
 
 func isService(item api.CatalogItem) bool {
