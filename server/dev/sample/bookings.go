@@ -13,16 +13,15 @@ import (
 	"wanza.et/server/internal/provider"
 )
 
-var reviews = []api.ReviewInput{
-	{Stars: 5, Text: new("We were seen on time, and everything was explained clearly.")},
-	{Stars: 5, Text: new("በጣም ጥሩ አገልግሎት ነው። አመሰግናለሁ።")},
-	{Stars: 4, Text: new("Tajaajila gaarii argadheera.")},
-	{Stars: 5},
-	{Stars: 4, Text: new("Kind staff. Parking is difficult.")},
-}
-
 // createPastVisits gives each provider that takes visits a completed and reviewed one from every client.
 func (s *seeder) createPastVisits(ctx context.Context, clients []auth.Principal, providers []verifiedProvider) {
+	reviews := []api.ReviewInput{
+		{Stars: 5, Text: new("We were seen on time, and everything was explained clearly.")},
+		{Stars: 5, Text: new("በጣም ጥሩ አገልግሎት ነው። አመሰግናለሁ።")},
+		{Stars: 4, Text: new("Tajaajila gaarii argadheera.")},
+		{Stars: 5},
+		{Stars: 4, Text: new("Kind staff. Parking is difficult.")},
+	}
 	for providerIndex, visited := range providers {
 		if kind, _ := provider.GetBookingKind(visited.category); kind != api.BookingKindAppointment || visited.category == api.CategoryHomecare {
 			continue

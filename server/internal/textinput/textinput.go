@@ -9,7 +9,7 @@ import (
 	"wanza.et/server/internal/apperror"
 )
 
-// Trim removes the whitespace around *value. A nil value is an omitted field and stays nil.
+// Trim removes the whitespace around *value, in place. A nil value is an omitted field and stays nil.
 func Trim(value *string) {
 	if value != nil {
 		*value = strings.TrimSpace(*value)
