@@ -5,6 +5,7 @@ import { bookingScenarios } from './booking';
 import { catalogScenarios } from './catalog';
 import { driverScenarios } from './driver';
 import { messagingScenarios } from './messaging';
+import { orderScenarios } from './order';
 import { profileScenarios } from './profile';
 import { reviewScenarios } from './review';
 import { rideScenarios } from './ride';
@@ -20,6 +21,7 @@ export const scenarios: Scenario[] = [
   ...catalogScenarios,
   ...driverScenarios,
   ...messagingScenarios,
+  ...orderScenarios,
   ...profileScenarios,
   ...reviewScenarios,
   ...rideScenarios,
