@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAlerts } from '../contexts/AlertContext';
-import {
-  type CatalogItemPage,
-  getListMyCatalogQueryKey,
-  listMyCatalog,
-  type ListMyCatalogParams,
-} from '../services/api';
+import type { CatalogItemPage, ListMyCatalogParams } from '../services/api';
+import { createOwnCatalogRequest } from '../services/api/pagedRequests';
 import { useInvalidatePaths } from './useInvalidatePaths';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
@@ -19,8 +15,7 @@ export const CATALOG_PATHS = [
 
 export function useOwnCatalog(filter: ListMyCatalogParams): PagedQuery<CatalogItemPage> {
   return usePagedQuery({
-    queryKey: getListMyCatalogQueryKey(filter),
-    fetchPage: (cursor, signal) => listMyCatalog({ ...filter, cursor }, undefined, signal),
+    ...createOwnCatalogRequest(filter),
     // Accepting an order on another tab changes the stock, so each return to this one refetches it.
     enabled: useIsFocused(),
   });

@@ -48,6 +48,19 @@ it.each([
   },
 );
 
+it.each([
+  ['catalog', ['ProviderTabs', { screen: 'Catalog' }], 'Vaccination'],
+  ['fleet', ['Fleet'], 'Liya Alemu'],
+  ['hours', ['SlotEditor'], 'Weekly hours'],
+  ['blocked times', ['SlotEditor'], /Nothing is blocked/],
+])("shows a provider's %s offline without an earlier visit", async (_name, route, expectedText) => {
+  await restartOfflineAfterPrefetch('provider');
+
+  await navigateTo(...route);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('shows the inbox offline without an earlier visit', async () => {
   await restartOfflineAfterPrefetch('client');
 

@@ -14,7 +14,7 @@ import { createBookingsRequest } from '../../services/api/pagedRequests';
 /** Leaves a slow connection to the requests of the first screen. */
 export const PREFETCH_DELAY_MS = 3_000;
 
-/** Makes the screens of the Profile menu readable offline without an earlier visit. */
+/** Makes a provider's tabs and the screens of the Profile menu readable offline without an earlier visit. */
 export function OfflinePrefetcher(): null {
   const queryClient = useQueryClient();
   const { role, provider } = useUser();

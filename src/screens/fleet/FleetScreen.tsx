@@ -10,7 +10,7 @@ import { useAlerts } from '../../contexts/AlertContext';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useOwnProvider } from '../../contexts/UserContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getListFleetDriversQueryKey, listFleetDrivers } from '../../services/api';
+import { fleetDriversRequest } from '../../services/api/pagedRequests';
 
 /** No event reports a driver whose phone has gone silent. */
 const REFETCH_INTERVAL_MS = 30_000;
@@ -22,8 +22,7 @@ export function FleetScreen(): ReactElement {
   const { showError } = useAlerts();
   const isTabScreen = useIsTabScreen();
   const query = usePagedQuery({
-    queryKey: getListFleetDriversQueryKey(),
-    fetchPage: (cursor, signal) => listFleetDrivers({ cursor }, undefined, signal),
+    ...fleetDriversRequest,
     refetchInterval: useIsFocused() && REFETCH_INTERVAL_MS,
   });
   const title = t(isTabScreen ? 'common.tabs.fleet' : 'profile.menu.Fleet');

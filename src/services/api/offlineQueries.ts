@@ -4,14 +4,18 @@ import {
   getGetMyDriverQueryOptions,
   getGetMyProviderQueryOptions,
   getListAddressesQueryOptions,
+  getListBlockedTimesQueryOptions,
   getListFamilyMembersQueryOptions,
   getListFavoritesQueryOptions,
+  getListSchedulesQueryOptions,
 } from './generated/client';
 import { BookingTab, type User } from './generated/client.schemas';
 import {
   createBookingsRequest,
+  createOwnCatalogRequest,
   createProviderReviewsRequest,
   createRecordsRequest,
+  fleetDriversRequest,
   ownReportsRequest,
   ownReviewsRequest,
   pastJobsRequest,
@@ -68,6 +72,10 @@ function listBusinessQueries(providerId: string): OfflineQuery[] {
     ...Object.values(BookingTab).map(tab =>
       toPagedOfflineQuery(createBookingsRequest(tab, 'provider')),
     ),
+    toPagedOfflineQuery(createOwnCatalogRequest()),
+    toPagedOfflineQuery(fleetDriversRequest),
+    toOfflineQuery(getListSchedulesQueryOptions()),
+    toOfflineQuery(getListBlockedTimesQueryOptions()),
     toPagedOfflineQuery(createProviderReviewsRequest(providerId)),
   ];
 }

@@ -1,12 +1,16 @@
 import {
   getListBookingsQueryKey,
+  getListFleetDriversQueryKey,
   getListJobsQueryKey,
+  getListMyCatalogQueryKey,
   getListMyReportsQueryKey,
   getListMyReviewsQueryKey,
   getListPatientRecordsQueryKey,
   getListProviderReviewsQueryKey,
   listBookings,
+  listFleetDrivers,
   listJobs,
+  listMyCatalog,
   listMyReports,
   listMyReviews,
   listPatientRecords,
@@ -15,7 +19,10 @@ import {
 import type {
   BookingPage,
   BookingTab,
+  CatalogItemPage,
+  FleetDriverPage,
   JobPage,
+  ListMyCatalogParams,
   Party,
   PatientRecordPage,
   PublicReviewPage,
@@ -25,6 +32,14 @@ import type {
 import type { PagedRequest } from './pagination';
 
 // The lists that both a screen and OfflinePrefetcher request.
+
+/** Larger than the default, so that the prefetched first page holds a small catalog whole. */
+const CATALOG_PAGE_SIZE = 50;
+
+export const fleetDriversRequest: PagedRequest<FleetDriverPage> = {
+  queryKey: getListFleetDriversQueryKey(),
+  fetchPage: (cursor, signal) => listFleetDrivers({ cursor }, undefined, signal),
+};
 
 export const ownReportsRequest: PagedRequest<ReportPage> = {
   queryKey: getListMyReportsQueryKey(),
@@ -46,6 +61,16 @@ export function createBookingsRequest(tab: BookingTab, party: Party): PagedReque
   return {
     queryKey: getListBookingsQueryKey(params),
     fetchPage: (cursor, signal) => listBookings({ ...params, cursor }, undefined, signal),
+  };
+}
+
+export function createOwnCatalogRequest(
+  filter: ListMyCatalogParams = {},
+): PagedRequest<CatalogItemPage> {
+  return {
+    queryKey: getListMyCatalogQueryKey(filter),
+    fetchPage: (cursor, signal) =>
+      listMyCatalog({ ...filter, cursor, limit: CATALOG_PAGE_SIZE }, undefined, signal),
   };
 }
 

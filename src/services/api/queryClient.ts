@@ -11,14 +11,25 @@ const PROVIDER_DETAIL_PATH = /^\/providers\/(?!search)[^/]+$/;
 /** Bookings, the profile and visited providers. Searches, slots, offers and admin data are not stored. */
 const PERSISTED_PATHS = [
   /^\/bookings/,
-  /^\/me(?!\/driver\/(offers|presence)|\/provider\/(catalog|drivers))/,
+  /^\/me(?!\/driver\/(offers|presence))/,
   PROVIDER_DETAIL_PATH,
   /^\/providers\/[^/]+\/reviews$/,
 ];
 
+/** Only the unfiltered list of these paths is stored, so that its searches do not displace bookings. */
+const FILTERABLE_PATHS = ['/me/provider/catalog', '/me/provider/drivers'];
+
 /** A generated query key holds its request path; usePagedQuery appends to it. */
 function getPath(query: Query): string {
   return String(query.queryKey[0]);
+}
+
+function isFilteredList(query: Query): boolean {
+  const params = query.queryKey.find(part => typeof part === 'object') ?? {};
+  return (
+    FILTERABLE_PATHS.includes(getPath(query)) &&
+    Object.values(params).some(value => value !== undefined)
+  );
 }
 
 /** Returns the key under which the pages of a route are cached, apart from any single page of it. */
@@ -48,7 +59,9 @@ export function createQueryClient(): QueryClient {
 /** Unlike the default predicate, this keeps a query whose last refetch failed offline. */
 export function shouldPersistQuery(query: Query): boolean {
   return (
-    query.state.data !== undefined && PERSISTED_PATHS.some(pattern => pattern.test(getPath(query)))
+    query.state.data !== undefined &&
+    PERSISTED_PATHS.some(pattern => pattern.test(getPath(query))) &&
+    !isFilteredList(query)
   );
 }
 
