@@ -8,6 +8,7 @@ import {
   Header,
   Screen,
 } from '../../components/common';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
 import { AmbulanceRouteFields } from './AmbulanceRouteFields';
@@ -22,10 +23,11 @@ export function AmbulanceRequestScreen({
 }: ScreenProps<'AmbulanceRequest'>): ReactElement {
   const providerId = route.params?.providerId;
   const { t } = useTranslation();
+  const replaceScreen = useReplaceScreen();
   const storeBooking = useStoreBooking();
   const request = useAmbulanceRequest(providerId, booking => {
     storeBooking(booking);
-    navigation.replace('RideTracking', { bookingId: booking.id });
+    replaceScreen('RideTracking', { bookingId: booking.id });
   });
   const { control, availability, isWaitingForPosition } = request;
   const clearOperator = (): void => navigation.setParams({ providerId: undefined });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { getCurrentRoute, pressButton, renderApp } from '../../../test/renderApp';
+import { getCurrentRoute, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 import type { Booking } from '../../services/api';
 
 function renderSuccess(booking: Booking) {
@@ -40,4 +40,15 @@ it('opens the detail when the request is rejected meanwhile', async () => {
   await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'rejected' });
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('BookingDetail'));
+});
+
+it('keeps the provider’s page open when the request is rejected behind it', async () => {
+  const { api, emitter } = await renderSuccess(buildAppointment({ state: 'requested' }));
+  await pressByRole('link', /Dr. Selam Bekele/);
+
+  api.state.bookings[0].state = 'rejected';
+  await emitter.emit('booking:updated', { bookingId: 'appointment', state: 'rejected' });
+  await screen.findByText('Rejected', { includeHiddenElements: true });
+
+  expect(getCurrentRoute()?.name).toBe('ProviderDetail');
 });

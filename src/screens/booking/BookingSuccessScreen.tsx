@@ -6,6 +6,7 @@ import { BookingSummary } from '../../components/booking/BookingSummary';
 import { ValueBand } from '../../components/booking/ValueBand';
 import { Button, CardSkeleton, QueryContent, Screen, StateView } from '../../components/common';
 import { useBooking } from '../../hooks/useBooking';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import type { ScreenProps } from '../../routes/types';
 import type { Booking } from '../../services/api';
 import { isUpcoming } from '../../utils/bookingStatus';
@@ -23,21 +24,22 @@ export function BookingSuccessScreen({
   route,
 }: ScreenProps<'BookingSuccess'>): ReactElement {
   const { t } = useTranslation();
+  const replaceScreen = useReplaceScreen();
   const query = useBooking(route.params.bookingId);
   const isOutdated = query.data !== undefined && !isUpcoming(query.data);
 
   // A rejection that arrives while this screen is open must not stay under a success message.
   useEffect(() => {
     if (isOutdated) {
-      navigation.replace('BookingDetail', route.params);
+      replaceScreen('BookingDetail', route.params);
     }
-  }, [isOutdated, navigation, route.params]);
+  }, [isOutdated, replaceScreen, route.params]);
 
   const footer = (
     <>
       <Button
         label={t(`booking.success.view.${nounByKind[query.data?.kind ?? 'appointment']}`)}
-        onPress={() => navigation.replace('BookingDetail', route.params)}
+        onPress={() => replaceScreen('BookingDetail', route.params)}
       />
       <Button
         isCompact

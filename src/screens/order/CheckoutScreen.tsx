@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckoutView } from '../../components/order/CheckoutView';
-import type { ScreenProps } from '../../routes/types';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 
-export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactElement {
+export function CheckoutScreen(): ReactElement {
   const { t } = useTranslation();
+  const replaceScreen = useReplaceScreen();
   return (
     <CheckoutView
       title={t('order.checkout')}
-      onPlaced={bookingId => navigation.replace('BookingSuccess', { bookingId })}
+      onPlaced={bookingId => replaceScreen('BookingSuccess', { bookingId })}
     />
   );
 }

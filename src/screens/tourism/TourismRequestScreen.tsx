@@ -5,19 +5,18 @@ import { tourismRequestSchema } from '../../components/tourism/schemas';
 import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
 import { useAttachments } from '../../hooks/useAttachments';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/types';
 import { useGetProvider } from '../../services/api';
 
-export function TourismRequestScreen({
-  navigation,
-  route,
-}: ScreenProps<'TourismRequest'>): ReactElement {
+export function TourismRequestScreen({ route }: ScreenProps<'TourismRequest'>): ReactElement {
   const { t } = useTranslation();
   const { providerId } = route.params;
   const query = useGetProvider(providerId);
+  const replaceScreen = useReplaceScreen();
   const storeBooking = useStoreBooking();
   const attachments = useAttachments('attachment');
   const form = useZodForm(tourismRequestSchema, {
@@ -29,7 +28,7 @@ export function TourismRequestScreen({
   const mutation = useSubmitBooking({
     onSuccess(booking) {
       storeBooking(booking);
-      navigation.replace('BookingSuccess', { bookingId: booking.id });
+      replaceScreen('BookingSuccess', { bookingId: booking.id });
     },
   });
   useDiscardConfirmation(form.formState.isDirty || attachments.items.length > 0);
