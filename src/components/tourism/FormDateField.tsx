@@ -6,15 +6,18 @@ interface FormDateFieldProps<Input extends FieldValues, Output> extends FieldPro
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
   minimumDate: string;
+  /** A field that is validated again when this one changes. */
+  dependentName?: FieldPath<Input>;
 }
 
 /** A date picker bound to a `YYYY-MM-DD` field of a form. */
 export function FormDateField<Input extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   ...props
 }: FormDateFieldProps<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <DateTimeField
       mode="date"

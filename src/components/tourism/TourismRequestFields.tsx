@@ -83,6 +83,7 @@ export function TourismRequestFields({
         <FormDateField
           control={control}
           name="travelStartDate"
+          dependentName="travelEndDate"
           label={t('tourism.departure')}
           minimumDate={getToday()}
         />

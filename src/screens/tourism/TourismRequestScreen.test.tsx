@@ -57,6 +57,17 @@ it('refuses a return before the departure', async () => {
   expect(await screen.findByText('The return cannot be before the departure')).toBeOnTheScreen();
 });
 
+it('clears the return’s error when the departure is corrected', async () => {
+  await renderFilledForm();
+  await chooseDate(/^Departure/, '2027-04-01');
+  await pressButton('Send request');
+  await screen.findByText('The return cannot be before the departure');
+
+  await chooseDate(/^Departure/, '2027-03-01');
+
+  expect(screen.queryByText('The return cannot be before the departure')).not.toBeOnTheScreen();
+});
+
 it('names the limit of the party size', async () => {
   await renderFilledForm();
 
