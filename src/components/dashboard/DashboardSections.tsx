@@ -47,7 +47,7 @@ export function RequestSection({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const seeAll = {
+  const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('ProviderBookings'),
   };
@@ -55,7 +55,7 @@ export function RequestSection({
     <>
       <SectionHeader
         title={t('booking.dashboard.requests')}
-        action={requestCount > requests.length ? seeAll : undefined}
+        action={requestCount > requests.length ? seeAllAction : undefined}
       />
       {requests.map(booking => (
         <PopIn key={booking.id}>
@@ -84,15 +84,17 @@ export function TodaySection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSlots = kind === 'appointment';
-  const openAll = (): void =>
+  // A booking with a running ride is listed under Active.
+  const tab = kind === 'ambulance' ? 'active' : 'upcoming';
+  const openFullList = (): void =>
     hasSlots
       ? navigation.navigate('ProviderTabs', { screen: 'Schedule' })
-      : navigation.navigate('ProviderBookings');
+      : navigation.navigate('ProviderBookings', { tab });
   return (
     <>
       <SectionHeader
         title={t(`booking.dashboard.${kind}.title`)}
-        action={{ label: t('common.seeAll'), onPress: openAll }}
+        action={{ label: t('common.seeAll'), onPress: openFullList }}
       />
       {today.map(booking =>
         hasSlots ? (

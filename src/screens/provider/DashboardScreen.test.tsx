@@ -126,3 +126,20 @@ it('updates the open state without an event', async () => {
 
   expect(await screen.findByText('Opens 23:00')).toBeOnTheScreen();
 });
+
+it('opens the Active tab from an operator’s rides under way', async () => {
+  await renderApp({
+    user: buildUser('provider', {
+      provider: {
+        id: 'operator',
+        name: 'Fetan Ambulance',
+        category: 'ambulance',
+        status: 'verified',
+      },
+    }),
+  });
+
+  await pressButton('See all');
+
+  expect(screen.getByRole('tab', { name: 'Active' })).toBeSelected();
+});

@@ -1,17 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingTabsScreen } from '../../components/booking/BookingTabsScreen';
-import type { BookingTab } from '../../services/api';
+import type { ScreenProps } from '../../routes/types';
 
-export function ProviderBookingsScreen(): ReactElement {
+export function ProviderBookingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProviderBookings'>): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<BookingTab>('upcoming');
   return (
     <BookingTabsScreen
       title={t('booking.allBookings')}
       party="provider"
-      tab={tab}
-      onTabChange={setTab}
+      tab={route.params?.tab ?? 'upcoming'}
+      onTabChange={tab => navigation.setParams({ tab })}
     />
   );
 }
