@@ -16,7 +16,7 @@ import { UnreadMessagesLabel } from './UnreadMessagesLabel';
 
 interface BookingCardProps {
   booking: Booking;
-  /** Shows one band instead of the rows, for Home. */
+  /** Shows one band instead of the rows, for Home and the dashboard. */
   isCompact?: boolean;
 }
 
@@ -60,9 +60,15 @@ function FactBand({ booking }: { booking: Booking }): ReactElement {
   const { formatRelativeDate, formatTime } = useFormatter();
   const { when, price } = useBookingText(booking);
   const { slotStart } = booking;
+  // A client collects an order by its reference.
+  const showsReference = booking.viewer === 'provider' && booking.kind === 'order';
   return (
     <Band $spread $wrap $gap={6}>
-      <IconLabel icon={CalendarDays} text={slotStart ? formatRelativeDate(slotStart) : when} />
+      {showsReference ? (
+        <IconLabel icon={Hash} text={booking.reference} />
+      ) : (
+        <IconLabel icon={CalendarDays} text={slotStart ? formatRelativeDate(slotStart) : when} />
+      )}
       {slotStart ? <IconLabel icon={Clock} text={formatTime(slotStart)} /> : null}
       {!slotStart && price ? <IconLabel icon={Banknote} text={price} /> : null}
     </Band>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -8,8 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
-import type { Booking } from '../../services/api';
+import type { Booking, Language } from '../../services/api';
+import { translateAreaName } from '../../utils/areas';
 import { getOtherPartyPhone, needsPrescription } from '../../utils/bookingStatus';
 import { AnswerButtons } from '../booking/AnswerButtons';
 import { BookingHeading } from '../booking/BookingHeading';
@@ -63,12 +66,28 @@ export function RequestCard({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
+/** Returns "Delivery · Bole, Addis Ababa", an ambulance's pickup or a trip's destination. It is empty for a visit. */
+function formatLocation(
+  t: TFunction,
+  { fulfilment, address, ambulance, tourism }: Booking,
+  language: Language,
+): string {
+  if (fulfilment === 'visit') {
+    return tourism?.destinationFacility ?? '';
+  }
+  const place = ambulance?.pickup ?? address;
+  const prefix = ambulance ? ambulance.pickup.text : t(`booking.location.${fulfilment}`);
+  return [prefix, place?.area && translateAreaName(place.area, language)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function RequestFacts({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const { when, price } = useBookingText(booking);
-  const { kind, fulfilment, scheduleName } = booking;
+  const location = formatLocation(t, booking, useLanguage());
+  const { kind, scheduleName } = booking;
   const photoCount = booking.attachmentUrls.length;
-  const hasFulfilmentLabel = kind !== 'ambulance' && fulfilment !== 'visit';
   return (
     <Band $spread $wrap $gap={6}>
       {kind === 'order' ? (
@@ -76,7 +95,6 @@ function RequestFacts({ booking }: { booking: Booking }): ReactElement {
       ) : (
         <IconLabel icon={CalendarDays} text={scheduleName ? `${when} · ${scheduleName}` : when} />
       )}
-      {hasFulfilmentLabel && <IconLabel icon={MapPin} text={t(`booking.location.${fulfilment}`)} />}
       {photoCount > 0 && (
         <IconLabel
           icon={Paperclip}
@@ -84,6 +102,7 @@ function RequestFacts({ booking }: { booking: Booking }): ReactElement {
           accessibilityLabel={t('booking.dashboard.photoCount', { number: photoCount })}
         />
       )}
+      {location ? <IconLabel icon={MapPin} text={location} /> : null}
     </Band>
   );
 }

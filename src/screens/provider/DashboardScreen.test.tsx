@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
-import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
+import { buildAppointment, buildOrder, homePlace } from '../../../dev/fake-api/fixtures/bookings';
+import { buildAmbulanceRequest } from '../../../dev/fake-api/fixtures/rides';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
-import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import { buildQuotedTourism } from '../../../dev/fake-api/fixtures/tourism';
+import { buildPharmacist, buildUser } from '../../../dev/fake-api/fixtures/users';
 import { getCurrentRoute, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 import type { Booking, ProviderDashboard } from '../../services/api';
 
@@ -26,6 +28,27 @@ it('shows the time left to answer', async () => {
   await renderDashboard([buildRequest()]);
 
   expect(screen.getByText('3 h left')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Home visit · Bole, Addis Ababa', buildAppointment({ fulfilment: 'home', address: homePlace })],
+  ['Delivery · Bole, Addis Ababa', buildOrder()],
+  ['Gerji, behind the school · Bole, Addis Ababa', buildAmbulanceRequest()],
+  ['Lotus Hospital, Bangkok', buildQuotedTourism()],
+])('shows the location "%s" on its request', async (expectedLocation, booking) => {
+  await renderDashboard([{ ...booking, ...buildRequestFields('provider') }]);
+
+  expect(screen.getByText(expectedLocation)).toBeOnTheScreen();
+});
+
+it('shows the reference of an order to hand over', async () => {
+  await renderApp({
+    user: buildPharmacist(),
+    prepare: ({ state }) =>
+      Object.assign(state, { bookings: [buildOrder({ viewer: 'provider' })] }),
+  });
+
+  expect(await screen.findByText('W-3HD9XP')).toBeOnTheScreen();
 });
 
 it('shows a new request without a refresh', async () => {
