@@ -21,12 +21,14 @@ export function ClientActions({ booking }: { booking: Booking }): ReactElement {
   const { formatDateTime } = useFormatter();
   const { allowedActions, cancelDeadline } = booking;
   const isCancellable = allowedActions.includes('cancel');
+  const isSecondary = allowedActions.includes('confirm_quote');
   const label = t(`booking.cancel.${nounByKind[booking.kind]}`);
   return (
     <>
       <ConfirmQuoteButton booking={booking} />
       <BookingWriteButton
-        variant={allowedActions.includes('confirm_quote') ? 'dangerText' : 'dangerOutline'}
+        isCompact={isSecondary}
+        variant={isSecondary ? 'dangerText' : 'dangerOutline'}
         label={label}
         isDisabled={!isCancellable}
         sendRequest={() => changeBookingState(booking.id, { state: 'cancelled' })}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Booking } from '../../services/api';
 import { needsPrescription } from '../../utils/bookingStatus';
 import { AppText, Card, Row, SectionHeader } from '../common';
@@ -27,12 +28,13 @@ export function NotesCard({ booking }: { booking: Booking }): ReactElement | nul
   if (isEmpty && !isEditable && !isEditing) {
     return null;
   }
+  const title = t(
+    needsPrescription(booking) ? 'booking.notes.prescriptionTitle' : 'booking.notes.title',
+  );
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader
-        title={t(
-          needsPrescription(booking) ? 'booking.notes.prescriptionTitle' : 'booking.notes.title',
-        )}
+        title={title}
         action={
           isEditable ? { label: t('common.edit'), onPress: () => setIsEditing(true) } : undefined
         }
@@ -40,7 +42,12 @@ export function NotesCard({ booking }: { booking: Booking }): ReactElement | nul
       {isEmpty && <AppText color="textSecondary">{t('booking.notes.empty')}</AppText>}
       {booking.notes ? <AppText selectable>{booking.notes}</AppText> : null}
       <AttachmentThumbnails urls={booking.attachmentUrls} />
-      {isEditing && <NotesSheet booking={booking} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <NotesSheet title={title} booking={booking} onClose={() => setIsEditing(false)} />
+      )}
     </Card>
   );
 }
+
+// SectionHeader's touch target supplies the rest of the top padding.
+const styles = StyleSheet.create({ card: { paddingTop: 10 } });

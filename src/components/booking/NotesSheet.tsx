@@ -12,13 +12,20 @@ import { AttachmentField } from '../photo/AttachmentField';
 
 const notesSchema = updateBookingBody.pick({ notes: true });
 
-export function NotesSheet({
-  booking,
-  onClose,
-}: {
+const attachmentLabelByKind = {
+  appointment: 'booking.notes.photos',
+  order: 'order.prescription.title',
+  ambulance: 'booking.notes.photos',
+  tourism: 'tourism.reports',
+} as const;
+
+interface NotesSheetProps {
+  title: string;
   booking: Booking;
   onClose(): void;
-}): ReactElement {
+}
+
+export function NotesSheet({ title, booking, onClose }: NotesSheetProps): ReactElement {
   const { t } = useTranslation();
   const storeBooking = useStoreBooking();
   const form = useZodForm(notesSchema, { notes: booking.notes });
@@ -40,7 +47,7 @@ export function NotesSheet({
     attachments.isIncomplete || attachments.urls.join() !== booking.attachmentUrls.join();
   return (
     <Sheet
-      title={t('booking.notes.title')}
+      title={title}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty || hasChangedPhotos}
     >
@@ -53,7 +60,7 @@ export function NotesSheet({
       />
       <AttachmentField
         attachments={attachments}
-        label={t('booking.notes.photos')}
+        label={t(attachmentLabelByKind[booking.kind])}
         isOptional={!needsPrescription(booking)}
       />
       <ErrorNotice error={mutation.error} onRetry={attachments.isIncomplete ? undefined : submit} />

@@ -10,16 +10,17 @@ export function ShortcutTiles({ booking }: { booking: Booking }): ReactElement |
   if (shortcuts.length === 0) {
     return null;
   }
+  const isRowOfThree = shortcuts.length === 3;
   return (
     <Row $wrap $gap={8} style={styles.tiles}>
       {shortcuts.map(({ icon: TileIcon, label, onPress }) => (
         <Card
           key={label}
           onPress={onPress}
-          style={[styles.tile, shortcuts.length === 3 ? styles.third : styles.half]}
+          style={[styles.tile, isRowOfThree ? styles.third : styles.half]}
         >
           <TileIcon size={22} color={colors.primary} />
-          <AppText preset="label" align="center">
+          <AppText preset="label" align={isRowOfThree ? 'center' : undefined}>
             {label}
           </AppText>
         </Card>

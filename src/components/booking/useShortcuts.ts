@@ -54,6 +54,11 @@ export function useShortcuts(booking: Booking): Shortcut[] {
       navigation.navigate('RequestRide', { bookingId, purpose: 'outbound' }),
     );
   }
+  if (allowedActions.includes('request_return_ride')) {
+    addShortcut(CarTaxiFront, t('ride.request.return'), () =>
+      navigation.navigate('RequestRide', { bookingId, purpose: 'return' }),
+    );
+  }
   if (phone) {
     // Under a delivery's driver, a plain "Call" would seem to reach the driver.
     const clientLabel = t(booking.kind === 'order' ? 'booking.shortcut.callSeller' : 'common.call');

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Hospital from 'lucide-react-native/icons/hospital';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -12,7 +10,7 @@ import { translateAreaName } from '../../utils/areas';
 import { isFinished } from '../../utils/bookingStatus';
 import { formatPhone } from '../../utils/phone';
 import { type BookingWithRide, canRetryRide, hasRide, isRideOpen } from '../../utils/rideStatus';
-import { Card, DetailRow, MenuRow } from '../common';
+import { Card, DetailRow } from '../common';
 import { RideRecovery } from './RideRecovery';
 import { RideStatusCard } from './RideStatusCard';
 
@@ -27,21 +25,10 @@ function isRideRelevant(booking: BookingWithRide): boolean {
 
 /** The part of a booking's detail that concerns its ride. */
 export function RideSection({ booking }: { booking: Booking }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       {hasRide(booking) && isRideRelevant(booking) && <RideStatusCard booking={booking} />}
       {hasRide(booking) && canRetryRide(booking) && <RideRecovery booking={booking} />}
-      {booking.allowedActions.includes('request_return_ride') && (
-        <MenuRow
-          icon={CarTaxiFront}
-          title={t('ride.request.return')}
-          onPress={() =>
-            navigation.navigate('RequestRide', { bookingId: booking.id, purpose: 'return' })
-          }
-        />
-      )}
       {booking.ambulance && <AmbulanceDetailsCard details={booking.ambulance} />}
     </>
   );

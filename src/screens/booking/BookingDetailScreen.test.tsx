@@ -130,6 +130,14 @@ describe('for the client', () => {
     expect(await screen.findByText('Fever since Thursday')).toBeOnTheScreen();
   });
 
+  it('labels a trip’s attachments as its request form does', async () => {
+    await renderBookingDetail(buildQuotedTourism(buildRequestFields('client')));
+
+    await pressButton('Edit');
+
+    expect(screen.getByText('Medical reports (optional)')).toBeOnTheScreen();
+  });
+
   it('keeps typed notes when the provider accepts meanwhile', async () => {
     const { api, emitter } = await renderBookingDetail(
       buildAppointment(buildRequestFields('client')),
@@ -177,6 +185,16 @@ describe('for the client', () => {
       name: 'RequestRide',
       params: { bookingId: 'appointment', purpose: 'outbound' },
     });
+  });
+
+  it('opens the return ride’s form from Get a ride back', async () => {
+    await renderBookingDetail(
+      buildAppointment({ state: 'completed', allowedActions: ['request_return_ride'] }),
+    );
+
+    await pressButton('Get a ride back');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'RequestRide', params: { purpose: 'return' } });
   });
 
   it('opens the provider’s page from its name', async () => {

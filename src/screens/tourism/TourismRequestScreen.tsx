@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Header, Notice, QueryContent, Screen } from '../../components/common';
+import {
+  Button,
+  CardSkeleton,
+  ErrorNotice,
+  Header,
+  Notice,
+  QueryContent,
+  Screen,
+} from '../../components/common';
 import { tourismRequestSchema } from '../../components/tourism/schemas';
 import { TourismRequestFields } from '../../components/tourism/TourismRequestFields';
 import { useAttachments } from '../../hooks/useAttachments';
@@ -52,7 +60,7 @@ export function TourismRequestScreen({ route }: ScreenProps<'TourismRequest'>): 
   );
   return (
     <Screen header={<Header title={t('tourism.title')} />} query={query} footer={footer}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={220} />}>
         {agency => <TourismRequestFields agency={agency} form={form} attachments={attachments} />}
       </QueryContent>
     </Screen>
