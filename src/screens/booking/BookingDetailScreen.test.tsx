@@ -89,7 +89,7 @@ describe('for the client', () => {
 
     await pressButton('Cancel booking');
 
-    expect(screen.getByText(/Its ride is cancelled too/)).toBeOnTheScreen();
+    expect(screen.getByText(/Its ride will be cancelled too/)).toBeOnTheScreen();
   });
 
   it('disables Cancel when the deadline passes with the screen open', async () => {
@@ -264,7 +264,7 @@ describe('for the provider', () => {
 
     await pressButton('Deliver it ourselves');
 
-    expect(screen.getByText('The Wanza ride for this order is cancelled.')).toBeOnTheScreen();
+    expect(screen.getByText('The Wanza ride for this order will be cancelled.')).toBeOnTheScreen();
   });
 
   it('asks before starting a visit of a later day', async () => {
