@@ -20,20 +20,20 @@ const operator = buildUser('provider', {
 });
 const bookingsTab: RouteTarget = ['ClientTabs', { screen: 'Bookings' }];
 
-const accepted = buildAppointment();
-const requested = buildAppointment({
+const acceptedVisit = buildAppointment();
+const requestedVisit = buildAppointment({
   ...buildRequestFields('client'),
   id: 'requested',
   notes: 'He has had a cough and a fever since Thursday.',
   attachmentUrls: ['/uploads/referral'],
 });
-const completed = buildAppointment({
+const completedVisit = buildAppointment({
   id: 'completed',
   state: 'completed',
   slotStart: getInstantFromNow(-25),
   allowedActions: ['review', 'remove', 'message', 'request_return_ride'],
   timeline: [
-    ...accepted.timeline,
+    ...acceptedVisit.timeline,
     { state: 'in_progress', actor: 'provider', createdAt: getInstantFromNow(-25) },
     { state: 'completed', actor: 'provider', createdAt: getInstantFromNow(-2) },
   ],
@@ -47,7 +47,7 @@ const rejectedOrder = buildOrder({
     name: 'Oral rehydration salts with sodium chloride 2.6 g, trisodium citrate dihydrate 2.9 g, potassium chloride 1.5 g and anhydrous glucose 13.5 g, powder for one litre of solution',
   })),
   timeline: [
-    accepted.timeline[0],
+    acceptedVisit.timeline[0],
     {
       state: 'rejected',
       actor: 'provider',
@@ -69,10 +69,10 @@ const tourismRequest = buildQuotedTourism({
   tourism: buildTourismDetails(),
 });
 
-const incoming: Booking = {
-  ...requested,
+const incomingVisit: Booking = {
+  ...requestedVisit,
   ...buildRequestFields('provider', 200),
-  slotStart: getInstantOnDay(0, '15:30'),
+  slotStart: getInstantOnDay(1, '15:30'),
 };
 const visitToday = buildAppointment({
   id: 'today',
@@ -84,7 +84,7 @@ const visitToday = buildAppointment({
   allowedActions: ['start', 'no_show', 'cancel', 'message'],
 });
 const doctorBookings = [
-  incoming,
+  incomingVisit,
   buildAppointment({
     ...buildRequestFields('provider'),
     patient: { name: 'Marta', birthDate: '1992-08-20', sex: 'female' },
@@ -110,16 +110,16 @@ function createScenario(
   name: string,
   user: User,
   bookings: Booking[],
-  rest: Partial<Scenario> = {},
+  overrides: Partial<Scenario> = {},
 ): Scenario {
   return {
-    ...rest,
+    ...overrides,
     name: `booking/${name}`,
     user,
     prepare(api) {
       api.state.bookings = bookings.map(booking => ({ ...booking }));
       api.state.providers.push(buildAgency());
-      rest.prepare?.(api);
+      overrides.prepare?.(api);
     },
   };
 }
@@ -128,11 +128,11 @@ function createDetailScenario(
   name: string,
   user: User,
   booking: Booking,
-  rest?: Partial<Scenario>,
+  overrides?: Partial<Scenario>,
 ): Scenario {
   return createScenario(`detail-${name}`, user, [booking], {
     route: ['BookingDetail', { bookingId: booking.id }],
-    ...rest,
+    ...overrides,
   });
 }
 
@@ -147,7 +147,7 @@ export const bookingScenarios: Scenario[] = [
     'list',
     client,
     [
-      { ...accepted, unreadMessageCount: 1 },
+      { ...acceptedVisit, unreadMessageCount: 1 },
       buildOrder(buildRequestFields('client')),
       buildQuotedTourism(),
       buildOrder({ id: 'ready', state: 'in_progress', fulfilment: 'pickup' }),
@@ -155,27 +155,27 @@ export const bookingScenarios: Scenario[] = [
     { route: bookingsTab, hasNetworkStates: true },
   ),
   createScenario('list-empty', client, [], { route: bookingsTab }),
-  createScenario('list-past', client, [completed, rejectedOrder], {
+  createScenario('list-past', client, [completedVisit, rejectedOrder], {
     route: bookingsTab,
     listPresses: t => [t('booking.tab.past')],
   }),
 
-  createDetailScenario('accepted', client, accepted, { hasNetworkStates: true }),
-  createDetailScenario('requested', client, requested),
-  createDetailScenario('edit-notes', client, requested, {
+  createDetailScenario('accepted', client, acceptedVisit, { hasNetworkStates: true }),
+  createDetailScenario('requested', client, requestedVisit),
+  createDetailScenario('edit-notes', client, requestedVisit, {
     listPresses: t => [t('common.edit')],
     getForm: t => ({ submitLabel: t('common.save') }),
   }),
-  createDetailScenario('cancel', client, accepted, {
+  createDetailScenario('cancel', client, acceptedVisit, {
     listPresses: t => [t('booking.cancel.booking')],
   }),
   createDetailScenario('past-deadline', client, {
-    ...accepted,
+    ...acceptedVisit,
     slotStart: getInstantFromNow(60),
     allowedActions: ['message', 'request_ride'],
   }),
-  createDetailScenario('completed', client, completed),
-  createDetailScenario('remove', client, completed, {
+  createDetailScenario('completed', client, completedVisit),
+  createDetailScenario('remove', client, completedVisit, {
     listPresses: t => [t('booking.remove.label')],
   }),
   createDetailScenario('order-rejected', client, rejectedOrder),
@@ -188,7 +188,7 @@ export const bookingScenarios: Scenario[] = [
       deliveryFare: undefined,
       total: '200',
       allowedActions: ['message', 'request_ride'],
-      timeline: completed.timeline.slice(0, -1),
+      timeline: completedVisit.timeline.slice(0, -1),
     }),
   ),
   createDetailScenario('ambulance', client, ambulance),
@@ -204,7 +204,7 @@ export const bookingScenarios: Scenario[] = [
       allowedActions: ['cancel', 'message'],
     }),
   ),
-  createDetailScenario('provider-request', doctor, incoming),
+  createDetailScenario('provider-request', doctor, incomingVisit),
   createDetailScenario('provider-visit', doctor, visitToday),
   createDetailScenario('provider-no-show', doctor, visitToday, {
     listPresses: t => [t('booking.action.noShow')],
@@ -215,19 +215,19 @@ export const bookingScenarios: Scenario[] = [
   createDetailScenario(
     'provider-start-early',
     doctor,
-    { ...visitToday, slotStart: accepted.slotStart, allowedActions: ['start', 'cancel'] },
+    { ...visitToday, slotStart: acceptedVisit.slotStart, allowedActions: ['start', 'cancel'] },
     { listPresses: t => [t('booking.action.startVisit')] },
   ),
   createDetailScenario('provider-order', buildPharmacist(), orderToDeliver),
   createDetailScenario('provider-quote', buildAgencyOwner(), agencyBookings[1]),
 
-  createSuccessScenario('requested', requested),
-  createSuccessScenario('confirmed', accepted),
+  createSuccessScenario('requested', requestedVisit),
+  createSuccessScenario('confirmed', acceptedVisit),
   createSuccessScenario('order', buildOrder(buildRequestFields('client'))),
   createSuccessScenario('tourism', tourismRequest),
 
   createScenario('dashboard', doctor, doctorBookings, { hasNetworkStates: true }),
-  createScenario('dashboard-reject', doctor, [incoming], {
+  createScenario('dashboard-reject', doctor, [incomingVisit], {
     listPresses: t => [t('booking.action.reject')],
     getForm: t => ({
       submitLabel: t('booking.reason.rejectTitle'),

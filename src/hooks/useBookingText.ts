@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '../services/api';
 import {
+  formatBookingTime,
   formatPatient,
   formatPrice,
-  formatSchedule,
   formatSubject,
   listAddressLines,
 } from '../utils/bookingText';
@@ -32,7 +32,7 @@ export function useBookingText(booking: Booking): BookingText {
     title: booking.viewer === 'provider' ? patient : providerName || t('profile.deletedAccount'),
     subject: formatSubject(t, booking),
     patient,
-    ...formatSchedule(formatter, booking),
+    ...formatBookingTime(formatter, booking),
     addressLines: listAddressLines(booking, language),
     price: formatPrice(t, formatter.formatMoney, booking),
   };

@@ -7,7 +7,7 @@ import { toCents } from './money';
 
 /** Returns "Booking W-7K4Q2M" or "Order W-7K4Q2M". */
 export function formatReference(t: TFunction, { kind, reference }: Booking): string {
-  return t(kind === 'appointment' ? 'booking.title' : `booking.${kind}Title`, { reference });
+  return t(`booking.title.${kind}`, { reference });
 }
 
 /** In Amharic and Afaan Oromo the word for a booking means only an appointment. */
@@ -49,7 +49,7 @@ export function formatSubject(t: TFunction, booking: Booking): string {
 }
 
 /** Returns the slot, the travel dates or else the time of the request, and its reading in the other calendar. */
-export function formatSchedule(
+export function formatBookingTime(
   formatter: DateFormatter,
   { slotStart, tourism, createdAt }: Booking,
 ): { when: string; alternateWhen?: string } {

@@ -1,9 +1,8 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useBookingText } from '../../hooks/useBookingText';
 import type { Booking } from '../../services/api';
-import { AppText, CategoryTile, IconTile, Row } from '../common';
+import { CategoryTile, IconTile, Row, TaggedTitle } from '../common';
 import { StatusTag } from './StatusTag';
 
 const TILE_SIZE = 48;
@@ -31,18 +30,9 @@ export function BookingHeading({ booking, tag, isExpanded }: BookingHeadingProps
           size={TILE_SIZE}
         />
       )}
-      <Row $fill $wrap $gap={4}>
-        <View style={styles.titles}>
-          <AppText preset="heading">{title}</AppText>
-          <AppText color="textSecondary" numberOfLines={isExpanded ? undefined : 2}>
-            {subject}
-          </AppText>
-        </View>
+      <TaggedTitle title={title} subtitle={subject} subtitleLineLimit={isExpanded ? undefined : 2}>
         {tag ?? <StatusTag booking={booking} />}
-      </Row>
+      </TaggedTitle>
     </Row>
   );
 }
-
-// With less room than flexBasis, the tag moves under the titles.
-const styles = StyleSheet.create({ titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -59,7 +59,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
     },
     {
       icon: Phone,
-      label: t('booking.field.bookedBy'),
+      label: t('booking.field.contact'),
       value: viewer === 'provider' ? client.name : '',
       note: formatPhone(client.phone),
     },

@@ -3,20 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '../../services/api';
 import { needsPrescription } from '../../utils/bookingStatus';
-import { AppText, Card, Row, SectionHeader } from '../common';
-import { PhotoThumbnail } from '../photo/PhotoThumbnail';
+import { AppText, Card, SectionHeader } from '../common';
+import { AttachmentThumbnails } from './AttachmentThumbnails';
 import { NotesSheet } from './NotesSheet';
-
-export function AttachmentThumbnails({ urls }: { urls: string[] }): ReactElement | null {
-  const { t } = useTranslation();
-  return urls.length === 0 ? null : (
-    <Row $wrap $gap={8}>
-      {urls.map((url, index) => (
-        <PhotoThumbnail key={url} url={url} label={t('photo.numbered', { number: index + 1 })} />
-      ))}
-    </Row>
-  );
-}
 
 /** The client's notes and photos, with Edit while the server allows it. */
 export function NotesCard({ booking }: { booking: Booking }): ReactElement | null {

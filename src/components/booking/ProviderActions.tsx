@@ -11,12 +11,12 @@ import { StartButton } from './StartButton';
 
 const PROGRESS_ACTIONS: BookingAction[] = ['quote', 'no_show', 'start', 'complete'];
 
-function allowsAny({ allowedActions }: Booking, actions: BookingAction[]): boolean {
+function allowsAnyAction({ allowedActions }: Booking, actions: BookingAction[]): boolean {
   return actions.some(action => allowedActions.includes(action));
 }
 
 export function hasProviderActions(booking: Booking): boolean {
-  return allowsAny(booking, [...PROGRESS_ACTIONS, 'reject', 'cancel']);
+  return allowsAnyAction(booking, [...PROGRESS_ACTIONS, 'reject', 'cancel']);
 }
 
 export function ProviderActions({ booking }: { booking: Booking }): ReactElement {
@@ -26,7 +26,7 @@ export function ProviderActions({ booking }: { booking: Booking }): ReactElement
   }
   return (
     <>
-      {allowsAny(booking, PROGRESS_ACTIONS) && <ProgressButtons booking={booking} />}
+      {allowsAnyAction(booking, PROGRESS_ACTIONS) && <ProgressButtons booking={booking} />}
       {booking.allowedActions.includes('cancel') && (
         <RefusalButton
           booking={booking}

@@ -69,7 +69,7 @@ export function useShortcuts(booking: Booking): Shortcut[] {
     );
   }
   if (target) {
-    addShortcut(Navigation, t('booking.shortcut.map'), () => openMap(target));
+    addShortcut(Navigation, t('booking.shortcut.directions'), () => openMap(target));
   }
   if (allowedActions.includes('reschedule')) {
     addShortcut(CalendarClock, t('booking.shortcut.reschedule'), () =>

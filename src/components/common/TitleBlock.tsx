@@ -7,6 +7,7 @@ import { Stack } from './layout';
 interface TitleBlockProps {
   title: string;
   subtitle?: string;
+  subtitleLineLimit?: number;
   preset?: TextPreset;
   color?: ColorName;
 }
@@ -15,6 +16,7 @@ interface TitleBlockProps {
 export function TitleBlock({
   title,
   subtitle,
+  subtitleLineLimit,
   preset = 'heading',
   color,
 }: TitleBlockProps): ReactElement {
@@ -23,7 +25,11 @@ export function TitleBlock({
       <AppText preset={preset} color={color}>
         {title}
       </AppText>
-      {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
+      {subtitle ? (
+        <AppText color="textSecondary" numberOfLines={subtitleLineLimit}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </Stack>
   );
 }

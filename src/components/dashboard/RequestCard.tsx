@@ -15,9 +15,9 @@ import type { Booking, Language } from '../../services/api';
 import { translateAreaName } from '../../utils/areas';
 import { getOtherPartyPhone, needsPrescription } from '../../utils/bookingStatus';
 import { AnswerButtons } from '../booking/AnswerButtons';
+import { AttachmentThumbnails } from '../booking/AttachmentThumbnails';
 import { BookingHeading } from '../booking/BookingHeading';
 import { IconLabel } from '../booking/IconLabel';
-import { AttachmentThumbnails } from '../booking/NotesCard';
 import { UnreadMessagesLabel } from '../booking/UnreadMessagesLabel';
 import { AppText, Band, Card, Notice, Stack, Tag, Touchable } from '../common';
 

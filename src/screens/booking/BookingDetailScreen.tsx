@@ -37,7 +37,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
   // U+2060 keeps a wrapped title from splitting the reference at its hyphen.
   const title = booking
     ? formatReference(t, booking).replace('-', '-\u2060')
-    : t('booking.title', { reference: '' });
+    : t('booking.title.appointment', { reference: '' });
   return (
     <Screen
       header={<Header title={title} action={booking && <ShareButton booking={booking} />} />}

@@ -30,7 +30,7 @@ export function FamilyRecordsScreen({ navigation }: ScreenProps<'FamilyRecords'>
           title: t('message.records.emptyTitle'),
           message: t('message.records.emptyMessage'),
           action: {
-            label: t('message.records.findProvider'),
+            label: t('booking.findProvider'),
             onPress: () => navigation.navigate('Search'),
           },
         }}
