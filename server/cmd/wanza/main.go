@@ -33,15 +33,16 @@ func run(args []string) error {
 	if len(args) == 0 {
 		return errUsage
 	}
+	command, commandArgs := args[0], args[1:]
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	switch args[0] {
-	case "serve":
+	switch {
+	case command == "serve" && len(commandArgs) == 0:
 		return serve(ctx)
-	case "migrate":
+	case command == "migrate" && len(commandArgs) == 0:
 		return migrate(ctx)
-	case "create-admin":
-		return createAdmin(ctx, args[1:], os.Stdin)
+	case command == "create-admin":
+		return createAdmin(ctx, commandArgs, os.Stdin)
 	default:
 		return errUsage
 	}
