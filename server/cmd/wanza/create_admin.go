@@ -26,6 +26,9 @@ func createAdmin(ctx context.Context, args []string, stdin io.Reader) error {
 		return err
 	}
 	defer database.Pool.Close()
+	if err := database.CheckMigrations(ctx); err != nil {
+		return err
+	}
 	accounts := &account.Service{DB: database, Clock: clockwork.NewRealClock(), BcryptCost: bcrypt.DefaultCost}
 	if err := accounts.CreateAdmin(ctx, input); err != nil {
 		return fmt.Errorf("create admin: %w", err)

@@ -45,6 +45,14 @@ func TestCreateAdmin_RejectsAShortPassword(t *testing.T) {
 	assert.ErrorContains(t, err, "password must have at least 8 characters")
 }
 
+func TestCreateAdmin_RefusesAnUnmigratedDatabase(t *testing.T) {
+	startServer(t).ExecSQL("DROP TABLE schema_migrations")
+
+	err := createAdmin(t.Context(), adminArgs, strings.NewReader(apitest.Password))
+
+	assert.ErrorContains(t, err, "run `wanza migrate`")
+}
+
 func TestReadAdminInput_ReturnsTheUsageForAMissingFlag(t *testing.T) {
 	_, err := readAdminInput(adminArgs[:4], strings.NewReader(apitest.Password))
 
