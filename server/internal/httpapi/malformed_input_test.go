@@ -180,15 +180,3 @@ func TestMalformedInput_RefusesInvalidFileContent(t *testing.T) {
 		return lo.Map(contents, func(content string, _ int) form { return form{valid.fileName, content, valid.fields} })
 	})
 }
-
-func filterOperations(matches func(operation) bool) []operation {
-	return lo.Filter(listOperations(), func(o operation, _ int) bool { return matches(o) })
-}
-
-func findOperation(operationID string) operation {
-	return filterOperations(func(o operation) bool { return o.OperationID == operationID })[0]
-}
-
-func listOperationsWithParameter(location, name string) []operation {
-	return filterOperations(func(o operation) bool { return o.Parameters.GetByInAndName(location, name) != nil })
-}
