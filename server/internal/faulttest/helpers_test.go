@@ -50,7 +50,7 @@ func requestAmbulance(server *apitest.Server) {
 	})
 }
 
-// createUnansweredOffer offers a ride to one driver, and returns the driver who is next in line.
+// createUnansweredOffer offers a ride to one driver, and returns the next candidate.
 func createUnansweredOffer(server *apitest.Server) *apitest.Driver {
 	server.CreateOnlineDriver(api.VehicleTypeAmbulance, 1)
 	nextDriver := server.CreateOnlineDriver(api.VehicleTypeAmbulance, 2)

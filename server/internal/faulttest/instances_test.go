@@ -95,7 +95,7 @@ func TestTwoInstances_ExpireEachRequestOnce(t *testing.T) {
 	assert.Len(t, slotClocks, countRows(t, server, "booking_events WHERE state = 'cancelled'"))
 }
 
-func TestTwoInstances_MoveAnOfferOnOnce(t *testing.T) {
+func TestTwoInstances_AdvanceAnOfferOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	thirdDriver := server.CreateOnlineDriver(api.VehicleTypeAmbulance, 3)

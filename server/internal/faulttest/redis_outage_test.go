@@ -31,7 +31,7 @@ func startInstanceAndKillRedis(t *testing.T) *apitest.Server {
 	return server
 }
 
-// createOfferAndFlushItsTask returns the driver who is next in line.
+// createOfferAndFlushItsTask returns the next candidate.
 func createOfferAndFlushItsTask(t *testing.T, server *apitest.Server, redis *redisServer) *apitest.Driver {
 	t.Helper()
 	server.Clock.Advance(time.Since(apitest.StartTime)) // asynq keeps a task only until its real time.
