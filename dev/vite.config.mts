@@ -7,6 +7,9 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 // react-native-element-dropdown re-exports types as values.
 const rolldownOptions = { shimMissingExports: true, resolve: { extensions } };
 
+// HTTP_ADDR may omit the host, as in `:8080`, but a URL may not.
+const serverAddress = (process.env.HTTP_ADDR || ':8080').replace(/^:/, '127.0.0.1:');
+
 /** Runs the worklets Babel plugin, as Metro does, over the code that uses Reanimated. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
@@ -46,7 +49,7 @@ export default defineConfig(({ mode }) => ({
   server: {
     proxy: {
       '/api/': {
-        target: `http://${process.env.HTTP_ADDR ?? '127.0.0.1:8080'}`,
+        target: `http://${serverAddress}`,
         rewrite: path => path.replace('/api', ''),
         ws: true,
       },
