@@ -8,7 +8,7 @@ import { scenarios } from './scenarios';
 import type { AppSetup } from './scenarios/types';
 import { browserServices } from './stand-ins/browserServices';
 
-// The preview without a server: /fake.html?scenario=booking/detail&language=am&network=error
+// The preview without a server: /fake.html?scenario=ride/tracking&language=am&network=error
 const parameters = new URLSearchParams(window.location.search);
 const setup: AppSetup = scenarios.find(({ name }) => name === parameters.get('scenario')) ?? {};
 const language = (parameters.get('language') ?? 'en') as Language;

@@ -1,4 +1,5 @@
 import { ApiError } from '../../src/services/api/ApiError';
+import type { FakeRequest } from './types';
 
 let nextId = 1;
 
@@ -8,6 +9,11 @@ export function createId(): string {
 
 export function toPage<Item>(items: Item[]): { items: Item[]; nextCursor: null } {
   return { items, nextCursor: null };
+}
+
+/** Reports whether text contains the request's `q`, in any letter case. */
+export function matchesQuery(text: string, { q = '' }: FakeRequest['query']): boolean {
+  return text.toLowerCase().includes(String(q).toLowerCase());
 }
 
 export function getRecord<Item extends { id: string }>(records: Item[], id: string): Item {

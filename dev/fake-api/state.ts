@@ -4,13 +4,13 @@ import { buildDoctor, buildPharmacy } from './fixtures/providers';
 import { buildUser } from './fixtures/users';
 import { createAccountState, type AccountState } from './routes/account';
 import { createAdminState, type AdminState } from './routes/admin';
-import { createBookingState, type BookingState } from './routes/booking';
+import { createDashboardState, type DashboardState } from './routes/booking';
 import { createCatalogState, type CatalogState } from './routes/catalog';
 import { createDriverState, type DriverState } from './routes/driver';
 import { createMessagingState, type MessagingState } from './routes/messaging';
 import { createProfileState, type ProfileState } from './routes/profile';
 import { createReviewState, type ReviewState } from './routes/review';
-import { createRideState, type RideState } from './routes/ride';
+import { createAmbulanceState, type AmbulanceState } from './routes/ride';
 import { createScheduleState, type ScheduleState } from './routes/schedule';
 import { createSearchState, type SearchState } from './routes/search';
 
@@ -19,13 +19,13 @@ export interface FakeState
   extends
     AccountState,
     AdminState,
-    BookingState,
+    DashboardState,
     CatalogState,
     DriverState,
     MessagingState,
     ProfileState,
     ReviewState,
-    RideState,
+    AmbulanceState,
     ScheduleState,
     SearchState {
   user: User;
@@ -40,13 +40,13 @@ export function createFakeState(): FakeState {
     bookings: [buildAppointment(), buildOrder()],
     ...createAccountState(),
     ...createAdminState(),
-    ...createBookingState(),
+    ...createDashboardState(),
     ...createCatalogState(),
     ...createDriverState(),
     ...createMessagingState(),
     ...createProfileState(),
     ...createReviewState(),
-    ...createRideState(),
+    ...createAmbulanceState(),
     ...createScheduleState(),
     ...createSearchState(),
   };

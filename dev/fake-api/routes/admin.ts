@@ -18,7 +18,7 @@ import {
 } from '../fixtures/admin';
 import { getInstantFromNow } from '../fixtures/time';
 import { buildPharmacist, buildUser } from '../fixtures/users';
-import { getRecord, toPage, updateRecord } from '../records';
+import { getRecord, matchesQuery, toPage, updateRecord } from '../records';
 import type { FakeRequest, FakeRoutes } from '../types';
 
 export interface AdminState {
@@ -82,12 +82,8 @@ export const adminRoutes: FakeRoutes = {
   'PATCH /admin/reports/{id}/status': ({ id, body }: FakeRequest<ReportStatusUpdate>, state) =>
     updateRecord(state.reports, id, body),
 
-  'GET /admin/users': ({ query }, { accounts }) => {
-    const text = String(query.q ?? '').toLowerCase();
-    return toPage(
-      accounts.filter(account => Object.values(account).join(' ').toLowerCase().includes(text)),
-    );
-  },
+  'GET /admin/users': ({ query }, { accounts }) =>
+    toPage(accounts.filter(account => matchesQuery(Object.values(account).join(' '), query))),
   'PATCH /admin/users/{id}/status': ({ id, body }: FakeRequest<UserStatusUpdate>, state) =>
     updateRecord(state.accounts, id, { status: body.status, statusReason: body.reason }),
   'POST /admin/users/{id}/phone-release': ({ id }, state) =>

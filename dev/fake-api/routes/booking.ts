@@ -2,7 +2,7 @@ import type {
   Booking,
   BookingAction,
   BookingInput,
-  BookingState as State,
+  BookingState,
   BookingStateChange,
   BookingTab,
   BookingUpdate,
@@ -18,11 +18,11 @@ import { addRecord, deleteRecord, getRecord, toPage, updateRecord } from '../rec
 import type { FakeState } from '../state';
 import type { FakeRequest, FakeRoutes } from '../types';
 
-export interface BookingState {
+export interface DashboardState {
   dashboard: Omit<ProviderDashboard, 'requests' | 'requestCount' | 'today' | 'todayCount'>;
 }
 
-export function createBookingState(): BookingState {
+export function createDashboardState(): DashboardState {
   return {
     dashboard: {
       openState: buildOpenState('18:00'),
@@ -34,7 +34,7 @@ export function createBookingState(): BookingState {
   };
 }
 
-const tabByState: Record<State, BookingTab> = {
+const tabByState: Record<BookingState, BookingTab> = {
   requested: 'upcoming',
   accepted: 'upcoming',
   in_progress: 'active',
@@ -45,7 +45,7 @@ const tabByState: Record<State, BookingTab> = {
 };
 
 /** Canned allowedActions, so that a booking can be clicked through to its end. */
-const nextActionsByState: Partial<Record<State, BookingAction[]>> = {
+const nextActionsByState: Partial<Record<BookingState, BookingAction[]>> = {
   accepted: ['start', 'cancel', 'message'],
   in_progress: ['complete', 'cancel', 'message'],
 };

@@ -9,7 +9,15 @@ import type {
 import { sumLines, toOrderLine } from '../../../src/utils/orderLines';
 import { buildImportResult } from '../fixtures/catalog';
 import { buildService } from '../fixtures/providers';
-import { addRecord, createId, deleteRecord, getRecord, toPage, updateRecord } from '../records';
+import {
+  addRecord,
+  createId,
+  deleteRecord,
+  getRecord,
+  matchesQuery,
+  toPage,
+  updateRecord,
+} from '../records';
 import type { FakeState } from '../state';
 import type { FakeRequest, FakeRoutes } from '../types';
 
@@ -26,8 +34,8 @@ function getItems(state: FakeState, providerId = state.user.provider?.id): Catal
   return getRecord(state.providers, providerId ?? '').catalog.items;
 }
 
-function filterByName(items: CatalogItem[], { q = '' }: FakeRequest['query']): CatalogItem[] {
-  return items.filter(item => item.name.toLowerCase().includes(String(q).toLowerCase()));
+function filterByName(items: CatalogItem[], query: FakeRequest['query']): CatalogItem[] {
+  return items.filter(item => matchesQuery(item.name, query));
 }
 
 function previewOrder({ body }: FakeRequest<BookingInput>, state: FakeState): BookingPreview {

@@ -7,6 +7,7 @@ import type {
   FamilyMemberInput,
   FamilyMemberUpdate,
   User,
+  UserUpdate,
 } from '../../../src/services/api';
 import { addRecord, createId, deleteRecord, toPage, updateRecord } from '../records';
 import type { FakeRequest, FakeRoutes } from '../types';
@@ -41,6 +42,8 @@ export function createProfileState(): ProfileState {
 }
 
 export const profileRoutes: FakeRoutes = {
+  'GET /me': (_, state): User => state.user,
+  'PATCH /me': ({ body }: FakeRequest<UserUpdate>, state): User => Object.assign(state.user, body),
   'PUT /me/password': () => undefined,
   'POST /me/email': ({ body }: FakeRequest<EmailChange>, state) => {
     state.pendingEmail = body.email;

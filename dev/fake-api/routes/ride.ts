@@ -8,11 +8,11 @@ import { buildSearchingRide } from '../fixtures/rides';
 import { getRecord, updateRecord } from '../records';
 import type { FakeRequest, FakeRoutes } from '../types';
 
-export interface RideState {
+export interface AmbulanceState {
   ambulanceAvailability: AmbulanceAvailability;
 }
 
-export function createRideState(): RideState {
+export function createAmbulanceState(): AmbulanceState {
   return {
     ambulanceAvailability: {
       items: [

@@ -4,7 +4,7 @@ import type {
   ProviderDetail,
   ProviderSummary,
 } from '../../../src/services/api';
-import { getRecord, toPage } from '../records';
+import { getRecord, matchesQuery, toPage } from '../records';
 import type { FakeRequest, FakeRoutes } from '../types';
 
 export interface SearchState {
@@ -33,13 +33,9 @@ export function toProviderSummary(
   };
 }
 
-function containsText(name: string, query: FakeRequest['query']): boolean {
-  return name.toLowerCase().includes(String(query.q ?? '').toLowerCase());
-}
-
 function listDrugResults(seller: ProviderDetail, query: FakeRequest['query']): DrugResult[] {
   return seller.catalog.items
-    .filter(item => containsText(item.name, query))
+    .filter(item => matchesQuery(item.name, query))
     .map(item => ({
       provider: toProviderSummary(seller, query),
       item,
@@ -52,7 +48,7 @@ export const searchRoutes: FakeRoutes = {
     toPage(
       state.providers
         .filter(({ category }) => !query.category || category === query.category)
-        .filter(({ name, specialties }) => containsText([name, ...specialties].join(' '), query))
+        .filter(({ name, specialties }) => matchesQuery([name, ...specialties].join(' '), query))
         .map(provider => toProviderSummary(provider, query)),
     ),
   'GET /drugs/search': ({ query }, state): DrugResultPage => {

@@ -1,9 +1,7 @@
-import type { Health, User, UserUpdate } from '../../../src/services/api';
-import type { FakeRequest, FakeRoutes } from '../types';
+import type { Health } from '../../../src/services/api';
+import type { FakeRoutes } from '../types';
 
 export const systemRoutes: FakeRoutes = {
   'GET /healthz': () => undefined,
   'GET /readyz': (): Health => ({ database: true, redis: true }),
-  'GET /me': (_, state): User => state.user,
-  'PATCH /me': ({ body }: FakeRequest<UserUpdate>, state): User => Object.assign(state.user, body),
 };
