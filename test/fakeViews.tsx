@@ -27,10 +27,16 @@ export function FakeDateTimePicker({ isOpen, mode, onConfirm }: DateTimePickerPr
 export function FakeMap({ pins, onPinPress, onMapPress }: MapViewProps) {
   return (
     <View>
-      <Pressable aria-label="map" onPress={() => onMapPress?.(mapPressPosition)} />
+      <Pressable
+        accessible={false}
+        aria-label="map"
+        onPress={() => onMapPress?.(mapPressPosition)}
+      />
       {pins.map(pin => (
         <Pressable
           key={pin.id}
+          accessible={onPinPress !== undefined}
+          role="button"
           aria-label={`pin: ${pin.label}`}
           aria-valuetext={`${pin.lat},${pin.lng}`}
           onPress={() => onPinPress?.(pin.id)}

@@ -1,16 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scenarios } from '../dev/scenarios';
 import { i18n } from '../src/translations';
+import { listInaccessibleControls } from './listInaccessibleControls';
 import { renderApp } from './renderApp';
 
-afterEach(() => {
-  console.error.mockRestore();
-  console.warn.mockRestore();
-});
-
-it.each(scenarios)('renders $name without a console warning', async scenario => {
-  const spies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
-
+async function openScenario(scenario) {
   await renderApp(scenario);
   for (const press of scenario.listPresses?.(i18n.t) ?? []) {
     const { label, text } = typeof press === 'string' ? { label: press } : press;
@@ -26,7 +20,30 @@ it.each(scenarios)('renders $name without a console warning', async scenario => 
     });
   }
   await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+}
 
-  const messages = spies.flatMap(spy => spy.mock.calls).map(call => call.join(' '));
-  expect(messages.filter(message => !scenario.expectedError?.test(message))).toEqual([]);
+describe.each(scenarios)('$name', scenario => {
+  let consoleMessages;
+  let inaccessibleControls;
+
+  // Rendering is the slow part, so both tests share one render.
+  beforeAll(async () => {
+    const spies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+    await openScenario(scenario);
+    consoleMessages = spies.flatMap(spy => spy.mock.calls).map(call => call.join(' '));
+    inaccessibleControls = listInaccessibleControls();
+  });
+
+  afterAll(() => {
+    console.error.mockRestore();
+    console.warn.mockRestore();
+  });
+
+  it('renders without a console warning', () => {
+    expect(consoleMessages.filter(message => !scenario.expectedError?.test(message))).toEqual([]);
+  });
+
+  it('exposes every control to screen readers', () => {
+    expect(inaccessibleControls).toEqual([]);
+  });
 });
