@@ -7,17 +7,8 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [tabindex="0"][aria-label]';
 
-const EXPECTED_VIOLATIONS = {
-  // react-native-element-dropdown has no prop that names its Modal. The list inside it has a label.
-  'profile/family-months': ['aria-dialog-name: <div aria-modal="true" role="dialog">'],
-};
-
 async function listAxeViolations(page) {
-  // A phone scrolls by touch and needs no keyboard focus on a scroll view.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .disableRules('scrollable-region-focusable')
-    .analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -44,8 +35,6 @@ for (const scenario of scenarios) {
   test(`${scenario.name} has no accessibility violation`, async ({ page }) => {
     await openScenario(page, scenario);
 
-    expect([...(await listAxeViolations(page)), ...(await listSmallTargets(page))]).toEqual(
-      EXPECTED_VIOLATIONS[scenario.name] ?? [],
-    );
+    expect([...(await listAxeViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
   });
 }

@@ -24,7 +24,7 @@ function renderOption({ label }: Option<unknown>, isSelected?: boolean): ReactEl
   );
 }
 
-/** A compact choice from a long list of short labels. */
+/** A compact choice from a long list of short labels. Its screen reader support is in patches/. */
 export function DropdownField<Value extends string>({
   options,
   value,
