@@ -15,7 +15,7 @@ const ambulanceDriver = buildUser('driver', {
   driver: { id: 'driver', type: 'ambulance', status: 'verified' },
 });
 
-export const onlineDriver = {
+export const onlineDriverSetup = {
   user,
   prepare({ state }: FakeApi): void {
     state.presence = { isOnline: true, onlineUntil: getInstantFromNow(1.5) };
@@ -26,7 +26,7 @@ export function createOfferSetup(overrides?: Partial<JobOffer>): AppSetup {
   return {
     user,
     prepare(api) {
-      onlineDriver.prepare(api);
+      onlineDriverSetup.prepare(api);
       api.state.offers = [buildOffer(overrides)];
     },
   };
@@ -36,7 +36,7 @@ export function createJobSetup(job: Job): AppSetup {
   return {
     user,
     prepare(api) {
-      onlineDriver.prepare(api);
+      onlineDriverSetup.prepare(api);
       api.state.activeJobs = [job];
     },
   };
@@ -59,7 +59,7 @@ export function createFleetLinkSetup(status?: FleetLinkStatus): AppSetup {
 export const unverifiedOperatorSetup: AppSetup = {
   user: ambulanceDriver,
   prepare(api) {
-    onlineDriver.prepare(api);
+    onlineDriverSetup.prepare(api);
     api.state.ownDriver.type = 'ambulance';
     api.state.ownDriver.fleetLink = {
       providerId: 'fetan',
@@ -76,8 +76,8 @@ const fleetRide: AppSetup = { user: buildFleetOwner(), route: ['FleetRide', { ri
 
 export const driverScenarios: Scenario[] = [
   { name: 'driver/jobs-offline', user, hasNetworkStates: true },
-  { name: 'driver/jobs-online', ...onlineDriver },
-  { name: 'driver/jobs-online-no-map', ...onlineDriver, hasMap: false },
+  { name: 'driver/jobs-online', ...onlineDriverSetup },
+  { name: 'driver/jobs-online-no-map', ...onlineDriverSetup, hasMap: false },
   {
     name: 'driver/jobs-unreachable',
     user,
@@ -87,6 +87,12 @@ export const driverScenarios: Scenario[] = [
     },
   },
   {
+    name: 'driver/jobs-switch-failed',
+    user,
+    prepare: api => api.failOnce('PUT /me/driver/presence', 503, 'internal'),
+    listPresses: t => [t('driver.goOnline')],
+  },
+  {
     name: 'driver/jobs-location-denied',
     user,
     permissions: { location: 'blocked' },
@@ -94,7 +100,7 @@ export const driverScenarios: Scenario[] = [
   },
   {
     name: 'driver/jobs-notifications-denied',
-    ...onlineDriver,
+    ...onlineDriverSetup,
     permissions: { notifications: 'denied' },
   },
   { name: 'driver/jobs-operator-unverified', ...unverifiedOperatorSetup },

@@ -13,7 +13,13 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const URGENT_SECONDS = 10;
 
-const ring = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+const ringProps = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
 
 /** Counts an offer down to deadline, which is on this phone's clock. */
 export function CountdownRing({ deadline }: { deadline: number }): ReactElement {
@@ -29,9 +35,9 @@ export function CountdownRing({ deadline }: { deadline: number }): ReactElement 
       style={styles.frame}
     >
       <Svg width={SIZE} height={SIZE} style={styles.rings}>
-        <Circle {...ring} stroke={colors.border} />
+        <Circle {...ringProps} stroke={colors.border} />
         <Circle
-          {...ring}
+          {...ringProps}
           stroke={colors[color]}
           strokeLinecap="round"
           strokeDasharray={CIRCUMFERENCE}

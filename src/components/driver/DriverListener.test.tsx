@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildActiveJob, buildOffer } from '../../../dev/fake-api/fixtures/drivers';
 import { getInstantFromNow } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
-import { createJobSetup, createOfferSetup, onlineDriver } from '../../../dev/scenarios/driver';
+import { createJobSetup, createOfferSetup, onlineDriverSetup } from '../../../dev/scenarios/driver';
 import { getCurrentRoute, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
 const PRESENCE_ROUTE = 'PUT /me/driver/presence';
@@ -43,7 +43,7 @@ describe('positions', () => {
   });
 
   it('stays offline when a position reaches the server after the switch', async () => {
-    const { api } = await renderApp(onlineDriver);
+    const { api } = await renderApp(onlineDriverSetup);
     await waitFor(() => expect(api.listRequests(PRESENCE_ROUTE)).toHaveLength(1));
     await pressByRole('switch', 'You are online');
 
@@ -71,7 +71,7 @@ describe('positions', () => {
 
 describe('foreground service', () => {
   it('starts at launch when the server still has the switch on', async () => {
-    const { services } = await renderApp(onlineDriver);
+    const { services } = await renderApp(onlineDriverSetup);
 
     await waitFor(() =>
       expect(services.foregroundService.start).toHaveBeenCalledWith(
@@ -81,7 +81,7 @@ describe('foreground service', () => {
   });
 
   it.each([
-    ['stops when the driver goes offline', onlineDriver, 1],
+    ['stops when the driver goes offline', onlineDriverSetup, 1],
     [
       'keeps running when the driver goes offline during a job',
       createJobSetup(buildActiveJob()),
@@ -99,7 +99,7 @@ describe('foreground service', () => {
 
 describe('unreachable warning', () => {
   it('is scheduled for when the last position becomes too old', async () => {
-    const { services } = await renderApp(onlineDriver);
+    const { services } = await renderApp(onlineDriverSetup);
     await screen.findByText('You are online');
 
     const { timestamp } = services.notifications.scheduled.get('driver-unreachable');
@@ -108,7 +108,7 @@ describe('unreachable warning', () => {
   });
 
   it('is cancelled when the driver goes offline', async () => {
-    const { services } = await renderApp(onlineDriver);
+    const { services } = await renderApp(onlineDriverSetup);
 
     await pressByRole('switch', 'You are online');
 
@@ -121,7 +121,7 @@ describe('offer alert', () => {
     [...services.notifications.shown.values()].map(({ channel }) => channel);
 
   it('rings on job:offered before the offer has loaded', async () => {
-    const { api, emitter, services } = await renderApp(onlineDriver);
+    const { api, emitter, services } = await renderApp(onlineDriverSetup);
     await screen.findByText('Waiting for a job');
     api.networkMode = 'loading';
 
@@ -147,7 +147,7 @@ describe('offer alert', () => {
   });
 
   it('brings the Jobs tab forward from another screen', async () => {
-    const { api, emitter } = await renderApp({ ...onlineDriver, route: ['FleetLink'] });
+    const { api, emitter } = await renderApp({ ...onlineDriverSetup, route: ['FleetLink'] });
     await screen.findByText('You drive on your own');
     api.state.offers = [buildOffer()];
 

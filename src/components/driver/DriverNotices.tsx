@@ -4,23 +4,31 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { PositionStatus } from '../../hooks/useCurrentPosition';
 import { usePermission } from '../../hooks/usePermission';
 import { useGetMyDriver } from '../../services/api';
-import { ErrorNotice, type Icon, Notice } from '../common';
+import { type Icon, Notice } from '../common';
 import { useActiveJob, useDevicePosition, usePresence } from './driverQueries';
 
-/** Says what keeps offers or positions from getting through. It renders nothing while all is well. */
-export function DriverNotices({ switchError }: { switchError: unknown }): ReactElement {
+/** Shows each condition that blocks offers or position reports, if there is any. */
+export function DriverNotices({
+  positionStatus,
+}: {
+  positionStatus: PositionStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const { status } = usePresence();
   const hasJob = useActiveJob().job !== undefined;
-  const hasNoFix = useDevicePosition() === null;
+  const position = useDevicePosition();
   const canLocate = usePermission('location').status === 'granted';
   const isWorking = status !== 'offline' || hasJob;
+  const hasNoFix = isWorking ? position === null : positionStatus === 'unavailable';
   return (
     <>
-      <ErrorNotice error={switchError} />
-      {(isWorking || hasNoFix) && <MissingPermission name="location" icon={LocateOff} />}
+      {(isWorking || positionStatus === 'denied') && (
+        <MissingPermission name="location" icon={LocateOff} />
+      )}
       {canLocate && hasNoFix && (
         <Notice tone="waiting" icon={LocateOff} message={t('driver.noFix')} />
       )}
@@ -66,6 +74,8 @@ function MissingPermission({ name, icon }: MissingPermissionProps): ReactElement
   const { t } = useTranslation();
   const { permissions } = useServices();
   const { status = 'granted', requestPermission } = usePermission(name);
+  const message = t(`driver.permission.${name}`);
+  useAnnouncement(status === 'granted' ? undefined : message);
   if (status === 'granted') {
     return null;
   }
@@ -73,7 +83,5 @@ function MissingPermission({ name, icon }: MissingPermissionProps): ReactElement
     status === 'blocked'
       ? { label: t('common.permission.openSettings'), onPress: permissions.openSettings }
       : { label: t('driver.permission.allow'), onPress: requestPermission };
-  return (
-    <Notice tone="waiting" icon={icon} message={t(`driver.permission.${name}`)} action={action} />
-  );
+  return <Notice tone="waiting" icon={icon} message={message} action={action} />;
 }

@@ -3,6 +3,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasErrorCode, useListJobs } from '../../services/api';
 import {
@@ -20,7 +21,7 @@ import { useActiveJob, usePresence } from './driverQueries';
 import { useIsJobChanging } from './useJobMutation';
 import type { OnlineSwitch } from './useOnlineSwitch';
 
-const tiles = {
+const tileByStatus = {
   offline: { icon: Power, tone: 'neutral' },
   online: { icon: Radar, tone: 'primary' },
   unreachable: { icon: WifiOff, tone: 'failed' },
@@ -41,7 +42,7 @@ export function IdlePanel({ onlineSwitch, notices }: IdlePanelProps): ReactEleme
   const isLoading = useIsJobChanging() || queries.some(query => !query.data);
   const failedQuery = queries.find(query => query.isError);
   const refetchQueries = (): void => queries.forEach(query => query.refetch());
-  if (hasErrorCode(jobQuery.error, 'no_connection')) {
+  if (hasErrorCode(failedQuery?.error, 'no_connection')) {
     return (
       <MapPanel
         footer={<Button variant="outline" label={t('common.retry')} onPress={refetchQueries} />}
@@ -78,20 +79,19 @@ export function IdlePanel({ onlineSwitch, notices }: IdlePanelProps): ReactEleme
   );
 }
 
-function StatusRow({ status }: { status: keyof typeof tiles }): ReactElement {
+function StatusRow({ status }: { status: keyof typeof tileByStatus }): ReactElement {
   const { t } = useTranslation();
+  const title = t(`driver.idle.${status}.title`);
+  useAnnouncement(title);
   return (
     <Row>
-      <IconTile size={48} {...tiles[status]} />
-      <TitleBlock
-        title={t(`driver.idle.${status}.title`)}
-        subtitle={t(`driver.idle.${status}.message`)}
-      />
+      <IconTile size={48} {...tileByStatus[status]} />
+      <TitleBlock title={title} subtitle={t(`driver.idle.${status}.message`)} />
     </Row>
   );
 }
 
-/** An ambulance without a destination pin learns its fare here, right after Delivered. */
+/** The driver of an ambulance without a destination pin first sees the fare here, after Delivered. */
 function LastFare(): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormatter();

@@ -19,7 +19,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement | null {
     return null;
   }
 
-  // Delivered hides the address and the phone for good, so it asks first.
+  // Delivered hides the address and the phone permanently, so it asks first.
   const confirmDelivery = (): Promise<boolean> =>
     confirm({
       title: t('driver.job.finishTitle'),

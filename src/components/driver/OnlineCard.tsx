@@ -3,25 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing } from '../../styles/theme';
-import { AppText, OfflineBanner, Row, Stack, SwitchRow } from '../common';
+import { AppText, ErrorNotice, OfflineBanner, Row, Stack, SwitchRow } from '../common';
 import { InboxButton } from '../inbox/InboxButton';
 import { usePresence } from './driverQueries';
 import type { OnlineSwitch } from './useOnlineSwitch';
 
-const dotColors = {
+const dotColorByStatus = {
   online: colors.success,
   offline: colors.controlOff,
   unreachable: colors.danger,
 };
 
-export function OnlineCard({ setOnline, isPending }: OnlineSwitch): ReactElement {
+export function OnlineCard({ setOnline, isPending, error }: OnlineSwitch): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { query, status } = usePresence();
+  const isOn = status !== 'offline';
   const indicator = isPending ? (
     <ActivityIndicator aria-hidden color={colors.primary} />
   ) : (
-    <View style={[styles.dot, { backgroundColor: dotColors[status] }]} />
+    <View style={[styles.dot, { backgroundColor: dotColorByStatus[status] }]} />
   );
   return (
     <View style={[styles.card, { marginTop: insets.top + spacing.gap }]}>
@@ -31,7 +32,7 @@ export function OnlineCard({ setOnline, isPending }: OnlineSwitch): ReactElement
             <SwitchRow
               title={t(`driver.status.${status}`)}
               leading={indicator}
-              isOn={status !== 'offline'}
+              isOn={isOn}
               isDisabled={isPending}
               onChange={setOnline}
             />
@@ -41,7 +42,13 @@ export function OnlineCard({ setOnline, isPending }: OnlineSwitch): ReactElement
         </Stack>
         <InboxButton />
       </Row>
-      <OfflineBanner />
+      {error ? (
+        <View style={styles.error}>
+          <ErrorNotice error={error} onRetry={() => setOnline(!isOn)} />
+        </View>
+      ) : (
+        <OfflineBanner />
+      )}
     </View>
   );
 }
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   row: { paddingVertical: 6, paddingLeft: spacing.gutter, paddingRight: 8 },
+  error: { padding: 8, paddingTop: 0 },
   dot: { width: 10, height: 10, borderRadius: 5 },
 });

@@ -1,28 +1,32 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useEffect } from 'react';
+import { type PositionStatus, useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { usePermission } from '../../hooks/usePermission';
 import { savePresence } from '../../services/api';
-import { JOB_PATHS, storeDevicePosition, storePresence } from './driverQueries';
+import { JOB_PATHS, storeDevicePosition, storePresence, usePresence } from './driverQueries';
 
 export interface OnlineSwitch {
   setOnline(isOnline: boolean): void;
   isPending: boolean;
   error: unknown;
+  /** The result of locating for the last attempt to go online. */
+  positionStatus: PositionStatus;
 }
 
 /** Going online needs a position. Without one the switch stays off, and DriverNotices says why. */
 export function useOnlineSwitch(): OnlineSwitch {
   const queryClient = useQueryClient();
   const invalidatePaths = useInvalidatePaths();
-  const { requestPosition } = useCurrentPosition();
+  const presence = usePresence().query.data;
+  const { status: positionStatus, requestPosition } = useCurrentPosition();
   const { requestPermission: requestNotifications } = usePermission('notifications');
 
   async function goOnline(): Promise<void> {
     const position = await requestPosition();
     await queryClient.invalidateQueries({ queryKey: ['permission'] });
-    storeDevicePosition(queryClient, position);
     if (position) {
+      storeDevicePosition(queryClient, position);
       storePresence(queryClient, await savePresence({ isOnline: true, ...position }));
       requestNotifications();
     }
@@ -33,8 +37,20 @@ export function useOnlineSwitch(): OnlineSwitch {
     void invalidatePaths(JOB_PATHS);
   }
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: (isOnline: boolean) => (isOnline ? goOnline() : goOffline()),
+    onError() {
+      // The server may have stored a request whose response was lost.
+      void invalidatePaths(['/me/driver/']);
+    },
   });
-  return { setOnline: mutate, isPending, error };
+
+  const isErrorObsolete = error !== null && variables === presence?.isOnline;
+  useEffect(() => {
+    if (isErrorObsolete) {
+      reset();
+    }
+  }, [isErrorObsolete, reset]);
+
+  return { setOnline: mutate, isPending, error, positionStatus };
 }

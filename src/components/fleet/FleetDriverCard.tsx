@@ -47,7 +47,7 @@ export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactEleme
   const navigation = useNavigation();
   const { fullName: name, phone, job } = driver;
   const status = getFleetStatus(driver);
-  const removalKind = status === 'requested' ? 'refuse' : 'remove';
+  const removalKind = status === 'requested' ? 'reject' : 'remove';
   const approval = useCardAction({
     sendRequest: () => confirmFleetDriver(driver.id),
     successMessage: t('driver.fleet.joined', { name }),
@@ -103,7 +103,7 @@ export function FleetDriverCard({ driver }: { driver: FleetDriver }): ReactEleme
           color="danger"
           fill="dangerTint"
           label={t(`driver.fleet.${removalKind}.label`, { name })}
-          isDisabled={removal.isPending}
+          isBusy={removal.isPending}
           onPress={removal.run}
         />
       </Row>

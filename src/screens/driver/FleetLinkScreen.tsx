@@ -22,7 +22,7 @@ import {
   useGetMyDriver,
 } from '../../services/api';
 
-const pictures = {
+const illustrationByStatus = {
   none: { icon: CarFront, tone: 'primary' },
   requested: { icon: Hourglass, tone: 'waiting' },
   confirmed: { icon: BadgeCheck, tone: 'done' },
@@ -73,7 +73,7 @@ export function FleetLinkScreen(): ReactElement {
       <QueryContent query={query} skeleton={<CardSkeleton cardCount={1} />}>
         {() => (
           <StateView
-            {...pictures[status]}
+            {...illustrationByStatus[status]}
             title={t(`driver.link.${status}.title`, { name })}
             message={t(`driver.link.${status}.message`)}
           />

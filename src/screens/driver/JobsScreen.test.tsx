@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import {
   buildActiveJob,
@@ -9,11 +10,13 @@ import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import {
   createJobSetup,
   createOfferSetup,
-  onlineDriver,
+  onlineDriverSetup,
   unverifiedOperatorSetup,
 } from '../../../dev/scenarios/driver';
+import type { AppSetup } from '../../../dev/scenarios/types';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
+const PRESENCE_ROUTE = 'PUT /me/driver/presence';
 const STEP_ROUTE = 'PATCH /rides/{id}/state';
 const user = buildUser('driver');
 
@@ -40,29 +43,117 @@ it("shows an idle driver's last fare after a restart without a connection", asyn
 });
 
 describe('online switch', () => {
+  it('is on after Go online', async () => {
+    await renderApp({ user });
+
+    await pressButton('Go online');
+
+    expect(await screen.findByRole('switch', { name: 'You are online' })).toBeChecked();
+  });
+
   it('goes online with the current position', async () => {
     const { api } = await renderApp({ user });
 
     await pressButton('Go online');
 
-    expect(await screen.findByRole('switch', { name: 'You are online' })).toBeChecked();
-    expect(api.listRequests('PUT /me/driver/presence')[0].body).toEqual({
-      isOnline: true,
-      ...fakePosition,
-    });
+    expect(api.listRequests(PRESENCE_ROUTE)[0].body).toEqual({ isOnline: true, ...fakePosition });
   });
 
-  it('stays offline and offers the settings when location is blocked', async () => {
+  it('announces the result of Go online', async () => {
+    await renderApp({ user });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressButton('Go online');
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Waiting for a job'));
+  });
+
+  it('stays offline when location is blocked', async () => {
     const { api } = await renderApp({ user, permissions: { location: 'blocked' } });
 
     await pressButton('Go online');
 
-    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
     expect(api.state.presence.isOnline).toBe(false);
   });
 
+  it('offers the settings when location is blocked', async () => {
+    await renderApp({ user, permissions: { location: 'blocked' } });
+
+    await pressButton('Go online');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  it('reports that the phone finds no position', async () => {
+    const { services } = await renderApp({ user });
+    services.location.getCurrentPosition = () => Promise.reject(new Error('timeout'));
+
+    await pressButton('Go online');
+
+    expect(await screen.findByText(/cannot find its position/)).toBeOnTheScreen();
+  });
+
+  it('reports no missing position once a denied permission is granted', async () => {
+    const setup: AppSetup = { user, permissions: { location: 'denied' } };
+    await renderApp(setup);
+    await pressButton('Go online');
+    await screen.findByRole('button', { name: 'Allow' });
+
+    setup.permissions.location = 'granted';
+    await pressButton('Allow');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull());
+
+    expect(screen.queryByText(/cannot find its position/)).toBeNull();
+  });
+
+  it('goes offline on Retry after a server error', async () => {
+    const { api } = await renderApp(onlineDriverSetup);
+    await screen.findByLabelText('pin: Your position');
+    api.failOnce(PRESENCE_ROUTE, 503, 'internal');
+    await pressByRole('switch', 'You are online');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+  });
+
+  it('shows its error while the jobs cannot load either', async () => {
+    const { emitter, setNetworkMode } = await renderApp(onlineDriverSetup);
+    await screen.findByText('Waiting for a job');
+    await setNetworkMode('offline');
+    await emitter.emit('job:updated', { rideId: 'ride' });
+    await screen.findByText(/as soon as you are connected/);
+
+    await pressByRole('switch', 'You are online');
+
+    expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
+  });
+
+  describe('after a lost response', () => {
+    async function goOnlineWithLostResponse() {
+      const { api } = await renderApp({ user });
+      await screen.findByText('Ready to drive?');
+      onlineDriverSetup.prepare(api);
+      api.failOnce(PRESENCE_ROUTE, 504, 'internal');
+      await pressButton('Go online');
+    }
+
+    it('shows the state that the server stored', async () => {
+      await goOnlineWithLostResponse();
+
+      expect(await screen.findByRole('switch', { name: 'You are online' })).toBeChecked();
+    });
+
+    it('removes the error', async () => {
+      await goOnlineWithLostResponse();
+      await screen.findByText('Waiting for a job');
+
+      await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    });
+  });
+
   it('shows that offers have stopped after 90 s without a position', async () => {
-    await renderApp(onlineDriver);
+    await renderApp(onlineDriverSetup);
     await screen.findByLabelText('pin: Your position');
 
     await act(() => jest.advanceTimersByTimeAsync(91_000));
@@ -140,14 +231,23 @@ describe('active job', () => {
     ]);
   });
 
-  it('keeps the step available when it cannot be sent', async () => {
+  async function pressArrivedOffline() {
     const { setNetworkMode } = await renderApp(createJobSetup(buildActiveJob()));
     await screen.findByRole('button', { name: 'Arrived' });
     await setNetworkMode('offline');
-
     await pressButton('Arrived');
+  }
+
+  it('says why a step cannot be sent', async () => {
+    await pressArrivedOffline();
 
     expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
+  });
+
+  it('keeps the step available when it cannot be sent', async () => {
+    await pressArrivedOffline();
+    await screen.findByRole('alert');
+
     expect(screen.getByRole('button', { name: 'Arrived' })).toBeEnabled();
   });
 
@@ -204,11 +304,4 @@ describe('active job', () => {
       expect(listSentSteps(api)).toEqual([{ state: 'failed', reason: 'Road closed' }]),
     );
   });
-});
-
-it('shows a fare in the history only for delivered jobs', async () => {
-  await renderApp({ user, route: ['DriverTabs', { screen: 'History' }] });
-
-  expect(await screen.findByText('ETB 161')).toBeOnTheScreen();
-  expect(screen.getByText('No fare')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ export function JobsScreen(): ReactElement {
   const { job } = useActiveJob();
   const { offer } = useOffer();
   const onlineSwitch = useOnlineSwitch();
-  const notices = <DriverNotices switchError={onlineSwitch.error} />;
+  const notices = <DriverNotices positionStatus={onlineSwitch.positionStatus} />;
   // Only a free driver gets an offer, so a job beside one is an outdated copy from the device's cache.
   return (
     <Stack $fill $gap={0}>
