@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createAddressBodyTextMax } from '../../services/api/generated/validation';
 import { translateAreaName } from '../../utils/areas';
@@ -87,11 +88,13 @@ export function LocationField({
 }
 
 type LocationTextFieldProps = Pick<LocationFieldProps, 'label' | 'error' | 'onChange'> & {
+  ref?: Ref<TextInput>;
   value: LocationChoice;
 };
 
 /** Editing the text detaches the choice from its saved address. */
 export function LocationTextField({
+  ref,
   label,
   value,
   error,
@@ -100,6 +103,7 @@ export function LocationTextField({
   const { t } = useTranslation();
   return (
     <TextField
+      ref={ref}
       label={label}
       placeholder={t('location.textExample')}
       autoComplete="street-address"

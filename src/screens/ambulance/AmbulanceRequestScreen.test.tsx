@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, TextInput } from 'react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
+import type { AppSetup } from '../../../dev/scenarios/types';
+import { setForeground } from '../../../test/foreground';
 import {
   fillField,
   navigateTo,
@@ -9,18 +12,18 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
+const user = buildUser('client');
+const formSetup: AppSetup = { user, route: ['AmbulanceRequest'] };
+const operatorFormSetup: AppSetup = { user, route: ['AmbulanceRequest', { providerId: 'fetan' }] };
+
 async function renderForm() {
-  const app = await renderApp({ user: buildUser('client'), route: ['AmbulanceRequest'] });
+  const app = await renderApp(formSetup);
   await screen.findByText('Fetan Ambulance');
   return app;
 }
 
 async function renderFormWithArea() {
-  const app = await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest'],
-    permissions: { location: 'blocked' },
-  });
+  const app = await renderApp({ ...formSetup, permissions: { location: 'blocked' } });
   await pressButton(/Where is the patient/);
   await pressButton(/Choose an area/);
   await pressButton('Adama');
@@ -29,7 +32,7 @@ async function renderFormWithArea() {
 
 /** Opens the form on a phone whose position request stays pending until the test settles it. */
 async function renderFormWhileLocating() {
-  const app = await renderApp({ user: buildUser('client') });
+  const app = await renderApp({ user });
   let positionRequest;
   app.services.location.getCurrentPosition = () =>
     new Promise((resolve, reject) => {
@@ -101,12 +104,51 @@ it('needs a typed address when the pickup is an area', async () => {
   ).toBeOnTheScreen();
 });
 
+it('focuses the missing address, which may be out of view', async () => {
+  await renderFormWithArea();
+  const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  await pressButton('Request ambulance now');
+
+  expect(focusInput.mock.contexts[0]).toHaveProperty(
+    'props.aria-label',
+    'Pickup address or landmark',
+  );
+});
+
+it('finds the pickup after location is allowed in the system settings', async () => {
+  const setup: AppSetup = { ...formSetup, permissions: { location: 'blocked' } };
+  await renderApp(setup);
+  await pressButton('Open settings');
+  await setForeground(false);
+
+  setup.permissions.location = 'granted';
+  await setForeground(true);
+
+  expect(await screen.findByRole('button', { name: 'Pickup: Current location' })).toBeOnTheScreen();
+});
+
+it('asks before going back from a typed condition', async () => {
+  await renderForm();
+  await fillField('Patient’s condition', 'fell from a roof');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('asks before closing the destination sheet with a typed facility', async () => {
+  await renderForm();
+  await pressButton('Destination: Entoto General Hospital');
+  await fillField('Another facility', 'Kotebe Health Center');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('needs a typed address with a map pin when location is denied', async () => {
-  await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest'],
-    permissions: { location: 'blocked' },
-  });
+  await renderApp({ ...formSetup, permissions: { location: 'blocked' } });
   await pressButton(/Where is the patient/);
   await placePin();
 
@@ -139,6 +181,37 @@ it('marks an area as approximate', async () => {
   });
 });
 
+describe('after a failed request', () => {
+  async function sendFailingRequest() {
+    const { api } = await renderForm();
+    api.failOnce('POST /bookings', 503, 'internal');
+    await pressButton('Request ambulance now');
+    await screen.findByRole('alert');
+  }
+
+  const emitKeyboardEvent = (name: string) =>
+    act(async () =>
+      DeviceEventEmitter.emit(name, { endCoordinates: { screenY: 300, height: 260 } }),
+    );
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  it('closes the keyboard to show the error', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await sendFailingRequest();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('hides the error while the keyboard is open', async () => {
+    await sendFailingRequest();
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
 it('retries a failed request with the same Idempotency-Key', async () => {
   const { api } = await renderForm();
   api.failOnce('POST /bookings', 503, 'internal');
@@ -153,8 +226,7 @@ it('retries a failed request with the same Idempotency-Key', async () => {
 
 it('keeps the Idempotency-Key when the hospitals load between two attempts', async () => {
   const { api } = await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest'],
+    ...formSetup,
     prepare: fakeApi => fakeApi.failOnce('GET /ambulances/nearby', 503, 'internal'),
   });
   await screen.findByRole('button', { name: 'Retry' });
@@ -170,18 +242,14 @@ it('keeps the Idempotency-Key when the hospitals load between two attempts', asy
 });
 
 it('says that a request from an operator page goes to that operator only', async () => {
-  await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest', { providerId: 'fetan' }],
-  });
+  await renderApp(operatorFormSetup);
 
   expect(await screen.findByText('Only the operator that you chose is asked.')).toBeOnTheScreen();
 });
 
 it('says that the request can be sent when the nearby list fails to load', async () => {
   await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest'],
+    ...formSetup,
     prepare: api => api.failOnce('GET /ambulances/nearby', 429, 'rate_limited'),
   });
 
@@ -190,8 +258,7 @@ it('says that the request can be sent when the nearby list fails to load', async
 
 it('can drop a chosen operator that has no free ambulance', async () => {
   const { api } = await renderApp({
-    user: buildUser('client'),
-    route: ['AmbulanceRequest', { providerId: 'fetan' }],
+    ...operatorFormSetup,
     prepare: ({ state }) => (state.ambulanceAvailability.items = []),
   });
 

@@ -8,6 +8,7 @@ import {
   Header,
   Screen,
 } from '../../components/common';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
@@ -30,6 +31,8 @@ export function AmbulanceRequestScreen({
     replaceScreen('RideTracking', { bookingId: booking.id });
   });
   const { control, availability, isWaitingForPosition } = request;
+  // On a small phone the error's actions and the keyboard together would cover every field.
+  const error = useIsKeyboardOpen() ? null : request.error;
   const clearOperator = (): void => navigation.setParams({ providerId: undefined });
 
   return (
@@ -37,8 +40,8 @@ export function AmbulanceRequestScreen({
       header={<Header title={t('ride.purpose.ambulance')} />}
       footer={
         <>
-          <ErrorNotice error={request.error} onRetry={request.submit} />
-          {request.error ? <EmergencyCallButton variant="dangerOutline" /> : null}
+          <ErrorNotice error={error} onRetry={request.submit} />
+          {error ? <EmergencyCallButton variant="dangerOutline" /> : null}
           <Button
             variant="danger"
             label={t(isWaitingForPosition ? 'location.locating' : 'ride.ambulance.submit')}

@@ -59,6 +59,7 @@ export function AmbulanceRouteFields({
       <Card style={styles.card}>
         <StopButton
           icon={<CircleDot size={18} color={colors.primary} />}
+          label={t('ride.pickup')}
           title={valueText}
           subtitle={note}
           onPress={openPickupSheet}
@@ -66,6 +67,7 @@ export function AmbulanceRouteFields({
         <Divider />
         <StopButton
           icon={<MapPin size={18} color={colors.danger} />}
+          label={t('ride.destination')}
           title={destination?.text ?? t('ride.ambulance.nearestHospital')}
           subtitle={t('ride.ambulance.tapToChange')}
           onPress={() => setOpenSheet('destination')}
@@ -73,6 +75,7 @@ export function AmbulanceRouteFields({
       </Card>
       {pickup ? (
         <LocationTextField
+          ref={field.ref}
           label={t('ride.ambulance.pickupAddress')}
           value={pickup}
           error={error}
@@ -112,14 +115,21 @@ export function AmbulanceRouteFields({
 
 interface StopButtonProps {
   icon: ReactElement;
+  /** Names the stop for a screen reader, as icon does on the screen. */
+  label: string;
   title: string;
   subtitle?: string;
   onPress(): void;
 }
 
-function StopButton({ icon, title, subtitle, onPress }: StopButtonProps): ReactElement {
+function StopButton({ icon, label, title, subtitle, onPress }: StopButtonProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.stop}>
+    <Touchable
+      aria-label={`${label}: ${title}`}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={styles.stop}
+    >
       {icon}
       <TitleBlock preset="label" title={title} subtitle={subtitle} />
       <ChevronRight size={18} color={colors.textSecondary} />

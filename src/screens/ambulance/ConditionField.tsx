@@ -36,6 +36,7 @@ export function ConditionField({ control }: { control: AmbulanceFormControl }): 
         })}
       </Row>
       <TextBox
+        ref={field.ref}
         aria-label={t('ride.ambulance.condition')}
         placeholder={t('ride.ambulance.conditionExample')}
         hasError={fieldState.invalid}

@@ -22,22 +22,27 @@ export function DestinationSheet({
 }: DestinationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const [facility, setFacility] = useState(value && value.lat === undefined ? value.text : '');
+  const initialFacility = value && value.lat === undefined ? value.text : '';
+  const [facility, setFacility] = useState(initialFacility);
 
-  function finishWith(destination: Destination): void {
+  function selectDestination(destination: Destination): void {
     onChange(destination);
     onClose();
   }
 
   return (
-    <Sheet title={t('ride.destination')} onClose={onClose}>
+    <Sheet
+      title={t('ride.destination')}
+      onClose={onClose}
+      hasUnsavedChanges={facility !== initialFacility}
+    >
       {hospitals.map((hospital, index) => (
         <OptionRow
           key={index}
           title={hospital.name}
           subtitle={formatDistance(hospital.distanceKm)}
           isSelected={hospital.name === value?.text && hospital.lat === value.lat}
-          onPress={() => finishWith(toDestination(hospital))}
+          onPress={() => selectDestination(toDestination(hospital))}
         />
       ))}
       <TextField
@@ -50,7 +55,7 @@ export function DestinationSheet({
         variant="outline"
         label={t('ride.ambulance.useFacility')}
         isDisabled={facility.trim() === ''}
-        onPress={() => finishWith({ text: facility.trim() })}
+        onPress={() => selectDestination({ text: facility.trim() })}
       />
     </Sheet>
   );

@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { QueryState } from '../../components/common';
 import { createLocationChoice } from '../../components/location/locationChoice';
 import { useUser } from '../../contexts/UserContext';
 import { type PositionStatus, useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { usePermission } from '../../hooks/usePermission';
 import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import {
@@ -43,20 +46,28 @@ export function useAmbulanceRequest(
     patientCondition: '',
     contactPhone: formatPhone(useUser().phone),
   });
-  useEffect(() => {
-    void requestPosition().then(position => {
+  const place: Place | undefined = watch('pickup')?.place;
+  useDiscardConfirmation(Boolean(watch('patientCondition') || place?.text));
+
+  // Runs when the form opens, and again when the user allows location in the system settings.
+  const isLocationGranted = usePermission('location').status === 'granted';
+  const locatePickup = useEffectEvent(async () => {
+    if (positionStatus === 'idle' || (positionStatus === 'denied' && isLocationGranted)) {
+      const position = await requestPosition();
       if (position && !getValues('pickup')) {
         setValue('pickup', createLocationChoice('device', position), { shouldValidate: true });
       }
-    });
-  }, [requestPosition, getValues, setValue]);
+    }
+  });
+  useEffect(() => {
+    void locatePickup();
+  }, [isLocationGranted]);
 
-  const place: Place | undefined = watch('pickup')?.place;
   const availability = useGetAmbulanceAvailability(
     { lat: place?.lat, lng: place?.lng, providerId },
     { query: { enabled: place !== undefined, gcTime: 0 } },
   );
-  const request = useSubmitBooking({ onSuccess });
+  const request = useSubmitBooking({ onSuccess, onError: () => Keyboard.dismiss() });
 
   // A default that loads between two attempts would count as an edit that the first one lacks.
   const wasSentWithoutDestination = !request.isIdle && !request.variables.destination;

@@ -22,6 +22,7 @@ import type { LocationChoice } from '../../components/location/locationChoice';
 import { LocationField } from '../../components/location/LocationField';
 import { useBooking } from '../../hooks/useBooking';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
@@ -42,6 +43,7 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
   const [location, setLocation] = useState<LocationChoice>();
   const [scheduledAt, setScheduledAt] = useState<string>();
   const place = location?.place;
+  useDiscardConfirmation(Boolean(place?.text));
 
   const estimate = useQuery({
     queryKey: ['rideEstimate', bookingId, place?.lat, place?.lng],
@@ -87,15 +89,15 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
         {booking => (
           <>
             <VisitCard booking={booking} />
-            <LocationField
-              label={t(purpose === 'outbound' ? 'ride.pickup' : 'ride.destination')}
-              value={location}
-              onChange={setLocation}
-            />
             <PickupTimeField
               slotStart={purpose === 'outbound' ? booking.slotStart : null}
               value={scheduledAt}
               onChange={setScheduledAt}
+            />
+            <LocationField
+              label={t(purpose === 'outbound' ? 'ride.pickup' : 'ride.destination')}
+              value={location}
+              onChange={setLocation}
             />
             <Notice message={t(place ? 'ride.request.payment' : 'ride.request.choosePlace')} />
           </>
