@@ -74,5 +74,5 @@ test('a driver joins a fleet, whose owner confirms the link and follows a ride',
   const rideId = await acceptOffer(driver);
   await pressButton(ownerPage, 'Follow ride');
   await setRideState(driver, rideId, 'arrived');
-  await expect(ownerPage.getByRole('group', { name: 'Step 3 of 4: Picked up' })).toBeVisible();
+  await expect(ownerPage.getByRole('group', { name: 'Step 2 of 4: Arrived' })).toBeVisible();
 });

@@ -44,6 +44,11 @@ export function isClientOfAmbulance({ kind, viewer }: Booking): boolean {
   return kind === 'ambulance' && viewer === 'client';
 }
 
+/** True when the client's ambulance request is bound to one operator's fleet. */
+export function hasAmbulanceOperator(booking: Booking): boolean {
+  return isClientOfAmbulance(booking) && booking.providerId !== null;
+}
+
 export function isWaitingForAmbulance({ ride }: Booking): boolean {
   return ride?.purpose === 'ambulance' && isRideOpen(ride) && ride.state !== 'picked_up';
 }

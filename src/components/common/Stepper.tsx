@@ -11,11 +11,17 @@ interface StepperProps {
   labels: string[];
   /** labels.length marks every step as done. */
   currentIndex: number;
+  /** The step that a screen reader names; currentIndex by default. */
+  announcedIndex?: number;
 }
 
-export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
+export function Stepper({
+  labels,
+  currentIndex,
+  announcedIndex = currentIndex,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const number = Math.min(currentIndex + 1, labels.length);
+  const number = Math.min(announcedIndex + 1, labels.length);
   const description = t('common.step', { number, total: labels.length, label: labels[number - 1] });
   useAnnouncement(description);
   return (

@@ -8,23 +8,27 @@ import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { type Booking, retryRide, useSwitchToPickup } from '../../services/api';
-import { formatPhone } from '../../utils/phone';
-import type { BookingWithRide } from '../../utils/rideStatus';
-import { Band, Button, EmergencyCallButton, ErrorNotice, Row, Stack, TitleBlock } from '../common';
-import { AnyOperatorButton } from './AnyOperatorButton';
-import { CallButton } from './CallButton';
+import { type BookingWithRide, hasAmbulanceOperator } from '../../utils/rideStatus';
+import { Button, EmergencyCallButton, ErrorNotice, Row, Stack } from '../common';
+import { ProviderContact } from './ProviderContact';
+import { useAnyOperatorRequest } from './useAnyOperatorRequest';
 import { useOpenBookingDetail } from './useOpenBookingDetail';
 
-/** Every way forward after a ride has failed. Render it while the booking allows retry_ride. */
+/** The actions for a failed ride. Render it while the booking allows retry_ride. */
 export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const storeBooking = useStoreBooking();
-  const { purpose, providerName, providerPhone } = booking.ride;
-  const canAskAnyOperator = purpose === 'ambulance' && booking.providerId !== null;
+  const { showToast } = useAlerts();
+  const canAskAnyOperator = hasAmbulanceOperator(booking);
+  const anyOperatorRequest = useAnyOperatorRequest(booking);
   const retry = useCreateMutation(retryRide, {
     onSuccess: retried => {
       storeBooking(retried);
+      // A search without candidates fails at once, which leaves the screen unchanged.
+      if (retried.ride?.state === 'failed') {
+        showToast(t('ride.failure.repeated'), 'error');
+      }
       if (retried.id !== booking.id) {
         navigation.dispatch(StackActions.replace('RideTracking', { bookingId: retried.id }));
       }
@@ -32,13 +36,8 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
   });
   return (
     <Stack $gap={8}>
-      {booking.viewer === 'client' && providerName && providerPhone ? (
-        <Band>
-          <TitleBlock title={providerName} subtitle={formatPhone(providerPhone)} />
-          <CallButton isPrimary name={providerName} phone={providerPhone} />
-        </Band>
-      ) : null}
-      {purpose === 'ambulance' && <EmergencyCallButton />}
+      <ProviderContact booking={booking} />
+      {booking.ride.purpose === 'ambulance' && <EmergencyCallButton />}
       <ErrorNotice error={retry.error} />
       <Row $gap={8}>
         <Button
@@ -47,9 +46,18 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
           icon={canAskAnyOperator ? undefined : RotateCw}
           label={t('common.retry')}
           isBusy={retry.isPending}
+          isDisabled={anyOperatorRequest.isPending}
           onPress={() => retry.mutate(booking.id)}
         />
-        {canAskAnyOperator && <AnyOperatorButton booking={booking} />}
+        {canAskAnyOperator && (
+          <Button
+            flex={1}
+            label={t('ride.ambulance.askAnyOperator')}
+            isBusy={anyOperatorRequest.isPending}
+            isDisabled={retry.isPending}
+            onPress={anyOperatorRequest.mutate}
+          />
+        )}
       </Row>
       {booking.allowedActions.includes('switch_to_pickup') && (
         <SwitchToPickupButton order={booking} />

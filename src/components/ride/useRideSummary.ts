@@ -8,6 +8,7 @@ import {
   type BookingWithRide,
   canRetryRide,
   getRideStatus,
+  hasAmbulanceOperator,
   hasDriverWithdrawn,
   isDeliveryRideObsolete,
   type RideStatus,
@@ -49,10 +50,11 @@ export function useRideSummary(booking: BookingWithRide): RideSummary {
       : { ...appearance, tone: 'neutral', title: t('ride.status.delivery.cancelled') };
   }
   const isInterrupted = failure === 'driver_reported' || failure === 'driver_unavailable';
+  const hasFailedAtOperator = failure === 'no_driver' && hasAmbulanceOperator(booking);
   const sentences = [
     status === 'searching' && hasDriverWithdrawn(booking) && t('ride.failure.driver_unavailable'),
     status === 'searching' && t('ride.status.searchingHint'),
-    failure && t(`ride.failure.${failure}`),
+    failure && t(hasFailedAtOperator ? 'ride.ambulance.noneAtOperator' : `ride.failure.${failure}`),
     canRetryRide(booking) && purpose === 'ambulance' && t('ride.failure.nextStep'),
   ];
   return {

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import {
   CardSkeleton,
   contentStyle,
-  Divider,
   Header,
   QueryContent,
   Row,
@@ -68,9 +67,8 @@ function RunningRide({ driver, job }: { driver: FleetDriver; job: FleetJob }): R
       <VehicleMap vehicleType={driver.type} pins={pins} />
       <MapPanel>
         <TrackingTitle title={t(`driver.purpose.${job.purpose}`)} position={position} />
-        <RideStepper state={job.state} />
         <AreaStops job={job} />
-        <Divider />
+        <RideStepper state={job.state} />
         <Row>
           <DriverIdentity driver={driver} />
           <CallButton name={driver.fullName} phone={driver.phone} />

@@ -30,15 +30,14 @@ export function CancelRideButton({ booking }: { booking: BookingWithRide }): Rea
   const label = t(`ride.cancel.${subject}`);
 
   async function confirmCancellation(): Promise<void> {
-    const title = t(`ride.cancel.${subject}Question`);
-    if (
-      await confirm({
-        title,
-        confirmLabel: label,
-        cancelLabel: t('ride.cancel.keep'),
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await confirm({
+      title: t(`ride.cancel.${subject}Question`),
+      message: t(`ride.cancel.${subject}Message`),
+      confirmLabel: label,
+      cancelLabel: t('ride.cancel.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       cancellation.mutate();
     }
   }

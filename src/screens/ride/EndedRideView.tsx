@@ -4,12 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmergencyCallButton, Screen, StateView } from '../../components/common';
 import { ReportSheet } from '../../components/report/ReportSheet';
+import { ProviderContact } from '../../components/ride/ProviderContact';
 import { RideRecovery } from '../../components/ride/RideRecovery';
 import { useOpenBookingDetail } from '../../components/ride/useOpenBookingDetail';
 import { useRideSummary } from '../../components/ride/useRideSummary';
 import type { StackParams } from '../../routes/types';
-import { type BookingWithRide, canRetryRide } from '../../utils/rideStatus';
-import { AmountDue, DriverRow, RideRoute } from './RideFacts';
+import { type BookingWithRide, canRetryRide, isDeliveryRideObsolete } from '../../utils/rideStatus';
+import { AmountDue, DriverRow, RideRoute } from './RideDetails';
 import { RideHeader, type RideViewProps } from './RideHeader';
 
 /** A ride that has failed, was cancelled or was delivered. */
@@ -59,7 +60,12 @@ function NextActions({ booking }: { booking: BookingWithRide }): ReactElement {
       return <NewRideButton bookingId={booking.id} purpose={purpose} />;
     }
   }
-  return <Button label={t('ride.viewBooking')} onPress={openDetail} />;
+  return (
+    <>
+      {isDeliveryRideObsolete(booking) && <ProviderContact booking={booking} />}
+      <Button label={t('ride.viewBooking')} onPress={openDetail} />
+    </>
+  );
 }
 
 function NewAmbulanceButton(): ReactElement {

@@ -17,6 +17,7 @@ const failedAmbulance = buildAmbulanceRequest({
   ride: buildFailedRide('ambulance'),
   allowedActions: ['retry_ride'],
 });
+const failedAtOperatorSetup = createRideSetup({ ...failedAmbulance, providerId: 'fetan' });
 
 async function renderDelivery(setup = {}) {
   const app = await renderApp({
@@ -111,6 +112,14 @@ it('says that the seller delivers an order whose ride has failed', async () => {
   expect(await screen.findByText('The seller is delivering the order')).toBeOnTheScreen();
 });
 
+it('calls the seller who delivers the order', async () => {
+  const { services } = await renderApp(createRideSetup(sellerDelivery));
+
+  await pressButton('Call Abay Pharmacy');
+
+  expect(services.externalApps.callPhone).toHaveBeenCalledWith('+251116612345');
+});
+
 it('offers another driver once positions have stopped', async () => {
   const { api } = await renderDelivery();
 
@@ -121,12 +130,55 @@ it('offers another driver once positions have stopped', async () => {
   expect(api.listRequests('PATCH /rides/{id}/state')[0].body).toEqual({ state: 'searching' });
 });
 
+it('stops offering another driver when a position arrives', async () => {
+  const ride = buildRide({ allowedActions: ['replace_driver'] });
+  const { emitter } = await renderApp(createRideSetup(buildOrder({ ride })));
+  await screen.findByText('Ask for another driver');
+
+  await emitPosition(emitter, 0.4);
+
+  expect(screen.queryByText('Ask for another driver')).toBeNull();
+});
+
+it('shows a state change that it missed while positions keep arriving', async () => {
+  const { api, emitter } = await renderApp(
+    createRideSetup(buildOrder({ ride: buildRide({ state: 'arrived' }) })),
+  );
+  await screen.findByText('The driver is collecting the order');
+  api.networkMode = 'error';
+  api.state.bookings[0].ride = buildRide({ state: 'picked_up' });
+  await emitPosition(emitter, 4);
+  api.networkMode = 'online';
+
+  for (const distanceKm of [3, 2]) {
+    await emitPosition(emitter, distanceKm);
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+  }
+
+  expect(screen.getByText('The order is on the way')).toBeOnTheScreen();
+});
+
+it('names the last completed step for a screen reader', async () => {
+  await renderDelivery();
+
+  expect(screen.getByLabelText('Step 3 of 4: Picked up')).toBeOnTheScreen();
+});
+
 it('calls the operator when no ambulance is found', async () => {
   const { services } = await renderApp(createRideSetup(failedAmbulance));
 
   await pressButton('Call Fetan Ambulance');
 
   expect(services.externalApps.callPhone).toHaveBeenCalledWith('+251111234567');
+});
+
+it('says so when Retry finds no driver either', async () => {
+  const { api } = await renderApp(createRideSetup(failedAmbulance));
+  api.routes['POST /bookings/{id}/retry'] = () => failedAmbulance;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('There is still no free driver')).toBeOnTheScreen();
 });
 
 it('follows the new booking when an expired request is retried', async () => {
@@ -163,7 +215,7 @@ it('says why the search restarted after a withdrawal', async () => {
 });
 
 it('repeats a request that failed at one operator for all of them', async () => {
-  const { api } = await renderApp(createRideSetup({ ...failedAmbulance, providerId: 'fetan' }));
+  const { api } = await renderApp(failedAtOperatorSetup);
 
   await pressButton('Ask all operators');
 
@@ -172,6 +224,25 @@ it('repeats a request that failed at one operator for all of them', async () => 
     kind: 'ambulance',
     ...failedAmbulance.ambulance,
   });
+});
+
+it('attributes a failure to the one operator that was asked', async () => {
+  await renderApp(failedAtOperatorSetup);
+
+  expect(await screen.findByText(/This operator has no free ambulance/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Ask all operators', 'Retry'],
+  ['Retry', 'Ask all operators'],
+])('disables %s while %s is pending', async (disabledLabel, pressedLabel) => {
+  const { api } = await renderApp(failedAtOperatorSetup);
+  await screen.findByText('Ask all operators');
+  api.networkMode = 'loading';
+
+  await pressButton(pressedLabel);
+
+  await waitFor(() => expect(screen.getByRole('button', { name: disabledLabel })).toBeDisabled());
 });
 
 it('offers a new request when an ended one cannot be retried', async () => {

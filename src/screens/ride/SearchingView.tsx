@@ -14,7 +14,7 @@ import { VehicleMap } from '../../components/ride/VehicleMap';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isClientOfAmbulance, isRideRunning } from '../../utils/rideStatus';
 import { CancelRideButton } from './CancelRideButton';
-import { AmountDue, RideRoute } from './RideFacts';
+import { AmountDue, RideRoute } from './RideDetails';
 import { RideHeader, type RideViewProps } from './RideHeader';
 import { useRidePins } from './useRidePins';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, EmergencyCallButton, Notice, Screen, Stack } from '../../components/common';
+import { EmergencyCallButton, Notice, Screen } from '../../components/common';
 import { MapPanel } from '../../components/ride/MapPanel';
 import { RideStepper } from '../../components/ride/RideStepper';
 import { TrackingTitle } from '../../components/ride/TrackingTitle';
@@ -16,13 +16,13 @@ import { useChangeRideState } from '../../services/api';
 import { BOOKING_PATHS } from '../../services/realtime/invalidation';
 import { isClientOfAmbulance } from '../../utils/rideStatus';
 import { CancelRideButton } from './CancelRideButton';
-import { AmountDue, DriverRow, RideRoute } from './RideFacts';
+import { AmountDue, DriverRow, RideRoute } from './RideDetails';
 import { RideHeader, type RideViewProps } from './RideHeader';
 import { useRidePins } from './useRidePins';
 
-const NO_POSITION_REFETCH_MS = 30_000;
+const REFETCH_INTERVAL_MS = 30_000;
 
-/** A ride whose driver is on the road. */
+/** A ride that is assigned, arrived or picked up. */
 export function TrackingView({ booking, query }: RideViewProps): ReactElement {
   const { ride } = booking;
   const hasMap = useServices().MapView !== null;
@@ -32,14 +32,15 @@ export function TrackingView({ booking, query }: RideViewProps): ReactElement {
   const { title } = useRideSummary(booking);
   useAnnouncement(title);
 
-  // No event tells that the client may replace a silent driver, so the view asks while no position arrives.
+  // No event reports a change of replace_driver, or repeats a state change whose refetch failed.
   const { refetch } = query;
   useEffect(() => {
-    const timer = setInterval(() => refetch(), NO_POSITION_REFETCH_MS);
+    const timer = setInterval(() => refetch(), REFETCH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [refetch, position.driverPositionAt]);
+  }, [refetch]);
 
-  const canReplaceDriver = ride.allowedActions.includes('replace_driver');
+  const hasNewerPosition = position.driverPositionAt !== ride.driverPositionAt;
+  const canReplaceDriver = ride.allowedActions.includes('replace_driver') && !hasNewerPosition;
   const isTrackingLost = !isOnline || query.isError || canReplaceDriver;
   return (
     <Screen
@@ -52,10 +53,7 @@ export function TrackingView({ booking, query }: RideViewProps): ReactElement {
       <MapPanel>
         <TrackingTitle title={title} position={position} />
         {canReplaceDriver && <ReplaceDriverNotice rideId={ride.id} />}
-        <Stack $gap={0}>
-          <RideStepper state={ride.state} />
-          <Divider />
-        </Stack>
+        <RideStepper state={ride.state} />
         <DriverRow ride={ride} />
         {!hasMap && <RideRoute ride={ride} />}
         <AmountDue booking={booking} />
