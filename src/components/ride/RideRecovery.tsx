@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { type Booking, retryRide, useSwitchToPickup } from '../../services/api';
 import { type BookingWithRide, hasAmbulanceOperator } from '../../utils/rideStatus';
@@ -17,7 +17,7 @@ import { useOpenBookingDetail } from './useOpenBookingDetail';
 /** The actions for a failed ride. Render it while the booking allows retry_ride. */
 export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const storeBooking = useStoreBooking();
   const { showToast } = useAlerts();
   const canAskAnyOperator = hasAmbulanceOperator(booking);
@@ -30,7 +30,7 @@ export function RideRecovery({ booking }: { booking: BookingWithRide }): ReactEl
         showToast(t('ride.failure.repeated'), 'error');
       }
       if (retried.id !== booking.id) {
-        navigation.dispatch(StackActions.replace('RideTracking', { bookingId: retried.id }));
+        replaceScreen('RideTracking', { bookingId: retried.id });
       }
     },
   });

@@ -1,7 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useAlerts } from '../../contexts/AlertContext';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { type ApiError, type Booking, changeBookingState, createBooking } from '../../services/api';
 
@@ -9,7 +9,7 @@ import { type ApiError, type Booking, changeBookingState, createBooking } from '
 export function useAnyOperatorRequest(
   booking: Booking,
 ): UseMutationResult<Booking, ApiError, void> {
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const { showError } = useAlerts();
   const storeBooking = useStoreBooking();
   return useCreateMutation<void, Booking>(
@@ -22,7 +22,7 @@ export function useAnyOperatorRequest(
           changeBookingState(booking.id, { state: 'cancelled' }).catch(() => undefined);
         }
         storeBooking(successor);
-        navigation.dispatch(StackActions.replace('RideTracking', { bookingId: successor.id }));
+        replaceScreen('RideTracking', { bookingId: successor.id });
       },
     },
   );

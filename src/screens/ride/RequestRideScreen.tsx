@@ -24,6 +24,7 @@ import { useBooking } from '../../hooks/useBooking';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
 import {
@@ -35,10 +36,11 @@ import {
 } from '../../services/api';
 import { PickupTimeField } from './PickupTimeField';
 
-export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRide'>): ReactElement {
+export function RequestRideScreen({ route }: ScreenProps<'RequestRide'>): ReactElement {
   const { bookingId, purpose } = route.params;
   const { t } = useTranslation();
   const query = useBooking(bookingId);
+  const replaceScreen = useReplaceScreen();
   const storeBooking = useStoreBooking();
   const [location, setLocation] = useState<LocationChoice>();
   const [scheduledAt, setScheduledAt] = useState<string>();
@@ -57,7 +59,7 @@ export function RequestRideScreen({ navigation, route }: ScreenProps<'RequestRid
         if (query.data) {
           storeBooking({ ...query.data, ride, allowedActions: [] });
         }
-        navigation.replace('RideTracking', { bookingId });
+        replaceScreen('RideTracking', { bookingId });
       },
     },
   );
