@@ -3,11 +3,11 @@ import {
   createVerifiedProvider,
   generateContact,
   PASSWORD,
-  PHOTO_PATH,
   registerAccount,
   signInAsAdmin,
 } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { addPhoto, getVisibleText, pressButton, pressProfileRow } from './support/page';
 import { readEmailedCode } from './support/mailbox';
 
 function fillField(page, label: string, text: string) {
@@ -34,10 +34,7 @@ async function fillPosition(page) {
 
 async function fillLicense(page) {
   await fillField(page, 'License number', 'LIC-731');
-  await pressButton(page, 'Add a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await addPhoto(page);
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
 }
 
@@ -177,8 +174,7 @@ test('a verified provider that changes its license waits for approval again', as
   const page = await openApp(
     await createVerifiedProvider({ category: 'clinic', name: 'Langano Clinic', ...position }),
   );
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, /Business profile/);
+  await pressProfileRow(page, /Business profile/);
 
   await fillField(page, 'License number', 'LIC-999');
   await pressButton(page, 'Save');

@@ -1,6 +1,7 @@
 import { addDays, getToday, toInstant, toLocalMoment } from '../src/utils/calendar';
-import { createVerifiedProvider, PHOTO_PATH, registerAccount } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { createVerifiedProvider, registerAccount } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { addPhoto, getVisibleText, openTab, pressButton } from './support/page';
 
 const DAY_OFFSET = 2;
 const date = addDays(getToday(), DAY_OFFSET);
@@ -63,10 +64,7 @@ async function addFamilyMember(page, name: string) {
 }
 
 async function attachPhoto(page) {
-  await pressButton(page, 'Add a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await addPhoto(page);
   await expect(getVisibleText(page, 'Attached')).toBeVisible();
 }
 
@@ -188,7 +186,7 @@ test('hours and a blocked time from the editor decide the free slots', async ({
   const doctor = await createBookableProvider(position);
   await bookNewClient(doctor, '20:00');
   const page = await openApp(doctor);
-  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await openTab(page, 'Schedule');
   await getOption(page, dateLabel).click();
   await pressButton(page, 'Block time');
   await page.getByRole('switch', { name: 'All day' }).click();

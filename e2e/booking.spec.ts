@@ -1,8 +1,9 @@
 import { createAcceptedAppointment } from './support/bookings';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/page';
 
 async function openOwnBooking(page) {
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
   await pressButton(page, /Antenatal check/);
 }
 
@@ -43,13 +44,13 @@ test('a visit that the provider completes can be removed from Past', async ({
   await clinic.api.patch(`/bookings/${booking.id}/state`, { state: 'in_progress' });
   const clinicPage = await openApp(clinic);
   await pressButton(clinicPage, /^All bookings/);
-  await clinicPage.getByRole('tab', { name: 'Active' }).click();
+  await openTab(clinicPage, 'Active');
   await pressButton(clinicPage, /Antenatal check/);
   await pressButton(clinicPage, 'Complete');
 
   const page = await openApp(client);
-  await page.getByRole('tab', { name: 'Bookings' }).click();
-  await page.getByRole('tab', { name: 'Past' }).click();
+  await openTab(page, 'Bookings');
+  await openTab(page, 'Past');
   await pressButton(page, /Antenatal check/);
   await pressButton(page, 'Remove from my list');
   await pressButton(page, 'Remove');

@@ -7,7 +7,8 @@ import {
   createVerifiedDriver,
   setRideState,
 } from './support/drivers';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton, pressProfileRow } from './support/page';
 
 test('a driver goes online, takes a delivery and finds its fare in the history', async ({
   openApp,
@@ -28,7 +29,7 @@ test('a driver goes online, takes a delivery and finds its fare in the history',
 
   await expect(getVisibleText(page, 'Waiting for a job')).toBeVisible();
   expect((await getOrder()).state).toBe('completed');
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await expect(getVisibleText(page, 'ETB 110')).toBeVisible();
 });
 
@@ -61,8 +62,7 @@ test('a driver joins a fleet, whose owner confirms the link and follows a ride',
   const driver = await createOnlineDriver({ type: 'taxi', ...position });
   const driverPage = await openApp(driver);
 
-  await driverPage.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(driverPage, /Work with a provider/);
+  await pressProfileRow(driverPage, /Work with a provider/);
   await pressButton(driverPage, 'Join a provider');
   await driverPage.getByRole('searchbox').fill(name);
   await pressButton(driverPage, new RegExp(name));

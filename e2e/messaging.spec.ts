@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createVerifiedProvider, registerAccount } from './support/accounts';
 import { requestAppointment } from './support/bookings';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { chooseFile, getVisibleText, pressButton, pressProfileRow } from './support/page';
 
 const resultFile = {
   name: 'የደም ውጤት.pdf',
@@ -47,9 +48,7 @@ async function sendText(page, text: string) {
 
 async function sendResult(labPage) {
   await pressButton(labPage, 'Attach a photo or PDF');
-  const fileChooser = labPage.waitForEvent('filechooser');
-  await pressButton(labPage, 'Choose a PDF');
-  await (await fileChooser).setFiles(resultFile);
+  await chooseFile(labPage, 'Choose a PDF', resultFile);
   await pressButton(labPage, 'Send');
 }
 
@@ -79,8 +78,7 @@ test('a lab and its client exchange live messages with a PDF', async ({ openApp,
 test('a lab result appears under the right family member', async ({ openApp, position }) => {
   const { client, lab } = await createLabRequest(position);
   const [clientPage, labPage] = await Promise.all([openApp(client), openApp(lab)]);
-  await clientPage.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(clientPage, 'Family records');
+  await pressProfileRow(clientPage, 'Family records');
   await clientPage.getByRole('radio', { name: 'Naol' }).click();
 
   await openRequestMessages(labPage);

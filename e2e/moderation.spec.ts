@@ -1,5 +1,6 @@
 import { createVerifiedProvider, registerAccount, signInAsAdmin } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/page';
 
 test('a reported provider is suspended, sees why, and is reinstated', async ({
   openApp,
@@ -14,7 +15,7 @@ test('a reported provider is suspended, sees why, and is reinstated', async ({
   await client.api.put(`/me/favorites/${clinic.provider.id}`);
   const clinicPage = await openApp(clinic);
   const adminPage = await openApp(await signInAsAdmin());
-  await adminPage.getByRole('tab', { name: 'Reports' }).click();
+  await openTab(adminPage, 'Reports');
 
   await test.step('the client reports the provider', async () => {
     const page = await openApp(client);
@@ -36,7 +37,7 @@ test('a reported provider is suspended, sees why, and is reinstated', async ({
   });
 
   await test.step('the admin finds it by phone and reinstates it', async () => {
-    await adminPage.getByRole('tab', { name: 'Accounts' }).click();
+    await openTab(adminPage, 'Accounts');
     await adminPage.getByRole('searchbox').fill(clinic.user.phone.replace('+251', '0'));
     await expect(adminPage.getByRole('button', { name: 'Release phone' })).toHaveCount(1);
     await pressButton(adminPage, 'Reinstate');

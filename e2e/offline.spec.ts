@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { registerAccount } from './support/accounts';
 import { createAcceptedAppointment } from './support/bookings';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
-import { pressProfileRow } from './support/profile';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton, pressProfileRow } from './support/page';
 import { createAgency, openTourismForm, submitTourismForm } from './support/tourism';
 
 /** Returns accessToken with an expiry in the past, signed with the secret that startSystem generated. */
@@ -25,7 +25,7 @@ function waitUntilStored(page, text: string) {
 
 /** The preview itself must still load, so only API requests fail. */
 async function restartOfflineWithExpiredToken(page, { accessToken, refreshToken }) {
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
   await waitUntilStored(page, '"tab":"past"');
   await page.route(`${process.env.PREVIEW_URL}api/**`, route =>
     route.abort('internetdisconnected'),
@@ -33,7 +33,7 @@ async function restartOfflineWithExpiredToken(page, { accessToken, refreshToken 
   const tokens = JSON.stringify({ accessToken: expireAccessToken(accessToken), refreshToken });
   await page.evaluate(value => localStorage.setItem('tokens', value), tokens);
   await page.reload();
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
 }
 
 test('acceptance 10: offline, My bookings is readable and a new booking is refused', async ({
@@ -46,13 +46,13 @@ test('acceptance 10: offline, My bookings is readable and a new booking is refus
   await expect(getVisibleText(page, 'Antenatal check')).toBeVisible();
   await page.context().setOffline(true);
 
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
   await expect(getVisibleText(page, /No connection · saved/)).toBeVisible();
   await expect(getVisibleText(page, 'ETB 400')).toBeVisible();
 
   // A search is not cached, so the form opens online.
   await page.context().setOffline(false);
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await openTourismForm(page);
   await page.context().setOffline(true);
   await submitTourismForm(page);
@@ -151,7 +151,7 @@ test('a visited provider opens from Home after an offline cold start', async ({
   await page.reload();
   await restartOfflineWithExpiredToken(page, client.session);
 
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await pressButton(page, /Abol Medical Travel/);
 
   await expect(getVisibleText(page, /Beside the post office/)).toBeVisible();

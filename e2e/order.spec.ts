@@ -1,8 +1,16 @@
-import { createVerifiedProvider, PHOTO_PATH, registerAccount } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { createVerifiedProvider, registerAccount } from './support/accounts';
+import { movePositionBy4Km } from './support/deliveries';
+import { expect, test } from './support/fixtures';
+import {
+  addPhoto,
+  chooseFile,
+  getVisibleText,
+  openTab,
+  pressButton,
+  pressProfileRow,
+} from './support/page';
 
 const DRUG_NAME = 'Amoxicillin 500 mg capsule';
-const FOUR_KM_IN_DEGREES = 0.036;
 
 async function createPharmacy(position, drugFields = {}) {
   const pharmacy = await createVerifiedProvider({
@@ -19,16 +27,6 @@ async function createPharmacy(position, drugFields = {}) {
     ...drugFields,
   });
   return pharmacy;
-}
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
-
-async function chooseFile(page, buttonName, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles(file);
 }
 
 /** Goes from Home through the seller's page to Checkout, with its only item. */
@@ -79,8 +77,7 @@ test('acceptance 5: a prescription-only drug asks for the prescription', async (
     getVisibleText(page, `Add a photo of your prescription for ${DRUG_NAME}`),
   ).toBeVisible();
 
-  await pressButton(page, 'Add a photo');
-  await chooseFile(page, /Choose from gallery/, PHOTO_PATH);
+  await addPhoto(page);
   await expect(getVisibleText(page, 'Attached')).toBeVisible();
   await placeOrder(page);
 });
@@ -89,7 +86,7 @@ test('acceptance 8: a delivery of ETB 200 over 4 km totals ETB 310', async ({
   openApp,
   position,
 }) => {
-  const pharmacy = await createPharmacy({ ...position, lat: position.lat + FOUR_KM_IN_DEGREES });
+  const pharmacy = await createPharmacy(movePositionBy4Km(position));
   const page = await openApp(await registerAccount());
   await openCheckout(page, 2);
 
@@ -121,8 +118,7 @@ test('a clinic orders oxygen, and the plant accepts it', async ({ openApp, posit
     ...position,
   });
   const page = await openApp(clinic);
-  await openTab(page, 'Profile');
-  await pressButton(page, /Buy from other providers/);
+  await pressProfileRow(page, /Buy from other providers/);
 
   await openCheckout(page, 12, /Oxygen/, 'Tana Gases');
   await expect(getVisibleText(page, 'ETB 18,000')).toBeVisible();

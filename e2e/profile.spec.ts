@@ -1,8 +1,8 @@
 import { generateContact, PASSWORD, registerAccount } from './support/accounts';
 import { createAcceptedAppointment } from './support/bookings';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton, pressProfileRow } from './support/page';
 import { readEmailedCode } from './support/mailbox';
-import { pressProfileRow } from './support/profile';
 
 async function signIn(page, account) {
   await pressButton(page, 'Sign in');
@@ -38,7 +38,7 @@ test('the next user of a phone finds none of the previous user’s data offline'
   const { client } = await createAcceptedAppointment(position, 5);
   const page = await openApp(client);
   const readStorage = () => page.evaluate('JSON.stringify(localStorage)');
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
   await expect.poll(readStorage).toContain('Sheger Clinic');
   await pressProfileRow(page, 'Sign out');
   await expect(getVisibleText(page, 'Sign out of Wanza?')).toBeVisible();
@@ -47,7 +47,7 @@ test('the next user of a phone finds none of the previous user’s data offline'
   await signIn(page, await registerAccount('client', 'Kebede Alemu'));
   await expect(getVisibleText(page, /Kebede/)).toBeVisible();
   await page.context().setOffline(true);
-  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await openTab(page, 'Bookings');
 
   await expect(getVisibleText(page, /No connection/)).toBeVisible();
   await expect(page.getByText('Sheger Clinic')).toHaveCount(0);

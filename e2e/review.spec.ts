@@ -1,6 +1,6 @@
 import { createAcceptedAppointment } from './support/bookings';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
-import { pressProfileRow } from './support/profile';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton, pressProfileRow } from './support/page';
 
 async function createCompletedAppointment(position) {
   const { client, clinic, booking } = await createAcceptedAppointment(position, 1);
@@ -16,8 +16,8 @@ test('acceptance 12: the Review button is hidden once a completed booking is rev
 }) => {
   const { client } = await createCompletedAppointment(position);
   const page = await openApp(client);
-  await page.getByRole('tab', { name: 'Bookings' }).click();
-  await page.getByRole('tab', { name: 'Past' }).click();
+  await openTab(page, 'Bookings');
+  await openTab(page, 'Past');
   await pressButton(page, /Antenatal check/);
 
   await pressButton(page, 'Review');

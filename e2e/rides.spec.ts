@@ -2,7 +2,8 @@ import { createVerifiedProvider, registerAccount } from './support/accounts';
 import { createAcceptedAppointment } from './support/bookings';
 import { createAcceptedDelivery, movePositionBy4Km } from './support/deliveries';
 import { createOnlineDriver } from './support/drivers';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/page';
 
 /** Presses each of the driver's buttons, and waits for the text that the client then sees. */
 async function driveRide(driverPage, clientPage, expectedTexts: string[]) {

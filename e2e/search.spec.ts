@@ -1,5 +1,6 @@
 import { createVerifiedProvider, registerAccount } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/page';
 
 async function openSearch(page, text: string) {
   await pressButton(page, 'Search doctors, drugs, tests');

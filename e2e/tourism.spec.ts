@@ -1,5 +1,6 @@
 import { registerAccount } from './support/accounts';
-import { expect, getVisibleText, pressButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/page';
 import { createAgency, openTourismForm, submitTourismForm } from './support/tourism';
 
 async function sendQuote(page, amount: string) {

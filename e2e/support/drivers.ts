@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import { registerAccount, signInAsAdmin } from './accounts';
 
 /** fields needs type, lat and lng. */
-export async function createVerifiedDriver({ fullName = 'Dawit Girma', ...fields }) {
-  const account = await registerAccount('driver', fullName);
+export async function createVerifiedDriver(fields) {
+  const account = await registerAccount('driver', 'Dawit Girma');
   const driver = await account.api.put('/me/driver', {
     licenseNo: 'DL-20418',
     licensePhotoUrl: await account.api.uploadPhoto('license'),
@@ -14,7 +14,7 @@ export async function createVerifiedDriver({ fullName = 'Dawit Girma', ...fields
   });
   const admin = await signInAsAdmin();
   await admin.api.patch(`/admin/drivers/${driver.id}/status`, { status: 'verified' });
-  return { ...account, driver };
+  return account;
 }
 
 function setDriverOnline(account, { lat, lng }) {

@@ -49,14 +49,4 @@ async function createStorageState({ session: { accessToken, refreshToken }, api 
   };
 }
 
-/** Presses the last match, which is the one in an open sheet or dialog. */
-export function pressButton(page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-/** Finds text on the current screen only; earlier screens of the stack stay in the page, hidden. */
-export function getVisibleText(page, text: string | RegExp) {
-  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *):visible')).first();
-}
-
 export { expect };

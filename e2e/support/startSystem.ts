@@ -8,7 +8,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ADMIN_PHONE, PASSWORD } from './accounts';
-import { runSql } from './database';
+import { createDatabase } from './database';
 import { startMailServer } from './mailbox';
 import startPreview from './startPreview';
 
@@ -22,15 +22,13 @@ export default async function startSystem() {
     { stdio: 'inherit' },
   );
 
-  const serverUrl = process.env.TEST_DATABASE_URL ?? 'postgres://postgres@localhost:5432/postgres';
-  const databaseName = `wanza_e2e_${randomBytes(6).toString('hex')}`;
-  await runSql(`CREATE DATABASE ${databaseName}`, [], serverUrl);
+  const database = await createDatabase();
   const mailServer = await startMailServer();
 
   // The server, the preview's proxy and the workers all read these.
   Object.assign(process.env, {
     E2E_DIRECTORY: directory,
-    DATABASE_URL: Object.assign(new URL(serverUrl), { pathname: databaseName }).href,
+    DATABASE_URL: database.url,
     REDIS_URL: process.env.TEST_REDIS_URL ?? 'redis://localhost:6379',
     HTTP_ADDR: `127.0.0.1:${await getPort({ host: '127.0.0.1' })}`,
     JWT_SECRET: randomBytes(32).toString('hex'),
@@ -69,7 +67,7 @@ export default async function startSystem() {
       await once(server, 'exit');
     }
     mailServer.close();
-    await runSql(`DROP DATABASE ${databaseName} WITH (FORCE)`, [], serverUrl);
+    await database.drop();
     await rm(directory, { recursive: true });
   };
 }

@@ -1,6 +1,7 @@
 import { addDays, getToday } from '../../src/utils/calendar';
 import { createVerifiedProvider } from './accounts';
-import { expect, pressButton } from './fixtures';
+import { expect } from './fixtures';
+import { pressButton } from './page';
 
 export function createAgency(position) {
   return createVerifiedProvider({ ...position, category: 'tourism', name: 'Abol Medical Travel' });
