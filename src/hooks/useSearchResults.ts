@@ -11,6 +11,7 @@ import { buildSearchParams, type SearchFilters } from '../utils/searchFilters';
 import {
   groupBySeller,
   rankResultKinds,
+  RESULT_KINDS,
   type ResultKind,
   type SellerStockPage,
 } from '../utils/searchResults';
@@ -19,11 +20,29 @@ import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 /** One letter matches too much of the stock to be useful. */
 const MIN_ITEM_TEXT_LENGTH = 2;
 
-export interface SearchResults {
+interface SearchQueries {
   providers: PagedQuery<ProviderSummaryPage>;
   items: PagedQuery<SellerStockPage>;
+}
+
+export interface SearchResults extends SearchQueries {
   /** The kinds to offer, best first. It is never empty. */
   kinds: ResultKind[];
+}
+
+function listOfferedKinds(queries: SearchQueries): ResultKind[] {
+  const { providers, items } = queries;
+  const rankedKinds = rankResultKinds(providers.data?.pages[0], items.data?.pages[0]);
+  if (rankedKinds.length === 0) {
+    // "Nothing found" is only true once both searches have answered.
+    const isItemSearchUnanswered = items.isLoading || items.isLoadingError;
+    return [providers.data && isItemSearchUnanswered ? 'items' : 'providers'];
+  }
+  // A failed search has a tab for its Retry. Unlike isError, errorUpdateCount keeps that tab during the retry.
+  const failedKinds = RESULT_KINDS.filter(
+    kind => !queries[kind].data && queries[kind].errorUpdateCount > 0,
+  );
+  return [...rankedKinds, ...failedKinds];
 }
 
 /** Searches providers and stock in parallel. Sends nothing without an origin. */
@@ -54,9 +73,5 @@ export function useSearchResults(
     enabled: origin !== null && sellsItems && text.length >= MIN_ITEM_TEXT_LENGTH,
   });
 
-  const kinds = rankResultKinds(providers.data?.pages[0], items.data?.pages[0]);
-  // "Nothing found" is only true once both searches have answered.
-  const isItemSearchUnanswered = items.isLoading || items.isLoadingError;
-  const fallbackKind = providers.data && isItemSearchUnanswered ? 'items' : 'providers';
-  return { providers, items, kinds: kinds.length > 0 ? kinds : [fallbackKind] };
+  return { providers, items, kinds: listOfferedKinds({ providers, items }) };
 }

@@ -16,10 +16,10 @@ const suggestions = { items: [], suggestions: ['Amoxicillin'] };
 
 it.each([
   ['exact providers before stock', exactProviders, stock, ['providers', 'items']],
-  ['stock before look-alike providers', similarProviders, stock, ['items', 'providers']],
+  ['stock before similar providers', similarProviders, stock, ['items', 'providers']],
   ['exact providers without drug suggestions', exactProviders, suggestions, ['providers']],
   [
-    'look-alike providers before drug suggestions',
+    'similar providers before drug suggestions',
     similarProviders,
     suggestions,
     ['providers', 'items'],

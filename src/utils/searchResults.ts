@@ -1,6 +1,8 @@
 import type { DrugResult, DrugResultPage, ProviderSummaryPage, Seller } from '../services/api';
 
-export type ResultKind = 'providers' | 'items';
+export const RESULT_KINDS = ['providers', 'items'] as const;
+
+export type ResultKind = (typeof RESULT_KINDS)[number];
 
 /** Consecutive results of one seller, which share a card. */
 export interface SellerStock {
@@ -25,7 +27,10 @@ export function groupBySeller(results: DrugResult[]): SellerStock[] {
   return groups;
 }
 
-/** Lists the kinds that have something to show, best first: exact matches, then look-alikes and suggestions. */
+/**
+ * Lists the kinds that have something to show, best first: exact matches, then similar ones and suggestions.
+ * Suggestions wait for providers, because the text can be a provider's name.
+ */
 export function rankResultKinds(
   providers?: ProviderSummaryPage,
   items?: SellerStockPage,
@@ -39,5 +44,5 @@ export function rankResultKinds(
   if (hasStock) {
     return ['items', ...providerKinds];
   }
-  return items?.suggestions.length ? [...providerKinds, 'items'] : providerKinds;
+  return providers && items?.suggestions.length ? [...providerKinds, 'items'] : providerKinds;
 }

@@ -25,6 +25,7 @@ export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps):
 
   function selectOrigin(searchOrigin: SearchOrigin): void {
     dispatch(preferencesChanged({ searchOrigin }));
+    setIsAreaListOpen(false);
     onSelected?.();
   }
 
@@ -46,17 +47,18 @@ export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps):
     <>
       <CurrentLocationRow status={status} onPress={selectDevicePosition} />
       <CityForm onSubmit={city => selectOrigin({ kind: 'city', city })} />
-      {isAreaListOpen ? (
-        <AreaList
-          onSelect={({ lat, lng }) => selectOrigin({ kind: 'area', position: { lat, lng } })}
-        />
-      ) : (
-        <MenuRow
-          icon={Building}
-          title={t('location.area')}
-          subtitle={t('location.areaHint')}
-          onPress={() => setIsAreaListOpen(true)}
-        />
+      <MenuRow
+        icon={Building}
+        title={t('location.area')}
+        subtitle={t('location.areaHint')}
+        onPress={() => setIsAreaListOpen(true)}
+      />
+      {isAreaListOpen && (
+        <Sheet title={t('location.area')} onClose={() => setIsAreaListOpen(false)}>
+          <AreaList
+            onSelect={({ lat, lng }) => selectOrigin({ kind: 'area', position: { lat, lng } })}
+          />
+        </Sheet>
       )}
     </>
   );

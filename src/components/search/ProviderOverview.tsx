@@ -5,15 +5,13 @@ import Star from 'lucide-react-native/icons/star';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
 import type { ProviderSummary } from '../../services/api';
 import { type ColorName, colors } from '../../styles/theme';
-import { translateAreaName } from '../../utils/areas';
 import { AppText, CategoryTile, type Icon, Row, Stack, Tag } from '../common';
+import { useLocationLabel } from './useLocationLabel';
 
 interface ProviderOverviewProps {
   provider: ProviderSummary;
@@ -27,28 +25,25 @@ export function ProviderOverview({
   hasCornerAction,
 }: ProviderOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatMoney } = useFormatter();
-  const language = useLanguage();
+  const { formatMoney } = useFormatter();
   const [specialty, ...otherSpecialties] = provider.specialties;
   const otherCountText = otherSpecialties.length > 0 ? `\u00a0+${otherSpecialties.length}` : '';
   const details = [
     t(`category.name.${provider.category}`),
     specialty && t(`category.specialty.${specialty}`) + otherCountText,
-    provider.distanceKm === undefined
-      ? translateAreaName(provider.city, language)
-      : formatDistance(provider.distanceKm),
+    useLocationLabel(provider),
   ];
   return (
     <Stack $gap={8}>
       <Row $align="flex-start">
         <CategoryTile category={provider.category} photoUrl={provider.photoUrl} size={66} />
         <Stack $fill $gap={0}>
-          <NameRow $gap={4} $hasCornerAction={hasCornerAction}>
-            <AppText preset="heading">{provider.name}</AppText>
-            <View>
+          <Name preset="heading" $hasCornerAction={hasCornerAction}>
+            {provider.name}
+            <InlineBadge>
               <BadgeCheck size={16} color={colors.primary} />
-            </View>
-          </NameRow>
+            </InlineBadge>
+          </Name>
           <AppText color="textSecondary">{details.filter(Boolean).join(' · ')}</AppText>
           <Row $spread $wrap $gap={2}>
             <Rating provider={provider} />
@@ -126,8 +121,16 @@ function Feature({
   );
 }
 
-const NameRow = styled(Row)<{ $hasCornerAction?: boolean }>`
-  padding-right: ${({ $hasCornerAction }) => ($hasCornerAction ? 28 : 0)}px;
+const Name = styled(AppText)<{ $hasCornerAction?: boolean }>`
+  margin-right: ${({ $hasCornerAction }) => ($hasCornerAction ? 28 : 0)}px;
+`;
+
+// A view inside a text follows its last word and stands on the baseline. The icon extends 3 dp below it.
+const InlineBadge = styled.View`
+  width: 20px;
+  height: 16px;
+  align-items: flex-end;
+  transform: translateY(3px);
 `;
 
 const FeatureList = styled.View`

@@ -70,6 +70,8 @@ function ItemList({ search }: { search: Search }): ReactElement {
       {...listProps}
       query={search.items}
       empty={emptyState}
+      // Android otherwise detaches a focused quantity field when the keyboard shrinks the list.
+      removeClippedSubviews={false}
       ListHeaderComponent={
         <Stack>
           <ListCaption search={search} text={t('search.results.inStock')} />

@@ -81,7 +81,12 @@ export function ResultMap({
           />
         </View>
       )}
-      <ScrollView style={styles.cardArea} contentContainerStyle={styles.card}>
+      <ScrollView
+        key={selectedEntry.provider.id}
+        keyboardShouldPersistTaps="handled"
+        style={styles.cardArea}
+        contentContainerStyle={styles.card}
+      >
         {selectedEntry.card}
       </ScrollView>
     </>

@@ -1,34 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenStateLabel } from '../../hooks/useOpenStateLabel';
-import { translateAreaName } from '../../utils/areas';
 import type { SellerStock } from '../../utils/searchResults';
 import { Card, CategoryTile, Divider, Notice, Row, TitleBlock, Touchable } from '../common';
 import { CatalogItemRow } from '../order/CatalogItemRow';
+import { useLocationLabel } from './useLocationLabel';
 
 /** A seller and its matching items. Memoized, because the search screen renders on each keystroke. */
 export const SellerCard = memo(({ seller, results }: Omit<SellerStock, 'id'>): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatter();
-  const language = useLanguage();
   const getOpenStateLabel = useOpenStateLabel();
-  const location =
-    seller.distanceKm === undefined
-      ? translateAreaName(seller.city, language)
-      : formatDistance(seller.distanceKm);
+  const details = [useLocationLabel(seller), getOpenStateLabel(seller.openState)];
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('ProviderDetail', { providerId: seller.id })}>
         <Row>
           <CategoryTile category={seller.category} size={44} />
-          <TitleBlock
-            title={seller.name}
-            subtitle={[location, getOpenStateLabel(seller.openState)].filter(Boolean).join(' · ')}
-          />
+          <TitleBlock title={seller.name} subtitle={details.filter(Boolean).join(' · ')} />
         </Row>
       </Touchable>
       {results.map(({ item, isGenericAlternative }) => (

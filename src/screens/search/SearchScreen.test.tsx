@@ -50,7 +50,13 @@ describe('search origin', () => {
     await expectLastQuery(api, PROVIDER_ROUTE, adama);
   });
 
-  it('explains a denied permission and searches from no default position', async () => {
+  it('explains a denied permission', async () => {
+    await renderSearch({}, { permissions: { location: 'blocked' } });
+
+    expect(await screen.findByText(/cannot see your location/)).toBeOnTheScreen();
+  });
+
+  it('searches from no default position when location is denied', async () => {
     const { api } = await renderSearch({}, { permissions: { location: 'blocked' } });
 
     await screen.findByText(/cannot see your location/);
@@ -264,6 +270,29 @@ describe('drug results', () => {
       { text: 'amox' },
       { prepare: api => api.failOnce(DRUG_ROUTE, 500, 'internal') },
     );
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('retries a failed drug search on its tab when providers match', async () => {
+    await renderSearch(
+      { text: 'am' },
+      { prepare: api => api.failOnce(DRUG_ROUTE, 500, 'internal') },
+    );
+
+    await pressByRole('tab', 'Drugs');
+    await pressButton('Retry');
+
+    expect(await screen.findByText(DRUG_NAME)).toBeOnTheScreen();
+  });
+
+  it('reports a failed provider search instead of drug suggestions', async () => {
+    function prepare(api) {
+      api.state.drugSuggestions = ['Selenium'];
+      api.failOnce(PROVIDER_ROUTE, 500, 'internal');
+    }
+
+    await renderSearch({ text: 'selam' }, { prepare });
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
