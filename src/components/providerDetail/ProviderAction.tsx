@@ -10,9 +10,7 @@ import { CartButton } from '../order/CartButton';
 export function ProviderAction({ provider }: { provider: ProviderDetail }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const isCartSeller = useAppSelector(
-    ({ cart }) => cart.lines.length > 0 && cart.seller?.id === provider.id,
-  );
+  const isCartSeller = useAppSelector(state => state.cart.seller?.id === provider.id);
   const params = { providerId: provider.id };
   switch (provider.bookingKind) {
     case 'appointment':

@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ProviderDetail } from '../../services/api';
 import { listBookableSchedules } from '../../utils/appointmentDraft';
-import { formatEthiopianInterval, formatInterval, isAllDay } from '../../utils/schedules';
-import { getScheduleName } from '../../utils/schedules';
+import {
+  formatEthiopianInterval,
+  formatInterval,
+  getScheduleName,
+  isAllDay,
+} from '../../utils/schedules';
 import { groupWeekdays, type WeekdayGroup } from '../../utils/weeklyHours';
-import { AppText, Card, DetailRow, Row, SectionHeader, Stack } from '../common';
+import { AppText, Card, DetailRow, Divider, SectionHeader, Stack } from '../common';
 
 /** One card per schedule that has hours. */
 export function ProviderHours({ provider }: { provider: ProviderDetail }): ReactElement | null {
@@ -25,8 +29,11 @@ export function ProviderHours({ provider }: { provider: ProviderDetail }): React
               {getScheduleName(schedule)}
             </AppText>
           )}
-          {groupWeekdays(schedule.hours).map(group => (
-            <HoursRow key={group.firstWeekday} {...group} />
+          {groupWeekdays(schedule.hours).map((group, index) => (
+            <Fragment key={group.firstWeekday}>
+              {index > 0 && <Divider />}
+              <HoursRow {...group} />
+            </Fragment>
           ))}
         </Card>
       ))}
@@ -49,19 +56,17 @@ function HoursRow({ firstWeekday, lastWeekday, intervals }: WeekdayGroup): React
     const lines = intervals.map(formatInterval);
     return <DetailRow label={label} value={lines.join('\n')} />;
   }
-  // A range on the Ethiopian clock is too long to fit beside the weekdays.
+  // A range on the Ethiopian clock needs the card's full width.
   return (
-    <Stack accessible $gap={2}>
+    <Stack accessible $gap={4}>
       <AppText color="textSecondary">{label}</AppText>
       {intervals.map(interval => (
-        <Row key={interval.opens} $gap={8}>
-          <Stack $fill>
-            <AppText preset="label">{formatEthiopianInterval(formatter, interval)}</AppText>
-          </Stack>
+        <Stack key={interval.opens} $gap={0}>
+          <AppText preset="label">{formatEthiopianInterval(formatter, interval)}</AppText>
           <AppText preset="caption" color="textSecondary">
-            {formatInterval(interval)}
+            ({formatInterval(interval)})
           </AppText>
-        </Row>
+        </Stack>
       ))}
     </Stack>
   );

@@ -3,6 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenMap } from '../../hooks/useOpenMap';
@@ -13,6 +14,12 @@ import { translateAreaName } from '../../utils/areas';
 import { AppText, Band, Button, Card, Row, Stack, Tag } from '../common';
 import { NextSlots } from '../search/NextSlots';
 import { ProviderOverview } from '../search/ProviderOverview';
+
+// Two buttons share a line until a label needs more than half of it.
+const ButtonSlot = styled.View`
+  flex-grow: 1;
+  min-width: 48%;
+`;
 
 export function ProviderProfile({ provider }: { provider: ProviderDetail }): ReactElement {
   const { t } = useTranslation();
@@ -50,23 +57,25 @@ export function ProviderProfile({ provider }: { provider: ProviderDetail }): Rea
           </AppText>
         </Stack>
       </Band>
-      <Row $gap={8}>
-        <Button
-          isCompact
-          flex={2}
-          variant="outline"
-          icon={Phone}
-          label={t('common.call')}
-          onPress={() => callPhone(provider.phone)}
-        />
-        <Button
-          isCompact
-          flex={3}
-          variant="outline"
-          icon={Navigation}
-          label={t('search.detail.openMap')}
-          onPress={() => openMap(provider)}
-        />
+      <Row $wrap $gap={8}>
+        <ButtonSlot>
+          <Button
+            isCompact
+            variant="outline"
+            icon={Phone}
+            label={t('common.call')}
+            onPress={() => callPhone(provider.phone)}
+          />
+        </ButtonSlot>
+        <ButtonSlot>
+          <Button
+            isCompact
+            variant="outline"
+            icon={Navigation}
+            label={t('booking.shortcut.directions')}
+            onPress={() => openMap(provider)}
+          />
+        </ButtonSlot>
       </Row>
     </Card>
   );

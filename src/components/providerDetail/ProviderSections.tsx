@@ -5,12 +5,13 @@ import styled from 'styled-components/native';
 import { useServices } from '../../contexts/RuntimeContext';
 import type { ProviderDetail } from '../../services/api';
 import { radii } from '../../styles/theme';
-import { Button, Notice } from '../common';
+import { Button, Notice, SectionHeader } from '../common';
 import { ReportSheet } from '../report/ReportSheet';
 import { ProviderReviews } from '../review/ProviderReviews';
+import { CatalogPreview } from './CatalogPreview';
 import { ProviderHours } from './ProviderHours';
-import { CatalogPreview, ServicePriceList } from './ProviderItems';
 import { ProviderProfile } from './ProviderProfile';
+import { ServicePriceList } from './ServicePriceList';
 
 // The map takes no touches, so that a drag over it scrolls the screen.
 const MapFrame = styled.View`
@@ -45,12 +46,15 @@ export function ProviderSections({ provider, isOwnBusiness }: ProviderSectionsPr
       )}
       <ProviderHours provider={provider} />
       {MapView && (
-        <MapFrame>
-          <MapView
-            pins={[{ id, lat, lng, label: name, kind: 'provider' }]}
-            focusPoints={[{ lat, lng }]}
-          />
-        </MapFrame>
+        <>
+          <SectionHeader title={t('search.detail.location')} />
+          <MapFrame>
+            <MapView
+              pins={[{ id, lat, lng, label: name, kind: 'provider' }]}
+              focusPoints={[{ lat, lng }]}
+            />
+          </MapFrame>
+        </>
       )}
       <ProviderReviews provider={provider} />
       {!isOwnBusiness && (

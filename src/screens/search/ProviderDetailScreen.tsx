@@ -24,7 +24,7 @@ export function ProviderDetailScreen({
       <Screen header={<Header title={title} />}>
         <StateView
           icon={Store}
-          title={t('common.errors.not_found')}
+          title={t('search.detail.unavailable')}
           action={{
             label: t('booking.findProvider'),
             onPress: () => navigation.replace('Search'),

@@ -1,26 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useProviderCatalog } from '../../hooks/useProviderCatalog';
-import { type CatalogItem, type ProviderDetail } from '../../services/api';
+import type { CatalogItem, ProviderDetail } from '../../services/api';
 import { colors, sizes } from '../../styles/theme';
-import {
-  AppText,
-  Button,
-  Card,
-  Divider,
-  ErrorNotice,
-  Row,
-  SectionHeader,
-  Stack,
-  Touchable,
-} from '../common';
-import { CatalogItemRow } from '../order/CatalogItemRow';
+import { AppText, Button, ErrorNotice, Row, SectionHeader, Stack, Touchable } from '../common';
 import { ItemPrice } from '../order/ItemPrice';
-
-const PREVIEW_ITEM_COUNT = 5;
+import { ItemCard, PREVIEW_ITEM_COUNT } from './ItemCard';
 
 // The negative margin keeps the 44 dp touch target from widening the card's gaps.
 const ServiceButton = styled(Touchable)`
@@ -28,48 +16,6 @@ const ServiceButton = styled(Touchable)`
   min-height: ${sizes.touchTarget}px;
   margin: -8px 0px;
 `;
-
-function ItemCard({
-  items,
-  renderItem,
-}: {
-  items: CatalogItem[];
-  renderItem(item: CatalogItem): ReactElement;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      {items.length === 0 && <AppText color="textSecondary">{t('search.detail.noItems')}</AppText>}
-      {items.map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
-          {renderItem(item)}
-        </Fragment>
-      ))}
-    </Card>
-  );
-}
-
-/** A seller's first items, with a link to its searchable catalog. */
-export function CatalogPreview({ provider }: { provider: ProviderDetail }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      <SectionHeader
-        title={t('search.detail.catalog')}
-        action={{
-          label: t('common.seeAll'),
-          onPress: () => navigation.navigate('ProviderCatalog', { providerId: provider.id }),
-        }}
-      />
-      <ItemCard
-        items={provider.catalog.items.slice(0, PREVIEW_ITEM_COUNT)}
-        renderItem={item => <CatalogItemRow seller={provider} item={item} />}
-      />
-    </>
-  );
-}
 
 /** Services with their prices. While isBookable, each opens the booking form. */
 export function ServicePriceList({
@@ -117,7 +63,7 @@ export function ServicePriceList({
         <Button
           isCompact
           variant="text"
-          label={t('search.detail.moreServices')}
+          label={t('appointment.moreServices')}
           isBusy={query.isFetching}
           onPress={isExpanded ? query.fetchNextPage : () => setIsExpanded(true)}
         />
