@@ -17,7 +17,6 @@ import {
 } from '../utils/appointmentDraft';
 import { type Attachments, useAttachments } from './useAttachments';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
-import { useStoreBooking } from './useStoreBooking';
 import {
   type FreeSlotsQuery,
   isSlotConflict,
@@ -27,6 +26,7 @@ import {
 } from './useFreeSlots';
 import { useInvalidatePaths } from './useInvalidatePaths';
 import { type Steps, useSteps } from './useSteps';
+import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
 
 export type RequiredField = 'service' | 'schedule' | 'slot' | 'patient' | 'address' | 'attachments';

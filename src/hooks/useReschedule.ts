@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Booking, rescheduleBooking } from '../services/api';
-import { useStoreBooking } from './useStoreBooking';
 import {
   type FreeSlotsQuery,
   isSlotConflict,
@@ -10,6 +9,7 @@ import {
   useResetSlots,
 } from './useFreeSlots';
 import { useInvalidatePaths } from './useInvalidatePaths';
+import { useStoreBooking } from './useStoreBooking';
 
 export interface Reschedule {
   slotStart?: string;
@@ -21,7 +21,7 @@ export interface Reschedule {
   error: unknown;
   isSubmitting: boolean;
   selectSlot(slotStart: string | undefined): void;
-  submit(onMoved: () => void): void;
+  submit(): void;
 }
 
 /** An alert stays in the inbox after its slot has passed or the appointment has moved. */
@@ -38,6 +38,7 @@ export function useReschedule(
   booking: Booking,
   providerId: string,
   offeredSlotStart: string | undefined,
+  onRescheduled: () => void,
 ): Reschedule {
   const [isOffer, setIsOffer] = useState(() => isStillEarlier(offeredSlotStart, booking));
   const [slotStart, setSlotStart] = useState(isOffer ? offeredSlotStart : undefined);
@@ -53,8 +54,8 @@ export function useReschedule(
 
   const mutation = useMutation({
     mutationFn: (newStart: string) => rescheduleBooking(booking.id, { slotStart: newStart }),
-    onSuccess: movedBooking => {
-      storeBooking(movedBooking);
+    onSuccess: rescheduledBooking => {
+      storeBooking(rescheduledBooking);
       void invalidatePaths(SLOT_PATHS);
     },
     onError: error => {
@@ -78,6 +79,6 @@ export function useReschedule(
         mutation.reset();
       }
     },
-    submit: onMoved => slotStart && mutation.mutate(slotStart, { onSuccess: onMoved }),
+    submit: () => slotStart && mutation.mutate(slotStart, { onSuccess: onRescheduled }),
   };
 }

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type Reschedule, useReschedule } from '../../hooks/useReschedule';
-import type { Booking, BookingProvider, RideState } from '../../services/api';
+import type { Booking, BookingProvider } from '../../services/api';
+import { hasDeletedProvider, hasOpenRide } from '../../utils/bookingStatus';
 import {
+  AppText,
   Button,
   Card,
   ErrorNotice,
@@ -23,29 +25,28 @@ import { ProviderServiceCard } from './ProviderServiceCard';
 import { SlotBand } from './SlotBand';
 import { SlotPicker } from './SlotPicker';
 
-const RIDE_STATES_BEFORE_PICKUP: RideState[] = ['searching', 'assigned', 'arrived'];
-
 interface RescheduleFormProps {
   booking: Booking;
   provider: BookingProvider;
   /** The slot of an earlier-slot alert, which one tap confirms. */
   offeredSlotStart?: string;
-  onMoved(): void;
+  onRescheduled(): void;
 }
 
 export function RescheduleForm({
   booking,
   provider,
   offeredSlotStart,
-  onMoved,
+  onRescheduled,
 }: RescheduleFormProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const callPhone = useCallPhone();
-  const reschedule = useReschedule(booking, provider.id, offeredSlotStart);
+  const reschedule = useReschedule(booking, provider.id, offeredSlotStart, onRescheduled);
   const header = <Header title={t('appointment.reschedule.title')} />;
 
   if (!booking.allowedActions.includes('reschedule') && !reschedule.isSubmitting) {
+    const callAction = { label: t('common.call'), onPress: () => callPhone(provider.phone) };
     return (
       <Screen header={header}>
         <StateView
@@ -53,7 +54,7 @@ export function RescheduleForm({
           tone="neutral"
           title={t('appointment.reschedule.unavailableTitle')}
           message={t('appointment.reschedule.unavailableMessage')}
-          action={{ label: t('common.call'), onPress: () => callPhone(provider.phone) }}
+          action={hasDeletedProvider(booking) ? undefined : callAction}
         />
       </Screen>
     );
@@ -63,7 +64,7 @@ export function RescheduleForm({
     <Screen
       header={header}
       query={reschedule.isOffer ? undefined : reschedule.slotsQuery}
-      footer={<RescheduleFooter booking={booking} reschedule={reschedule} onMoved={onMoved} />}
+      footer={<RescheduleFooter booking={booking} reschedule={reschedule} />}
     >
       <ProviderServiceCard
         provider={provider}
@@ -90,12 +91,10 @@ function OfferCard({ slotStart }: { slotStart: string }): ReactElement {
     <Card>
       <Row>
         <IconTile icon={CalendarClock} tone="done" />
-        <TitleBlock
-          title={t('appointment.reschedule.offerTitle')}
-          subtitle={t('appointment.reschedule.offerHint')}
-        />
+        <TitleBlock title={t('appointment.reschedule.offerTitle')} />
       </Row>
       <SlotBand slotStart={slotStart} />
+      <AppText color="textSecondary">{t('appointment.reschedule.offerHint')}</AppText>
     </Card>
   );
 }
@@ -103,10 +102,12 @@ function OfferCard({ slotStart }: { slotStart: string }): ReactElement {
 function RescheduleFooter({
   booking,
   reschedule,
-  onMoved,
-}: Pick<RescheduleFormProps, 'booking' | 'onMoved'> & { reschedule: Reschedule }): ReactElement {
+}: {
+  booking: Booking;
+  reschedule: Reschedule;
+}): ReactElement {
   const { t } = useTranslation();
-  const cancelsRide = booking.ride && RIDE_STATES_BEFORE_PICKUP.includes(booking.ride.state);
+  const cancelsRide = hasOpenRide(booking) && booking.ride?.state !== 'picked_up';
   return (
     <>
       {cancelsRide && (
@@ -116,12 +117,12 @@ function RescheduleFooter({
           message={t('appointment.reschedule.cancelsRide')}
         />
       )}
-      <ErrorNotice error={reschedule.error} onRetry={() => reschedule.submit(onMoved)} />
+      <ErrorNotice error={reschedule.error} onRetry={reschedule.submit} />
       <Button
         label={t('appointment.reschedule.submit')}
         isDisabled={!reschedule.slotStart}
         isBusy={reschedule.isSubmitting}
-        onPress={() => reschedule.submit(onMoved)}
+        onPress={reschedule.submit}
       />
       {reschedule.isOffer && (
         <Button

@@ -18,7 +18,8 @@ interface SlotPickerProps {
   value: string | undefined;
   /** Without a value, the picker opens on this slot's day, or else on the first free day. */
   previousValue?: string;
-  onChange(slotStart: string): void;
+  /** Receives undefined when the user opens another day, so that value is never out of view. */
+  onChange(slotStart: string | undefined): void;
 }
 
 const skeleton = (
@@ -42,6 +43,13 @@ export function SlotPicker({
   const [chosenDate, setChosenDate] = useState(initialSlot && toLocalDate(initialSlot));
   const today = getToday();
 
+  function selectDate(date: string): void {
+    setChosenDate(date);
+    if (value && toLocalDate(value) !== date) {
+      onChange(undefined);
+    }
+  }
+
   function renderSlots(startsByDate: SlotStartsByDate): ReactElement {
     const date = chosenDate ?? Object.keys(startsByDate)[0];
     const closestFreeDate = findClosestFreeDate(startsByDate, date);
@@ -62,13 +70,13 @@ export function SlotPicker({
           firstDate={today}
           lastDate={addDays(today, BOOKABLE_DAY_COUNT)}
           value={date}
-          onChange={setChosenDate}
+          onChange={selectDate}
           isDisabled={candidate => !startsByDate[candidate]}
         />
         {slotStarts ? (
           <SlotGrid slotStarts={slotStarts} value={value} onChange={onChange} />
         ) : (
-          <EmptyDay closestFreeDate={closestFreeDate} onSelect={setChosenDate} />
+          <EmptyDay closestFreeDate={closestFreeDate} onSelect={selectDate} />
         )}
         {value ? <SlotBand slotStart={value} /> : null}
       </>

@@ -101,13 +101,21 @@ it('asks for a time before it continues', async () => {
   expect(screen.getByText('Choose a time to continue')).toBeOnTheScreen();
 });
 
-it('asks for the schedule after the service and shows its slots', async () => {
-  const { api } = await renderForm({}, buildClinic());
+it('asks for the schedule between the service and the time', async () => {
+  await renderForm({}, buildClinic());
 
   await pressByRole('radio', /Vaccination/);
   await pressByRole('radio', 'Pediatrics');
 
   await expectStep('Time');
+});
+
+it('requests the slots of the chosen schedule', async () => {
+  const { api } = await renderForm({}, buildClinic());
+
+  await pressByRole('radio', /Vaccination/);
+  await pressByRole('radio', 'Pediatrics');
+
   expect(api.listRequests('GET /providers/{id}/slots')[0].query.scheduleId).toBe('pediatrics');
 });
 
@@ -226,14 +234,24 @@ it('books on Retry after a server error', async () => {
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
 
-it('keeps the form when it is offline', async () => {
+it('refuses a submit offline', async () => {
   const { setNetworkMode } = await renderForm(chosenServiceAndSlot);
-  await fillField('Notes', 'Fever since Monday');
+  await expectStep('Patient');
   await setNetworkMode('offline');
 
   await submitFromPatientStep();
 
   expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
+});
+
+it('keeps the notes after a submit offline', async () => {
+  const { setNetworkMode } = await renderForm(chosenServiceAndSlot);
+  await fillField('Notes', 'Fever since Monday');
+  await setNetworkMode('offline');
+
+  await submitFromPatientStep();
+  await screen.findByText('No connection; try again');
+
   expect(screen.getByText('Fever since Monday')).toBeOnTheScreen();
 });
 

@@ -25,13 +25,29 @@ it('moves the appointment to the picked slot', async () => {
   expect(api.state.bookings[0].slotStart).toBe(getInstantOnDay(1, '14:00'));
 });
 
-it('confirms the slot of an alert in one tap and opens the booking', async () => {
+it('drops the picked slot when another day is opened', async () => {
+  await renderReschedule();
+  await pressByRole('radio', '14:00');
+
+  await pressByRole('radio', 'Thu, 14 Jan');
+
+  expect(screen.getByRole('button', { name: 'Move to this time' })).toBeDisabled();
+});
+
+it('confirms the slot of an alert in one tap', async () => {
   const { api } = await renderReschedule(earlierSlot);
 
   await pressButton('Move to this time');
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe('BookingDetail'));
   expect(api.state.bookings[0].slotStart).toBe(earlierSlot);
+});
+
+it('opens the booking after rescheduling', async () => {
+  await renderReschedule(earlierSlot);
+
+  await pressButton('Move to this time');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('BookingDetail'));
 });
 
 it('offers other times when the slot of an alert is taken', async () => {
@@ -63,4 +79,12 @@ it('offers a call when the appointment can no longer move', async () => {
   await pressButton('Call');
 
   expect(services.externalApps.callPhone).toHaveBeenCalledWith(booking.provider.phone);
+});
+
+it('offers no call to a deleted provider', async () => {
+  const provider = { ...buildAppointment().provider, phone: '' };
+  await renderReschedule(earlierSlot, buildAppointment({ allowedActions: [], provider }));
+  await screen.findByText('This appointment cannot be moved');
+
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
 });

@@ -30,7 +30,7 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
       booking={query.data}
       provider={query.data.provider}
       offeredSlotStart={slotStart}
-      onMoved={() => {
+      onRescheduled={() => {
         showToast(t('appointment.reschedule.done'));
         navigation.popTo('BookingDetail', { bookingId });
       }}
