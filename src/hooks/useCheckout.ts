@@ -22,8 +22,8 @@ export interface Checkout {
   preview: OrderPreview;
   /** The current quantities at the last preview's prices and fare. The server refuses any other total. */
   expectedTotal: string;
-  /** What stopped the last submit before it reached the server, while that still applies. */
-  problem?: 'address' | 'upload';
+  /** The field that stopped the last submit before it reached the server, until it is filled. */
+  missingField?: 'address' | 'attachments';
   /** The failure of the last submit, until the order changes. */
   error: ApiError | null;
   isSubmitting: boolean;
@@ -53,16 +53,16 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
   const availableLines = lines.filter(line => !unavailableItemIds?.includes(line.itemId));
   const expectedTotal = sumLines(availableLines, location && fare);
 
-  function findProblem(): Checkout['problem'] {
+  function findMissingField(): Checkout['missingField'] {
     if (values.fulfilment === 'delivery' && !location) {
       return 'address';
     }
-    return prescriptions.isIncomplete ? 'upload' : undefined;
+    return prescriptions.isIncomplete ? 'attachments' : undefined;
   }
 
   function submit(): void {
     setSubmittedInputHash(hashKey([input]));
-    if (!findProblem()) {
+    if (!findMissingField()) {
       placement.mutate({ ...input, expectedTotal });
     }
   }
@@ -73,8 +73,8 @@ export function useCheckout(providerId: string, onPlaced: (bookingId: string) =>
     prescriptions,
     preview,
     expectedTotal,
-    problem: submittedInputHash ? findProblem() : undefined,
-    error: submittedInputHash === hashKey([input]) && !findProblem() ? placement.error : null,
+    missingField: submittedInputHash ? findMissingField() : undefined,
+    error: submittedInputHash === hashKey([input]) && !findMissingField() ? placement.error : null,
     isSubmitting: placement.isPending,
     submit,
   };

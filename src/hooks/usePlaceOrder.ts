@@ -4,9 +4,9 @@ import { useAlerts } from '../contexts/AlertContext';
 import { type ApiError, type Booking, type BookingInput, hasErrorCode } from '../services/api';
 import { useAppDispatch } from '../store';
 import { cartCleared } from '../store/cartSlice';
+import { useFormatter } from './useFormatter';
 import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
-import { useFormatter } from './useFormatter';
 
 const CONFLICT_STATUS = 409;
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OrderLine, Seller } from '../services/api';
 import { signedOut } from './authSlice';
 
-export type CartSeller = Pick<Seller, 'id' | 'name' | 'category'>;
+export type CartSeller = Pick<Seller, 'id' | 'name'>;
 
 /** Name and price are the last that the client saw. The server prices the order at checkout. */
 export type CartLine = Omit<OrderLine, 'availableStock'>;
@@ -21,11 +21,11 @@ export const cartSlice = createSlice({
   reducers: {
     /** Adds or replaces each line by its itemId. The lines of another seller are dropped. */
     cartLinesSet(state, action: PayloadAction<{ seller: CartSeller; lines: CartLine[] }>) {
-      const { id, name, category } = action.payload.seller;
+      const { id, name } = action.payload.seller;
       if (state.seller?.id !== id) {
         state.lines = [];
       }
-      state.seller = { id, name, category };
+      state.seller = { id, name };
       for (const line of action.payload.lines) {
         const index = state.lines.findIndex(({ itemId }) => itemId === line.itemId);
         state.lines[index === -1 ? state.lines.length : index] = line;

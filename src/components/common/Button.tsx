@@ -16,6 +16,8 @@ const variants = {
 
 interface ButtonProps {
   label: string;
+  /** Tells a screen reader which row of a list the button belongs to. */
+  accessibilityHint?: string;
   onPress(): void;
   variant?: keyof typeof variants;
   icon?: Icon;
@@ -30,6 +32,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityHint,
   onPress,
   variant = 'primary',
   icon: LeadingIcon,
@@ -42,6 +45,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}

@@ -20,19 +20,17 @@ const Container = styled(Touchable)`
   background-color: ${colors.primary};
 `;
 
-/** Opens Checkout. Renders nothing while the cart is empty. */
-export function CartButton(): ReactElement | null {
+/** The cart's item count and subtotal. Without onPress, it opens Checkout. */
+export function CartButton({ onPress }: { onPress?(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
   const lines = useAppSelector(state => state.cart.lines);
   const itemCount = useAppSelector(selectCartItemCount);
-  if (itemCount === 0) {
-    return null;
-  }
+  const openCheckout = (): void => navigation.navigate('Checkout', undefined, { pop: true });
   return (
     <PopIn>
-      <Container onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}>
+      <Container onPress={onPress ?? openCheckout}>
         <AppText preset="button" color="onPrimary">
           {t('order.viewCart', { count: itemCount })}
         </AppText>

@@ -4,17 +4,12 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { BookingPreview } from '../../services/api';
-import { useAppDispatch } from '../../store';
-import {
-  type CartLine,
-  cartLineRemoved,
-  cartLinesSet,
-  type CartSeller,
-} from '../../store/cartSlice';
+import type { CartLine, CartSeller } from '../../store/cartSlice';
 import { colors, sizes } from '../../styles/theme';
 import { AppText, Band, Card, Divider, Notice, Stack, Touchable } from '../common';
 import { OrderLineRow } from './OrderLineRow';
 import { QuantityStepper } from './QuantityStepper';
+import { useSetCartLine } from './useSetCartLine';
 
 const SellerBand = styled(Band)`
   min-height: ${sizes.touchTarget}px;
@@ -32,7 +27,11 @@ export function CartCard({ seller, lines, preview }: CartCardProps): ReactElemen
   const navigation = useNavigation();
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate('ProviderCatalog', { providerId: seller.id })}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('ProviderCatalog', { providerId: seller.id, isFromCart: true })
+        }
+      >
         <SellerBand $gap={8}>
           <Store size={18} color={colors.primary} />
           <Stack $fill>
@@ -59,13 +58,8 @@ function CartLineRow({
   preview,
 }: Omit<CartCardProps, 'lines'> & { line: CartLine }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-
-  function changeQuantity(qty: number): void {
-    dispatch(
-      qty > 0 ? cartLinesSet({ seller, lines: [{ ...line, qty }] }) : cartLineRemoved(line.itemId),
-    );
-  }
+  const setCartLine = useSetCartLine(seller);
+  const changeQuantity = (qty: number): Promise<void> => setCartLine({ ...line, qty });
 
   if (preview?.unavailableItemIds.includes(line.itemId)) {
     return (

@@ -3,20 +3,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useUser } from '../../contexts/UserContext';
-import { useCartUpdate } from '../../hooks/useCartUpdate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { CatalogItem } from '../../services/api';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { cartLineRemoved, type CartSeller, selectCartQuantity } from '../../store/cartSlice';
+import { useAppSelector } from '../../store';
+import { type CartSeller, selectCartQuantity } from '../../store/cartSlice';
 import { formatItemName, toOrderLine } from '../../utils/orderLines';
-import { AppText, Button, Notice, PopIn, Row, Stack } from '../common';
+import { AppText, Button, PopIn, Row, Stack } from '../common';
 import { ItemPrice } from './ItemPrice';
 import { PrescriptionFlag } from './PrescriptionFlag';
 import { QuantityStepper } from './QuantityStepper';
+import { ShortageNotice } from './ShortageNotice';
+import { useSetCartLine } from './useSetCartLine';
 
 // With less room than flex-basis, the quantity control moves to its own line.
 const PriceAndStock = styled.View`
-  flex: 1 1 130px;
+  flex: 1 1 112px;
 `;
 
 const StepperSlot = styled(PopIn)`
@@ -31,21 +32,16 @@ interface CatalogItemRowProps {
 /** An item that the user can put in the cart. The caller draws the card around it. */
 export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const updateCart = useCartUpdate();
+  const setCartLine = useSetCartLine(seller);
   const quantity = useAppSelector(state => selectCartQuantity(state, item.id));
   const [isOverStock, setIsOverStock] = useState(false);
-  const canAdd = useUser().provider?.id !== seller.id && item.stock !== 0;
+  const stock = item.stock ?? Infinity;
+  const canAdd = useUser().provider?.id !== seller.id && stock > 0;
   const name = formatItemName(item);
 
   function changeQuantity(requestedQuantity: number): void {
-    const allowedQuantity = Math.min(requestedQuantity, item.stock ?? Infinity);
-    setIsOverStock(allowedQuantity < requestedQuantity);
-    if (allowedQuantity === 0) {
-      dispatch(cartLineRemoved(item.id));
-    } else {
-      void updateCart(seller, [toOrderLine(item, allowedQuantity)]);
-    }
+    setIsOverStock(requestedQuantity > stock);
+    void setCartLine(toOrderLine(item, Math.min(requestedQuantity, stock)));
   }
 
   return (
@@ -70,13 +66,12 @@ export function CatalogItemRow({ seller, item }: CatalogItemRowProps): ReactElem
             variant="outline"
             icon={Plus}
             label={t('common.add')}
+            accessibilityHint={name}
             onPress={() => changeQuantity(1)}
           />
         )}
       </Row>
-      {isOverStock && (
-        <Notice tone="failed" message={t('order.onlyInStock', { stock: item.stock })} />
-      )}
+      {isOverStock && <ShortageNotice stock={stock} />}
     </Stack>
   );
 }

@@ -8,10 +8,10 @@ import { AppText, Button, ErrorNotice, Notice, Row, Stack } from '../common';
 export function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { problem, error, expectedTotal, isSubmitting, submit } = checkout;
+  const { missingField, error, expectedTotal, isSubmitting, submit } = checkout;
   return (
     <>
-      {problem && <Notice tone="failed" message={t(`order.problems.${problem}`)} />}
+      {missingField && <Notice tone="failed" message={t(`order.missing.${missingField}`)} />}
       <ErrorNotice error={error} onRetry={submit} />
       <Row $gap={20}>
         <Stack accessible $gap={0}>

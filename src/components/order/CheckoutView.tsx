@@ -37,7 +37,7 @@ export function CheckoutView(props: CheckoutViewProps): ReactElement {
         message={t('order.emptyCart.message')}
         action={{
           label: t('order.emptyCart.action'),
-          onPress: () => navigation.navigate('Search', { category: 'pharmacy' }, { pop: true }),
+          onPress: () => navigation.navigate('Search', { category: 'pharmacy' }),
         }}
       />
     </Screen>

@@ -13,7 +13,7 @@ interface FulfilmentCardProps {
 
 export function FulfilmentCard({
   sellerName,
-  checkout: { values, changeValues, problem },
+  checkout: { values, changeValues, missingField },
 }: FulfilmentCardProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -31,7 +31,7 @@ export function FulfilmentCard({
           label={t('order.deliverTo')}
           offersSavedAddresses
           value={values.location}
-          error={problem === 'address' ? t('common.validation.required') : undefined}
+          error={missingField === 'address' ? t('common.validation.required') : undefined}
           onChange={location => changeValues({ location })}
         />
       ) : (

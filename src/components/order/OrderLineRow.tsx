@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { OrderLine } from '../../services/api';
 import { formatPerUnit } from '../../utils/itemUnit';
-import { AppText, Notice, Row, Stack } from '../common';
+import { AppText, Row, Stack } from '../common';
 import { PrescriptionFlag } from './PrescriptionFlag';
+import { ShortageNotice } from './ShortageNotice';
 
 interface OrderLineRowProps {
   line: OrderLine;
@@ -29,12 +30,7 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactElemen
         </AppText>
         {children}
       </Row>
-      {stock < line.qty && (
-        <Notice
-          tone="failed"
-          message={stock > 0 ? t('order.onlyInStock', { stock }) : t('order.outOfStock')}
-        />
-      )}
+      {stock < line.qty && <ShortageNotice stock={stock} />}
     </Stack>
   );
 }

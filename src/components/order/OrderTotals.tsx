@@ -5,14 +5,14 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { colors, radii, spacing } from '../../styles/theme';
 import { AppText, DetailRow, Divider, Row } from '../common';
 
-const Box = styled.View`
+const Container = styled.View`
   gap: 6px;
   padding: ${spacing.gutter}px;
   border-radius: ${radii.card}px;
   background-color: ${colors.primaryTint};
 `;
 
-const Rule = styled(Divider)`
+const TintedDivider = styled(Divider)`
   opacity: 0.2;
   background-color: ${colors.primary};
 `;
@@ -36,7 +36,7 @@ export function OrderTotals({
   const { t } = useTranslation();
   const { formatMoney, formatDistance } = useFormatter();
   return (
-    <Box>
+    <Container>
       <DetailRow label={t('order.totals.items')} value={formatMoney(subtotal)} />
       {fare !== undefined && distanceKm !== undefined && (
         <DetailRow
@@ -44,7 +44,7 @@ export function OrderTotals({
           value={formatMoney(fare)}
         />
       )}
-      <Rule />
+      <TintedDivider />
       <Row accessible aria-live="polite" $spread $wrap>
         <AppText preset="heading">{t('order.totals.total')}</AppText>
         <AppText preset="title" color="primary">
@@ -56,6 +56,6 @@ export function OrderTotals({
           {note}
         </AppText>
       ) : null}
-    </Box>
+    </Container>
   );
 }

@@ -4,7 +4,8 @@ import type { ScreenGroup } from '../types';
 
 export type OrderParams = {
   Checkout: undefined;
-  ProviderCatalog: { providerId: string };
+  /** With isFromCart, View cart goes back to the form, which holds its own prescription, address and note. */
+  ProviderCatalog: { providerId: string; isFromCart?: boolean };
 };
 
 export const orderScreens: ScreenGroup<OrderParams> = {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildCart, setPharmacyItems } from '../../../dev/fake-api/fixtures/catalog';
 import { buildDrug } from '../../../dev/fake-api/fixtures/providers';
 import { buildPharmacist, buildUser } from '../../../dev/fake-api/fixtures/users';
@@ -7,7 +8,7 @@ import { fillField, navigateTo, pressButton, renderApp } from '../../../test/ren
 const QUANTITY_LABEL = 'Quantity of Amoxicillin 500 mg capsule';
 const otherCart = {
   ...buildCart([buildDrug({ id: 'other' })], 5),
-  seller: { id: 'other', name: 'Entoto Drug Store', category: 'pharmacy' },
+  seller: { id: 'other', name: 'Entoto Drug Store' },
 };
 
 function renderCatalog(setup = {}, items = [buildDrug({ stock: 3 })]) {
@@ -36,6 +37,34 @@ it('puts a typed quantity in the cart', async () => {
 
   expect(screen.getByText('View cart · 2 items')).toBeOnTheScreen();
   expect(screen.getByText('ETB 200')).toBeOnTheScreen();
+});
+
+it('tells a screen reader which item Add belongs to', async () => {
+  await renderCatalog();
+
+  expect(await screen.findByHintText('Amoxicillin 500 mg capsule')).toHaveAccessibleName('Add');
+});
+
+it('announces the quantity of an added item', async () => {
+  await renderCatalog();
+
+  await pressButton('Add');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    `${QUANTITY_LABEL}: 1`,
+  );
+});
+
+it('loads the seller and its items with one Retry', async () => {
+  function prepare(api) {
+    api.failOnce('GET /providers/{id}', 500, 'internal');
+    api.failOnce('GET /providers/{id}/catalog', 500, 'internal');
+  }
+  await renderCatalog({ prepare });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Amoxicillin 500 mg capsule')).toBeOnTheScreen();
 });
 
 it('mounts only the visible rows of 2,000 items', async () => {

@@ -26,8 +26,11 @@ const Gutter = styled.View`
   padding: ${spacing.gutter}px;
 `;
 
-export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>): ReactElement {
-  const { providerId } = route.params;
+export function ProviderCatalogScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProviderCatalog'>): ReactElement {
+  const { providerId, isFromCart } = route.params;
   const { t } = useTranslation();
   const callPhone = useCallPhone();
   const [text, setText] = useState('');
@@ -35,6 +38,8 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
   const hasCart = useAppSelector(selectCartItemCount) > 0;
   const sellerQuery = useGetProvider(providerId);
   const itemsQuery = useProviderCatalog(providerId, { q });
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([sellerQuery.refetch(), itemsQuery.refetch()]);
   const skeleton = <CardSkeleton cardCount={5} bodyHeight={0} />;
   const noItems = {
     icon: PackageOpen,
@@ -54,9 +59,12 @@ export function ProviderCatalogScreen({ route }: ScreenProps<'ProviderCatalog'>)
           <CatalogSearchBar text={text} onChangeText={setText} />
         </Header>
       }
-      footer={hasCart && <CartButton />}
+      footer={hasCart && <CartButton onPress={isFromCart ? navigation.goBack : undefined} />}
     >
-      <QueryContent query={sellerQuery} skeleton={<Gutter>{skeleton}</Gutter>}>
+      <QueryContent
+        query={{ ...sellerQuery, refetch: refetchAll }}
+        skeleton={<Gutter>{skeleton}</Gutter>}
+      >
         {seller => (
           <PagedList
             query={itemsQuery}
