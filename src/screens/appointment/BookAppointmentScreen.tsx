@@ -5,17 +5,16 @@ import { AppointmentStepper } from '../../components/appointment/AppointmentStep
 import { CardSkeleton, Header, QueryContent, Screen, StateView } from '../../components/common';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { usePresetService } from '../../hooks/usePresetService';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import type { ScreenProps } from '../../routes/types';
 import { useGetProvider } from '../../services/api';
 import { isBookable } from '../../utils/appointmentDraft';
 
 const skeleton = <CardSkeleton cardCount={4} bodyHeight={0} />;
 
-export function BookAppointmentScreen({
-  route,
-  navigation,
-}: ScreenProps<'BookAppointment'>): ReactElement {
+export function BookAppointmentScreen({ route }: ScreenProps<'BookAppointment'>): ReactElement {
   const { t } = useTranslation();
+  const replaceScreen = useReplaceScreen();
   const { providerId, serviceId, ...preset } = route.params;
   const query = useGetProvider(providerId);
   const { service, isLoading: isServiceLoading } = usePresetService(query.data, serviceId);
@@ -25,7 +24,7 @@ export function BookAppointmentScreen({
       <AppointmentStepper
         provider={query.data}
         preset={{ ...preset, service }}
-        onBooked={booking => navigation.replace('BookingSuccess', { bookingId: booking.id })}
+        onBooked={booking => replaceScreen('BookingSuccess', { bookingId: booking.id })}
       />
     );
   }
