@@ -23,3 +23,12 @@ it.each([
 ] as const)('shortens $text to $expectedName in $language', ({ text, language, expectedName }) => {
   expect(getShortName(searchAreas(text)[0], language)).toBe(expectedName);
 });
+
+it.each([
+  { text: 'ባህር ዳር', expectedName: 'Bahir Dar' },
+  { text: 'መቀሌ', expectedName: 'Mekelle' },
+  { text: 'አዲግራት', expectedName: 'Adigrat' },
+  { text: "Hosaa'inaa", expectedName: 'Hosaena' },
+])('finds $expectedName by the spelling $text', ({ text, expectedName }) => {
+  expect(searchAreas(text).map(area => area.en)).toEqual([expectedName]);
+});

@@ -10,6 +10,15 @@ const areas: Area[] = areaList;
 /** About 15 km. Near the equator, degrees of latitude and longitude are almost equally long. */
 const MAX_AREA_DISTANCE_DEGREES = 0.135;
 
+const consonantByHomophone: Record<string, string> = {
+  ሐ: 'ሀ',
+  ኀ: 'ሀ',
+  ሠ: 'ሰ',
+  ቐ: 'ቀ',
+  ዐ: 'አ',
+  ፀ: 'ጸ',
+};
+
 /** Names a position without geocoding. Returns undefined far from every bundled area. */
 export function findNearestArea(position: Coordinates): Area | undefined {
   const getDistance = (area: Area): number =>
@@ -43,9 +52,21 @@ export function translateAreaName(englishName: string, language: Language): stri
   return area.en === englishName ? area[language] : getCityName(area, language);
 }
 
+/** Ethiopic letters come in rows of eight code points, one row per consonant. */
+function getConsonant(letter: string): string {
+  const codePoint = letter.charCodeAt(0);
+  const consonant = String.fromCharCode(codePoint - (codePoint % 8));
+  return consonantByHomophone[consonant] ?? consonant;
+}
+
+/** Drops what differs between spellings of one name: case, apostrophes, and Ethiopic vowels and homophones. */
+function normalizeName(name: string): string {
+  return name.toLowerCase().replace(/['’]/g, '').replace(/[ሀ-ፗ]/g, getConsonant);
+}
+
 export function searchAreas(text: string): Area[] {
-  const query = text.trim().toLowerCase();
-  return areas.filter(area => `${area.en} ${area.am} ${area.om}`.toLowerCase().includes(query));
+  const query = normalizeName(text.trim());
+  return areas.filter(area => normalizeName(`${area.en} ${area.am} ${area.om}`).includes(query));
 }
 
 /** Returns the first area of the city that has cityName in any language. */
