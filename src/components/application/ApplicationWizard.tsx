@@ -8,7 +8,8 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { AuthLayout } from '../auth/AuthLayout';
 import { Button, ErrorNotice } from '../common';
 import { type Application, type ApplicationDraft, applicationSchema } from './applicationSchema';
-import { RegistrationStepper, stepsByRole } from './applicationSteps';
+import { stepsByRole } from './applicationSteps';
+import { RegistrationStepper } from './RegistrationStepper';
 
 interface ApplicationWizardProps {
   role: Application['role'];

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useZodForm } from '../../hooks/useZodForm';
 import { type ApiError, hasErrorCode, useRegister } from '../../services/api';
-import { useAppDispatch } from '../../store';
+import { useAppDispatch, useAppSelector } from '../../store';
 import { registrationStarted } from '../../store/registrationSlice';
 import { getErrorMessage } from '../../utils/errorMessage';
 import type { Application } from '../application/applicationSchema';
@@ -32,11 +32,12 @@ export function useRegistration(): RegistrationFlow {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const [stage, setStage] = useState<Stage>('account');
+  const storedRegistration = useAppSelector(state => state.registration);
   const accountForm = useZodForm(accountSchema, {
-    role: 'client',
+    role: storedRegistration.unsentApplication?.role ?? 'client',
     fullName: '',
-    phone: '',
-    email: '',
+    phone: storedRegistration.pending?.phone ?? '',
+    email: storedRegistration.pending?.email ?? '',
     password: '',
   });
   const { mutate, isPending, error } = useRegister();

@@ -1,5 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakePosition } from '../../../dev/fake-api/fakeDevice';
+import {
+  buildPendingRegistration,
+  buildProviderApplication,
+} from '../../../dev/fake-api/fixtures/applications';
 import { completeDriverSteps, completeProviderSteps } from '../../../test/applicationSteps';
 import {
   fillField,
@@ -9,14 +13,26 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
-async function renderFilledAccount(roleLabel: string) {
-  const app = await renderApp({ route: ['Register'] });
+async function fillAccount(roleLabel: string) {
   await pressByRole('radio', roleLabel);
   await fillField('Full name', 'Hana Tesfaye');
   await fillField('Phone number', '0911234567');
   await fillField('Email', 'hana@example.com');
   await fillField('Password', 'correct horse');
+}
+
+async function renderFilledAccount(roleLabel: string) {
+  const app = await renderApp({ route: ['Register'] });
+  await fillAccount(roleLabel);
   return app;
+}
+
+function renderStoredProviderRegistration() {
+  const registration = {
+    pending: buildPendingRegistration(),
+    unsentApplication: buildProviderApplication(),
+  };
+  return renderApp({ storedState: { registration } });
 }
 
 async function renderRegisteredProvider() {
@@ -85,6 +101,32 @@ it('resumes a registration and its application after a restart', async () => {
   await fillField('Verification code', '123456');
 
   expect(await screen.findByText('Pending Verification')).toBeVisible();
+});
+
+it('restores the account form when the email is corrected after a restart', async () => {
+  await renderStoredProviderRegistration();
+  await pressButton('Enter the code');
+
+  await pressButton('Wrong email? Change it');
+
+  expect(screen.getByRole('radio', { name: 'Provider' })).toBeChecked();
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0911234567');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('hana@example.com');
+});
+
+it('registers a driver after an unverified registration as a provider', async () => {
+  await renderStoredProviderRegistration();
+  await pressButton('Register');
+  await fillAccount('Driver');
+  await pressButton('Next');
+  await fillField('Make and color', 'White Toyota Vitz');
+  await fillField('Plate number', 'AA 3-45678');
+  await pressButton('Next');
+  await pressButton('Next');
+
+  await pressButton('Create account');
+
+  expect(await screen.findByLabelText('Verification code')).toBeOnTheScreen();
 });
 
 it('returns to the phone field when the phone is taken', async () => {

@@ -2,8 +2,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ApplicationDraft, emptyDraft } from '../../components/application/applicationSchema';
-import { RegistrationStepper } from '../../components/application/applicationSteps';
 import { ApplicationWizard } from '../../components/application/ApplicationWizard';
+import { RegistrationStepper } from '../../components/application/RegistrationStepper';
 import { AccountFields, RoleField } from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { useRegistration } from '../../components/auth/useRegistration';
@@ -18,7 +18,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
   const { accountForm, stage, setStage, registerAccount, isSubmitting, isPhoneTaken, error } =
     useRegistration();
   const unsentApplication = useAppSelector(state => state.registration.unsentApplication);
-  const [draft, setDraft] = useState<ApplicationDraft>(unsentApplication ?? emptyDraft);
+  // unsentApplication lacks the fields of the other role, which the user can still choose.
+  const [draft, setDraft] = useState<ApplicationDraft>({ ...emptyDraft, ...unsentApplication });
   const role = accountForm.watch('role');
   const hasTypedText = Object.keys(accountForm.formState.dirtyFields).some(name => name !== 'role');
   useDiscardConfirmation(hasTypedText && stage === 'account');
