@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildUser } from '../../dev/fake-api/fixtures/users';
 import { pressButton, renderApp } from '../../test/renderApp';
 
@@ -20,6 +21,18 @@ it('shows the file name of an attached PDF', async () => {
   await attachPdf();
 
   expect(await screen.findByText('result.pdf')).toBeOnTheScreen();
+});
+
+it('announces a failed upload', async () => {
+  const { services } = await renderComposer();
+  jest.spyOn(services.files, 'upload').mockRejectedValueOnce(new Error('timeout'));
+
+  await attachPdf();
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'No connection; try again',
+  );
 });
 
 it('retries a failed upload with the same Idempotency-Key', async () => {

@@ -10,17 +10,15 @@ import {
   controlStyle,
   Field,
   type FieldProps,
-  FillImage,
   IconButton,
   IconTile,
   Row,
   Stack,
-  Tile,
   Touchable,
 } from '../common';
+import type { Photo } from '../photo/Photo';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { PhotoThumbnail } from '../photo/PhotoThumbnail';
-import type { Photo } from './applicationSchema';
 
 const PREVIEW_SIZE = 80;
 
@@ -38,7 +36,7 @@ export function PhotoField({ value, onChange, ...field }: PhotoFieldProps): Reac
     <Field {...field}>
       {value ? (
         <Row>
-          <PhotoPreview photo={value} label={field.label} />
+          <PhotoThumbnail {...value} label={field.label} size={PREVIEW_SIZE} />
           <Stack $fill>
             <Button
               isCompact
@@ -75,17 +73,6 @@ export function PhotoField({ value, onChange, ...field }: PhotoFieldProps): Reac
         />
       )}
     </Field>
-  );
-}
-
-function PhotoPreview({ photo, label }: { photo: Photo; label: string }): ReactElement {
-  if ('url' in photo) {
-    return <PhotoThumbnail url={photo.url} label={label} size={PREVIEW_SIZE} />;
-  }
-  return (
-    <Tile accessible role="img" aria-label={label} $size={PREVIEW_SIZE} $fill={colors.primaryTint}>
-      <FillImage source={{ uri: photo.file.uri }} />
-    </Tile>
   );
 }
 

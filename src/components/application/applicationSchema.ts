@@ -1,12 +1,9 @@
 import { z } from 'zod';
 import { saveMyDriverBody, saveMyProviderBody } from '../../services/api/generated/validation';
-import type { LocalFile } from '../../services/platform/types';
 import { i18n } from '../../translations';
 import { phoneSchema, withTrim } from '../../utils/validation';
 import { locationChoiceSchema } from '../location/locationChoice';
-
-/** A photo that is still on the device, or one that was uploaded earlier. */
-export type Photo = { file: LocalFile } | { url: string };
+import type { Photo } from '../photo/Photo';
 
 const providerFields = saveMyProviderBody.shape;
 const driverFields = saveMyDriverBody.shape;

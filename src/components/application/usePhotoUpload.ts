@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Upload, UploadPurpose } from '../../services/api';
 import { createRandomId } from '../../utils/randomId';
-import type { Photo } from './applicationSchema';
+import type { Photo } from '../photo/Photo';
 
 interface PhotoUpload {
   /** Of the running upload, from 0 to 1. */

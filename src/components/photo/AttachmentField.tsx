@@ -9,15 +9,10 @@ import { PhotoSourceSheet } from './PhotoSourceSheet';
 
 interface AttachmentFieldProps extends FieldProps {
   attachments: Attachments;
-  maxCount?: number;
 }
 
 /** A form's photos, from useAttachments. */
-export function AttachmentField({
-  attachments,
-  maxCount = createBookingBodyAttachmentUrlsMax,
-  ...field
-}: AttachmentFieldProps): ReactElement {
+export function AttachmentField({ attachments, ...field }: AttachmentFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -25,7 +20,7 @@ export function AttachmentField({
       {attachments.items.map((item, index) => (
         <AttachmentRow key={item.id} attachments={attachments} index={index} />
       ))}
-      {attachments.items.length < maxCount && (
+      {attachments.items.length < createBookingBodyAttachmentUrlsMax && (
         <Button
           variant="outline"
           icon={Camera}

@@ -4,19 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Attachment, Attachments } from '../../hooks/useAttachments';
 import { colors } from '../../styles/theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import {
-  AppText,
-  controlStyle,
-  FillImage,
-  IconButton,
-  IconTile,
-  Row,
-  Stack,
-  Tile,
-} from '../common';
+import { AppText, controlStyle, IconButton, IconTile, Row, Stack } from '../common';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const PREVIEW_SIZE = 48;
@@ -64,26 +56,24 @@ function Preview({
 }: {
   attachment: Attachment;
   label: string;
-}): ReactElement {
+}): ReactElement | null {
   if (file?.contentType === PDF_CONTENT_TYPE) {
     return <IconTile icon={FileText} size={PREVIEW_SIZE} />;
   }
-  if (url && !file) {
-    return <PhotoThumbnail url={url} label={label} size={PREVIEW_SIZE} />;
+  if (file) {
+    return <PhotoThumbnail file={file} label={label} size={PREVIEW_SIZE} />;
   }
-  return (
-    <Tile $size={PREVIEW_SIZE} $fill={colors.primaryTint}>
-      <FillImage source={{ uri: file?.uri }} />
-    </Tile>
-  );
+  return url ? <PhotoThumbnail url={url} label={label} size={PREVIEW_SIZE} /> : null;
 }
 
 function UploadStatus({ attachment }: { attachment: Attachment }): ReactElement {
   const { t } = useTranslation();
-  if (attachment.error) {
+  const errorMessage = attachment.error ? getErrorMessage(attachment.error) : undefined;
+  useAnnouncement(errorMessage);
+  if (errorMessage) {
     return (
-      <AppText role="alert" aria-live="polite" preset="caption" color="danger">
-        {getErrorMessage(attachment.error)}
+      <AppText role="alert" preset="caption" color="danger">
+        {errorMessage}
       </AppText>
     );
   }

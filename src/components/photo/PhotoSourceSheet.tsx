@@ -29,7 +29,7 @@ export function PhotoSourceSheet({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
-  function finishWith(file: LocalFile | null): void {
+  function selectFile(file: LocalFile | null): void {
     if (file) {
       onPick(file);
       onClose();
@@ -42,13 +42,13 @@ export function PhotoSourceSheet({
     return isGranted;
   }
 
-  function awaitPicker(picking: Promise<LocalFile | null>): Promise<void> {
-    return picking.then(finishWith, () => setFailure('pickFailed'));
+  function handlePickerResult(result: Promise<LocalFile | null>): Promise<void> {
+    return result.then(selectFile, () => setFailure('pickFailed'));
   }
 
   async function pickPhoto(): Promise<void> {
     if (await requestPermission('photos')) {
-      await awaitPicker(pickers.pickPhoto());
+      await handlePickerResult(pickers.pickPhoto());
     }
   }
 
@@ -73,12 +73,12 @@ export function PhotoSourceSheet({
         <MenuRow
           icon={FileText}
           title={t('photo.choosePdf')}
-          onPress={() => awaitPicker(pickers.pickDocument('pdf'))}
+          onPress={() => handlePickerResult(pickers.pickDocument('pdf'))}
         />
       )}
       {isCameraOpen && (
         <CameraModal
-          onCapture={finishWith}
+          onCapture={selectFile}
           onError={handleCameraError}
           onClose={() => setIsCameraOpen(false)}
         />

@@ -9,22 +9,23 @@ import { useDownloadedImage } from '../../hooks/useDownloadedImage';
 import { colors } from '../../styles/theme';
 import { AppText, ErrorNotice, FillImage, IconButton, Row } from '../common';
 import { FullScreenModal } from './FullScreenModal';
+import type { Photo } from './Photo';
 
 const MAX_SCALE = 6;
 const ZOOM_STEP = 1.6;
 
 interface PhotoViewerProps {
   title: string;
-  /** An `/uploads/{id}` path. */
-  url: string;
+  photo: Photo;
   caption?: string;
   onClose(): void;
 }
 
-/** Shows an uploaded photo with pinch, drag and zoom buttons. */
-export function PhotoViewer({ title, url, caption, onClose }: PhotoViewerProps): ReactElement {
+/** Shows a photo with pinch, drag and zoom buttons. */
+export function PhotoViewer({ title, photo, caption, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
-  const image = useDownloadedImage(url);
+  const download = useDownloadedImage('url' in photo ? photo.url : undefined);
+  const file = 'file' in photo ? photo.file : download.data;
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -78,11 +79,11 @@ export function PhotoViewer({ title, url, caption, onClose }: PhotoViewerProps):
         </>
       }
     >
-      {image.isPending && (
+      {download.isLoading && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.onPrimary} />
       )}
-      <ErrorNotice error={image.error} onRetry={image.refetch} />
-      {image.data && (
+      <ErrorNotice error={download.error} onRetry={download.refetch} />
+      {file && (
         <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
           <View
             accessible
@@ -92,11 +93,7 @@ export function PhotoViewer({ title, url, caption, onClose }: PhotoViewerProps):
             style={StyleSheet.absoluteFill}
           >
             <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
-              <FillImage
-                source={{ uri: image.data.uri }}
-                resizeMode="contain"
-                resizeMethod="scale"
-              />
+              <FillImage source={{ uri: file.uri }} resizeMode="contain" resizeMethod="scale" />
             </Animated.View>
           </View>
         </GestureDetector>
