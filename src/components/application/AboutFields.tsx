@@ -3,9 +3,9 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Specialty } from '../../services/api';
 import { saveMyProviderBody } from '../../services/api/generated/validation';
-import { bookingKindByCategory } from '../../utils/categories';
 import { Button, Chip, FormTextField, PickerField, Row, Sheet } from '../common';
 import type { ProviderApplication } from './applicationSchema';
+import { hasSpecialties } from './categoryRules';
 import { PhotoField } from './PhotoField';
 
 const specialties = saveMyProviderBody.shape.specialties.unwrap().element.options;
@@ -15,7 +15,7 @@ export function AboutFields(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<ProviderApplication>();
   const { field: photo } = useController({ control, name: 'photo' });
-  const bookingKind = bookingKindByCategory[useWatch({ control, name: 'category' })];
+  const category = useWatch({ control, name: 'category' });
   return (
     <>
       <PhotoField
@@ -32,7 +32,7 @@ export function AboutFields(): ReactElement {
         label={t('auth.field.description')}
         placeholder={t('auth.field.descriptionExample')}
       />
-      {(bookingKind === 'appointment' || bookingKind === 'tourism') && <SpecialtiesField />}
+      {hasSpecialties(category) && <SpecialtiesField />}
     </>
   );
 }

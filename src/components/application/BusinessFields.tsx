@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Category } from '../../services/api';
-import { bookingKindByCategory } from '../../utils/categories';
 import { FormTextField, SwitchRow } from '../common';
 import type { ProviderApplication } from './applicationSchema';
 import { CategoryField } from './CategoryField';
-
-/** Home care is always given at home, and the question has no meaning for transport and tourism. */
-function isHomeServiceOptional(category: Category): boolean {
-  const kind = bookingKindByCategory[category];
-  return category !== 'homecare' && (kind === 'appointment' || kind === 'order');
-}
+import { isHomeServiceOptional } from './categoryRules';
 
 export function BusinessFields(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { findNearestArea, getCityName } from '../../utils/areas';
-import { FormTextField } from '../common';
+import { useLanguage } from '../../hooks/useLanguage';
+import { findNearestArea, getCityName, translateAreaName } from '../../utils/areas';
+import { FormTextField, TextField } from '../common';
 import type { LocationChoice } from '../location/locationChoice';
 import { LocationField } from '../location/LocationField';
 import type { Application, ProviderApplication } from './applicationSchema';
@@ -10,14 +11,23 @@ import type { Application, ProviderApplication } from './applicationSchema';
 /** A position and its city, which follows the position wherever a bundled area is near. */
 function PositionFields({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<Application>();
+  const { control } = useFormContext<Application>();
   const { field, fieldState } = useController({ control, name: 'location' });
+  const language = useLanguage();
+  const { field: cityField, fieldState: cityState } = useController({ control, name: 'city' });
+  const city = cityField.value ?? '';
+  const [isCityTyped, setIsCityTyped] = useState(false);
+
+  function changeCity(name: string, { isTyped }: { isTyped: boolean }): void {
+    setIsCityTyped(isTyped);
+    cityField.onChange(name);
+  }
 
   function changeLocation(choice: LocationChoice): void {
     field.onChange(choice);
     const area = findNearestArea(choice.place);
     if (area) {
-      setValue('city', getCityName(area), { shouldDirty: true, shouldValidate: true });
+      changeCity(getCityName(area), { isTyped: false });
     }
   }
 
@@ -31,11 +41,14 @@ function PositionFields({ label }: { label: string }): ReactElement {
         hasTextField={false}
         onChange={changeLocation}
       />
-      <FormTextField
-        control={control}
-        name="city"
+      <TextField
+        ref={cityField.ref}
         label={t('auth.field.city')}
         autoCapitalize="words"
+        error={cityState.error?.message}
+        // The form keeps a bundled city's English name, which each reader's app translates.
+        value={isCityTyped ? city : translateAreaName(city, language)}
+        onChangeText={text => changeCity(text, { isTyped: true })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { Driver, DriverInput, Provider, ProviderInput } from '../../service
 import { formatPhone } from '../../utils/phone';
 import { createLocationChoice } from '../location/locationChoice';
 import type { Application, DriverApplication, ProviderApplication } from './applicationSchema';
+import { hasSpecialties, isHomeServiceOptional } from './categoryRules';
 
 export function toProviderApplication(provider: Provider): ProviderApplication {
   return {
@@ -35,6 +36,7 @@ export function toDriverApplication(driver: Driver): DriverApplication {
   };
 }
 
+/** Clears the fields that the form hides for the category, since they can hold another category's values. */
 export function toProviderInput(
   application: ProviderApplication,
   licensePhotoUrl: string,
@@ -44,7 +46,7 @@ export function toProviderInput(
     category: application.category,
     name: application.name,
     phone: application.phone,
-    homeService: application.homeService,
+    homeService: isHomeServiceOptional(application.category) && application.homeService,
     lat: application.location.place.lat,
     lng: application.location.place.lng,
     city: application.city,
@@ -52,7 +54,7 @@ export function toProviderInput(
     licenseNo: application.licenseNo,
     licensePhotoUrl,
     description: application.description,
-    specialties: application.specialties,
+    specialties: hasSpecialties(application.category) ? application.specialties : [],
     photoUrl,
   };
 }

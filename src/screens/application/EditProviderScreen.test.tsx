@@ -29,6 +29,30 @@ it('saves the photo, description and specialties', async () => {
   });
 });
 
+it('clears the fields that a new category does not have', async () => {
+  const { api } = await renderEditor();
+  await pressByRole('switch', 'Home service');
+  await pressButton(/^Category/);
+  await pressByRole('radio', /Taxi/);
+
+  await pressButton('Save');
+  await pressButton('Send for approval');
+
+  expect(api.state.ownProvider).toMatchObject({ homeService: false, specialties: [] });
+});
+
+it('enlarges a new license photo before it is uploaded', async () => {
+  await renderEditor();
+  await pressButton('Change photo');
+  await pressButton('Take a photo');
+  await pressButton('Capture');
+
+  await pressButton('License photo');
+
+  expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'License photo' })).toBeOnTheScreen();
+});
+
 it('closes without a question after an ordinary edit', async () => {
   await renderEditor();
   await fillField('Business name', 'Dr. Selam');
