@@ -1,6 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PositionStatus } from '../../hooks/useCurrentPosition';
 import { MenuRow, Notice, PermissionNotice } from '../common';
 
@@ -12,6 +13,8 @@ interface CurrentLocationRowProps {
 /** Offers the device's position, under the reason for which the last request failed. */
 export function CurrentLocationRow({ status, onPress }: CurrentLocationRowProps): ReactElement {
   const { t } = useTranslation();
+  const progressText = status === 'locating' ? t('location.locating') : undefined;
+  useAnnouncement(progressText);
   return (
     <>
       {status === 'denied' && <PermissionNotice permission="location" />}
@@ -19,7 +22,7 @@ export function CurrentLocationRow({ status, onPress }: CurrentLocationRowProps)
       <MenuRow
         icon={LocateFixed}
         title={t('location.current')}
-        subtitle={status === 'locating' ? t('location.locating') : undefined}
+        subtitle={progressText}
         onPress={onPress}
       />
     </>

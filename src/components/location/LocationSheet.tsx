@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useListAddresses } from '../../services/api';
+import type { Coordinates } from '../../services/platform/types';
 import { MenuRow, Sheet } from '../common';
 import { AreaList } from './AreaList';
 import { CurrentLocationRow } from './CurrentLocationRow';
@@ -35,34 +36,32 @@ export function LocationSheet({
 }: LocationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { status, requestPosition } = useCurrentPosition();
   const addresses = useListAddresses({ query: { enabled: offersSavedAddresses } });
   const [view, setView] = useState<'sources' | 'map' | 'areas'>('sources');
   // Text that the user typed survives a change of position; a saved address's text does not.
   const typedText = value?.savedAddress ? '' : value?.place.text;
 
-  function finishWith(choice: LocationChoice): void {
+  function selectLocation(choice: LocationChoice): void {
     onChange(choice);
     onClose();
-  }
-
-  async function chooseCurrentLocation(): Promise<void> {
-    const position = await requestPosition();
-    if (position) {
-      finishWith(createLocationChoice('device', position, typedText));
-    }
   }
 
   if (view === 'areas') {
     return (
       <Sheet title={t('location.area')} onClose={onClose}>
-        <AreaList onSelect={area => finishWith(createLocationChoice('area', area, typedText))} />
+        <AreaList
+          onSelect={area => selectLocation(createLocationChoice('area', area, typedText))}
+        />
       </Sheet>
     );
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <CurrentLocationRow status={status} onPress={chooseCurrentLocation} />
+      {/* The key drops a pending request, whose late result would close the map. */}
+      <DevicePositionRow
+        key={view}
+        onLocated={position => selectLocation(createLocationChoice('device', position, typedText))}
+      />
       {offersSavedAddresses &&
         addresses.data?.items.map(address => (
           <MenuRow
@@ -70,7 +69,7 @@ export function LocationSheet({
             icon={House}
             title={address.label}
             subtitle={address.text}
-            onPress={() => finishWith(createSavedLocationChoice(address))}
+            onPress={() => selectLocation(createSavedLocationChoice(address))}
           />
         ))}
       {MapView && (
@@ -85,11 +84,28 @@ export function LocationSheet({
       {MapView && view === 'map' && (
         <MapPinModal
           MapView={MapView}
-          initialPosition={value?.place}
-          onConfirm={position => finishWith(createLocationChoice('pin', position, typedText))}
+          initialPlace={value?.place}
+          onConfirm={position => selectLocation(createLocationChoice('pin', position, typedText))}
           onClose={() => setView('sources')}
         />
       )}
     </Sheet>
   );
+}
+
+function DevicePositionRow({
+  onLocated,
+}: {
+  onLocated(position: Coordinates): void;
+}): ReactElement {
+  const { status, requestPosition } = useCurrentPosition();
+
+  async function locateDevice(): Promise<void> {
+    const position = await requestPosition();
+    if (position) {
+      onLocated(position);
+    }
+  }
+
+  return <CurrentLocationRow status={status} onPress={locateDevice} />;
 }

@@ -1,6 +1,7 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
+import type { Place } from '../../services/api';
 import type { Coordinates, MapViewProps } from '../../services/platform/types';
 import { AppText, Button, Header, Screen } from '../common';
 
@@ -12,19 +13,22 @@ const ADDIS_ABABA_BOUNDS = [
 
 interface MapPinModalProps {
   MapView: ComponentType<MapViewProps>;
-  initialPosition?: Coordinates;
+  /** The earlier choice. An approximate one only moves the camera. */
+  initialPlace?: Place;
   onConfirm(position: Coordinates): void;
   onClose(): void;
 }
 
 export function MapPinModal({
   MapView,
-  initialPosition,
+  initialPlace,
   onConfirm,
   onClose,
 }: MapPinModalProps): ReactElement {
   const { t } = useTranslation();
-  const [position, setPosition] = useState<Coordinates | null>(null);
+  const [position, setPosition] = useState<Coordinates | undefined>(
+    initialPlace?.isApproximate ? undefined : initialPlace,
+  );
   return (
     <Modal
       statusBarTranslucent
@@ -54,7 +58,7 @@ export function MapPinModal({
               ? [{ ...position, id: 'pin', kind: 'destination', label: t('location.pin') }]
               : []
           }
-          focusPoints={initialPosition ? [initialPosition] : ADDIS_ABABA_BOUNDS}
+          focusPoints={initialPlace ? [initialPlace] : ADDIS_ABABA_BOUNDS}
           onMapPress={setPosition}
         />
       </Screen>
