@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Address, deleteAddress } from '../../services/api';
-import { AppText, Card, IconTile, Row, TitleBlock } from '../common';
+import { AppText, Card, Divider, IconTile, Row, Stack, TitleBlock } from '../common';
 import { createSavedLocationChoice } from '../location/locationChoice';
 import { useDescribeLocation } from '../location/LocationField';
 import { AddressSheet } from './AddressSheet';
@@ -11,15 +11,13 @@ import { RecordActions } from './RecordActions';
 export function AddressCard({ address }: { address: Address }): ReactElement {
   const { t } = useTranslation();
   const describeLocation = useDescribeLocation();
+  const { note } = describeLocation(createSavedLocationChoice(address));
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card>
       <Row>
         <IconTile icon={MapPin} />
-        <TitleBlock
-          title={address.label}
-          subtitle={describeLocation(createSavedLocationChoice(address)).note}
-        />
+        <TitleBlock title={address.label} />
         <RecordActions
           recordName={address.label}
           deleteTitle={t('profile.deleteRecord', { name: address.label })}
@@ -29,7 +27,11 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
           deleteRecord={() => deleteAddress(address.id)}
         />
       </Row>
-      <AppText>{address.text}</AppText>
+      <Divider />
+      <Stack $gap={0}>
+        <AppText preset="label">{address.text}</AppText>
+        {note ? <AppText color="textSecondary">{note}</AppText> : null}
+      </Stack>
       {isEditing && <AddressSheet address={address} onClose={() => setIsEditing(false)} />}
     </Card>
   );

@@ -43,7 +43,7 @@ export function RecordActions({
         icon={Trash}
         color="danger"
         label={`${t('common.delete')}: ${recordName}`}
-        isDisabled={deletion.isPending}
+        isBusy={deletion.isPending}
         onPress={deletion.run}
       />
     </Row>

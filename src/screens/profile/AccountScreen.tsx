@@ -3,7 +3,16 @@ import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Header, MenuRow, Row, Screen, TitleBlock } from '../../components/common';
+import {
+  Card,
+  Divider,
+  Header,
+  MenuRow,
+  Row,
+  Screen,
+  Stack,
+  TitleBlock,
+} from '../../components/common';
 import { Avatar } from '../../components/profile/Avatar';
 import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
 import { EmailSheet } from '../../components/profile/EmailSheet';
@@ -25,23 +34,25 @@ export function AccountScreen(): ReactElement {
           <TitleBlock title={formatPhone(user.phone)} subtitle={t('profile.account.phoneHint')} />
         </Row>
       </Card>
-      <MenuRow
-        icon={UserRound}
-        title={t('auth.fullName')}
-        subtitle={user.fullName}
-        onPress={() => setOpenSheet('name')}
-      />
-      <MenuRow
-        icon={Mail}
-        title={t('auth.email')}
-        subtitle={user.email}
-        onPress={() => setOpenSheet('email')}
-      />
-      <MenuRow
-        icon={KeyRound}
-        title={t('profile.account.changePassword')}
-        onPress={() => setOpenSheet('password')}
-      />
+      <Stack $gap={8}>
+        <MenuRow
+          icon={UserRound}
+          title={t('auth.fullName')}
+          subtitle={user.fullName}
+          onPress={() => setOpenSheet('name')}
+        />
+        <MenuRow
+          icon={Mail}
+          title={t('auth.email')}
+          subtitle={user.email}
+          onPress={() => setOpenSheet('email')}
+        />
+        <MenuRow
+          icon={KeyRound}
+          title={t('profile.account.changePassword')}
+          onPress={() => setOpenSheet('password')}
+        />
+      </Stack>
       <Divider />
       <DeleteAccountRow />
       {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
