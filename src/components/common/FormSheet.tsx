@@ -15,7 +15,10 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-/** A sheet of fields that ends with its write's error and its submit button. */
+/**
+ * A sheet of fields that ends with its write's error and its submit button.
+ * The button scrolls with the fields: pinned above the keyboard of a 568 dp screen, it would leave room for one field.
+ */
 export function FormSheet({
   submitLabel,
   mutation,
