@@ -66,7 +66,9 @@ function normalizeName(name: string): string {
 
 export function searchAreas(text: string): Area[] {
   const query = normalizeName(text.trim());
-  return areas.filter(area => normalizeName(`${area.en} ${area.am} ${area.om}`).includes(query));
+  return areas.filter(area =>
+    Object.values(Language).some(language => normalizeName(area[language]).includes(query)),
+  );
 }
 
 /** Returns the first area of the city that has cityName in any language. */
