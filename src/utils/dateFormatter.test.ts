@@ -1,9 +1,17 @@
 import { i18n } from '../translations';
+import { toInstant } from './calendar';
 import { createDateFormatter } from './dateFormatter';
+
+const DATE = '2027-01-12';
 
 const english = createDateFormatter(i18n.getFixedT('en'), 'gregorian', 'international');
 const amharic = createDateFormatter(i18n.getFixedT('am'), 'ethiopian', 'ethiopian');
 const oromo = createDateFormatter(i18n.getFixedT('om'), 'ethiopian', 'ethiopian');
+
+/** Returns the visible parts of text between which a line may break. */
+function splitAtLineBreaks(text: string): string[] {
+  return text.split(' ').map(part => part.replaceAll('\u00a0', ' ').replaceAll('\u2060', ''));
+}
 
 it.each([
   ['2027-09-11', 'Pagume 6, 2019'],
@@ -27,9 +35,24 @@ it.each([
   ['09:00', '14:00', '3:00 in the morning – 8:00 in the afternoon'],
   ['09:00', '08:00', '3:00 in the morning – 2:00 in the morning'],
 ])('shows %s to %s as %s on the Ethiopian clock', (start, end, expectedText) => {
-  expect(
-    english.formatEthiopianRange(`2027-01-12T${start}:00+03:00`, `2027-01-12T${end}:00+03:00`),
-  ).toBe(expectedText);
+  const range = english.formatEthiopianRange(toInstant(DATE, start), toInstant(DATE, end));
+
+  expect(splitAtLineBreaks(range).join(' ')).toBe(expectedText);
+});
+
+it.each([
+  ['09:00', '12:00', ['ganama 3:00 –', 'waaree booda 6:00']],
+  ['15:00', '16:00', ['waaree', 'booda', '9:00 – 10:00']],
+])('wraps the range from %s to %s only between %j', (start, end, expectedParts) => {
+  const range = oromo.formatEthiopianRange(toInstant(DATE, start), toInstant(DATE, end));
+
+  expect(splitAtLineBreaks(range)).toEqual(expectedParts);
+});
+
+it('wraps a long Ethiopian time only before its 24-hour time', () => {
+  const time = oromo.formatTime(toInstant(DATE, '14:20'));
+
+  expect(splitAtLineBreaks(time)).toEqual(['waaree booda 8:20', '(14:20)']);
 });
 
 it('shows a Gregorian month by its name in the Gregorian calendar', () => {

@@ -57,6 +57,9 @@ export interface DateFormatter {
 export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
 const MAX_MONTHS_WITHOUT_YEAR = 10;
 
+/** The longest time, with both readings, that fits a card's line at 320 dp and 130% font scale. */
+const MAX_UNBROKEN_TIME_LENGTH = 21;
+
 type DayPeriod = (typeof DAY_PERIODS)[number];
 
 /** The periods start at 00:00, 06:00, 12:00 and 18:00. */
@@ -64,9 +67,9 @@ export function getDayPeriod(value: DateValue): DayPeriod {
   return DAY_PERIODS[Math.floor(toLocalMoment(value).hour() / 6)];
 }
 
-/** An hour that wraps away from its day period or its other reading is easily misread. */
-function preventBreaksBeforeNumbers(text: string): string {
-  return text.replace(/ (?=[\d(])/g, '\u00a0');
+/** An hour that wraps away from its day period is easily misread. A dash needs a word joiner (U+2060) too. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0').replace('–', '–\u2060');
 }
 
 export function createDateFormatter(
@@ -144,19 +147,18 @@ export function createDateFormatter(
         formatter.format24HourTime(start) < formatter.format24HourTime(end);
       return isWithinPeriod
         ? t(`date.ethiopianTime.${period}`, {
-            time: [start, end].map(formatter.formatEthiopianHour).join(' – '),
+            time: preventLineBreaks([start, end].map(formatter.formatEthiopianHour).join(' – ')),
           })
-        : [start, end]
-            .map(formatter.formatEthiopianTime)
-            .map(preventBreaksBeforeNumbers)
-            .join(' – ');
+        : [start, end].map(formatter.formatEthiopianTime).map(preventLineBreaks).join('\u00a0– ');
     },
-    formatTime: value =>
-      clock === 'ethiopian'
-        ? preventBreaksBeforeNumbers(
-            `${formatter.formatEthiopianTime(value)} (${formatter.format24HourTime(value)})`,
-          )
-        : formatter.format24HourTime(value),
+    formatTime(value) {
+      const time = formatter.format24HourTime(value);
+      if (clock === 'international') {
+        return time;
+      }
+      const text = `${preventLineBreaks(formatter.formatEthiopianTime(value))} (${time})`;
+      return text.length > MAX_UNBROKEN_TIME_LENGTH ? text : preventLineBreaks(text);
+    },
     formatDateTime: value =>
       `${formatter.formatRelativeDate(value)} · ${formatter.formatTime(value)}`,
     formatAlternateDateTime(value) {

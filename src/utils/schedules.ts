@@ -1,6 +1,6 @@
-import type { BlockedTime, OpeningHours, Schedule } from '../services/api';
+import type { OpeningHours, Schedule } from '../services/api';
 import { i18n } from '../translations';
-import { addDays, getToday, toInstant, toLocalDate } from './calendar';
+import { getToday, toInstant } from './calendar';
 import type { DateFormatter } from './dateFormatter';
 
 export type Interval = Pick<OpeningHours, 'opens' | 'closes'>;
@@ -33,6 +33,11 @@ export function endsNextDay({ opens, closes }: Interval): boolean {
   return closes <= opens && closes !== MIDNIGHT;
 }
 
+/** Returns "09:00 – 12:00". */
+export function formatInterval({ opens, closes }: Interval): string {
+  return `${opens} – ${closes}`;
+}
+
 export function formatEthiopianInterval(
   formatter: DateFormatter,
   { opens, closes }: Interval,
@@ -56,40 +61,4 @@ export function replaceDayHours(
       intervals.map(interval => ({ weekday, ...interval, slotMinutes })),
     ),
   ];
-}
-
-export function overlapsDate({ start, end }: BlockedTime, date: string): boolean {
-  const dayStart = Date.parse(toInstant(date, MIDNIGHT));
-  const dayEnd = Date.parse(toInstant(addDays(date, 1), MIDNIGHT));
-  return Date.parse(start) < dayEnd && Date.parse(end) > dayStart;
-}
-
-function formatTimeRange(formatter: DateFormatter, start: string, end: string): string {
-  const range = [start, end].map(formatter.format24HourTime).join(' – ');
-  return formatter.clock === 'ethiopian'
-    ? `${formatter.formatEthiopianRange(start, end)}\n(${range})`
-    : range;
-}
-
-/** "Today · All day", "Mon, 11 Jan – Wed, 13 Jan" or "Today · 12:00 – 14:00". */
-export function formatBlockedRange(
-  formatter: DateFormatter,
-  { start, end }: Pick<BlockedTime, 'start' | 'end'>,
-): string {
-  const lastDate = toLocalDate(Date.parse(end) - 1);
-  const isWholeDays = [start, end].every(bound => formatter.format24HourTime(bound) === MIDNIGHT);
-  if (lastDate === toLocalDate(start)) {
-    const times = isWholeDays
-      ? i18n.t('schedule.blocks.allDay')
-      : formatTimeRange(formatter, start, end);
-    return `${formatter.formatRelativeDate(start)} · ${times}`;
-  }
-  return isWholeDays
-    ? `${formatter.formatDate(start)} – ${formatter.formatDate(lastDate)}`
-    : `${formatter.formatDateTime(start)} – ${formatter.formatDateTime(end)}`;
-}
-
-/** Returns "09:00 – 12:00". */
-export function formatInterval({ opens, closes }: Interval): string {
-  return `${opens} – ${closes}`;
 }

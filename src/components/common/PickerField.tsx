@@ -1,13 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../styles/theme';
 import { AppText } from './AppText';
 import { controlStyle, Field, type PairableFieldProps } from './Field';
 import type { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, a paired field needs its icon's room for a value such as "waaree booda 6:00". */
+const MIN_WINDOW_WIDTH_FOR_PAIRED_ICON = 360;
 
 interface PickerFieldProps extends PairableFieldProps {
   valueText?: string;
@@ -28,13 +31,19 @@ export function PickerField({
   ...field
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = !field.isPaired || width / fontScale >= MIN_WINDOW_WIDTH_FOR_PAIRED_ICON;
   const text = valueText ?? placeholder ?? t('common.choose');
   return (
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${text}`}
         onPress={() => onPress()}
-        style={[styles.box, Boolean(field.error) && styles.invalid]}
+        style={[
+          styles.box,
+          Boolean(note) && styles.withNote,
+          Boolean(field.error) && styles.invalid,
+        ]}
       >
         <Row $gap={8}>
           <Stack $fill>
@@ -42,7 +51,7 @@ export function PickerField({
               {text}
             </AppText>
           </Stack>
-          <FieldIcon size={20} color={colors.primary} />
+          {hasIcon && <FieldIcon size={20} color={colors.primary} />}
         </Row>
         {note ? (
           <AppText preset="caption" color="textSecondary">
@@ -62,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
+  withNote: { justifyContent: 'space-between' },
   invalid: { borderColor: colors.danger },
 });

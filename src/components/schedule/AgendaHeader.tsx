@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { type Schedule, useListBlockedTimes } from '../../services/api';
+import { overlapsDate } from '../../utils/blockedTimes';
 import { addDays, getToday } from '../../utils/calendar';
-import { overlapsDate } from '../../utils/schedules';
 import { BOOKABLE_DAY_COUNT } from '../../utils/slots';
 import { DayStrip } from '../appointment/DayStrip';
 import { Stack } from '../common';
@@ -39,6 +39,7 @@ export function AgendaHeader({ schedules, date, onDateChange }: AgendaHeaderProp
       {blockedTimes?.map(blockedTime => (
         <BlockedTimeRow
           key={blockedTime.id}
+          isDateImplied
           blockedTime={blockedTime}
           schedule={namedSchedules.find(({ id }) => id === blockedTime.scheduleId)}
         />

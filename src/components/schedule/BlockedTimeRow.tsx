@@ -8,16 +8,23 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { SCHEDULE_PATHS } from '../../hooks/useScheduleWrites';
 import { type BlockedTime, deleteBlockedTime, type Schedule } from '../../services/api';
 import { spacing } from '../../styles/theme';
-import { formatBlockedRange, getScheduleName } from '../../utils/schedules';
+import { formatBlockedRange } from '../../utils/blockedTimes';
+import { getScheduleName } from '../../utils/schedules';
 import { Card, IconButton, IconTile, TitleBlock } from '../common';
 
 interface BlockedTimeRowProps {
   blockedTime: BlockedTime;
   /** Named in a list that mixes schedules. */
   schedule?: Schedule;
+  /** True under a heading that names the date. */
+  isDateImplied?: boolean;
 }
 
-export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): ReactElement {
+export function BlockedTimeRow({
+  blockedTime,
+  schedule,
+  isDateImplied,
+}: BlockedTimeRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const reason = blockedTime.reason || t('schedule.blocks.blocked');
@@ -38,13 +45,13 @@ export function BlockedTimeRow({ blockedTime, schedule }: BlockedTimeRowProps): 
       <TitleBlock
         preset="button"
         title={schedule ? `${getScheduleName(schedule)} · ${reason}` : reason}
-        subtitle={range}
+        subtitle={formatBlockedRange(formatter, blockedTime, { isDateImplied })}
       />
       <IconButton
         icon={Trash}
         color="textSecondary"
         label={`${t('schedule.blocks.unblock')}: ${range}`}
-        isDisabled={unblock.isPending}
+        isBusy={unblock.isPending}
         onPress={unblock.run}
       />
     </Card>
