@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useAlerts } from '../../contexts/AlertContext';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { SCHEDULE_PATHS } from '../../hooks/useScheduleWrites';
@@ -35,6 +36,7 @@ export function BlockTimeSheet({
   onClose,
 }: BlockTimeSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { showToast } = useAlerts();
   const invalidatePaths = useInvalidatePaths();
   const form = useZodForm(blockedTimeSchema, {
     scheduleId: schedules[0].id,
@@ -53,6 +55,7 @@ export function BlockTimeSheet({
     },
     onSuccess: async ({ conflicts }) => {
       await invalidatePaths(SCHEDULE_PATHS);
+      showToast(t('common.saved'));
       if (conflicts.length === 0) {
         onClose();
       }

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getToday, toInstant, toLocalMoment } from '../../utils/calendar';
 import { endsNextDay, type Interval, isAllDay, MIDNIGHT } from '../../utils/schedules';
-import { Button, DateTimeField, Notice, Row, SegmentedControl, Stack } from '../common';
+import { Button, DateTimeField, Divider, Notice, Row, SegmentedControl, Stack } from '../common';
 
 const MAX_INTERVAL_COUNT = 10;
 const BREAK_HOURS = 1;
@@ -42,12 +42,20 @@ interface IntervalsFieldProps {
 export function IntervalsField({ value, onChange }: IntervalsFieldProps): ReactElement {
   const { t } = useTranslation();
   const mode = getDayMode(value);
+  const [lastOpenIntervals, setLastOpenIntervals] = useState(intervalsByMode.open);
+
+  function changeMode(newMode: DayMode): void {
+    const openIntervals = mode === 'open' ? value : lastOpenIntervals;
+    setLastOpenIntervals(openIntervals);
+    onChange(newMode === 'open' ? openIntervals : intervalsByMode[newMode]);
+  }
+
   return (
     <>
       <SegmentedControl
         options={DAY_MODES.map(option => ({ value: option, label: t(`schedule.hours.${option}`) }))}
         value={mode}
-        onChange={newMode => newMode !== mode && onChange(intervalsByMode[newMode])}
+        onChange={changeMode}
       />
       {mode === 'open' &&
         value.map((interval, index) => (
@@ -101,13 +109,16 @@ function IntervalFields({ interval, onChange, onRemove }: IntervalFieldsProps): 
       </Row>
       {endsNextDay(interval) && <Notice tone="waiting" message={t('schedule.hours.overnight')} />}
       {onRemove && (
-        <Button
-          isCompact
-          variant="dangerText"
-          icon={Trash}
-          label={t('common.remove')}
-          onPress={onRemove}
-        />
+        <>
+          <Button
+            isCompact
+            variant="dangerText"
+            icon={Trash}
+            label={t('common.remove')}
+            onPress={onRemove}
+          />
+          <Divider />
+        </>
       )}
     </Stack>
   );

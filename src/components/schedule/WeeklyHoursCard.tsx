@@ -15,7 +15,7 @@ import {
   listDayIntervals,
   WEEKDAYS,
 } from '../../utils/schedules';
-import { AppText, Card, Divider, Row, Stack, Touchable } from '../common';
+import { AppText, Card, Divider, Row, Skeleton, SkeletonBlock, Stack, Touchable } from '../common';
 
 interface WeeklyHoursCardProps {
   hours: OpeningHours[];
@@ -40,6 +40,21 @@ export function WeeklyHoursCard({ hours, onEditDay }: WeeklyHoursCardProps): Rea
         </Fragment>
       ))}
     </Card>
+  );
+}
+
+export function WeeklyHoursSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card style={styles.card}>
+        {WEEKDAYS.map(weekday => (
+          <Row key={weekday} $spread style={styles.row}>
+            <SkeletonBlock $height={14} $width="25%" />
+            <SkeletonBlock $height={14} $width="35%" />
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
   );
 }
 

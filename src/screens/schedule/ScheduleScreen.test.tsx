@@ -6,6 +6,7 @@ import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import {
   fillField,
   getCurrentRoute,
+  navigateTo,
   pressButton,
   pressByRole,
   renderApp,
@@ -48,6 +49,32 @@ it('shows only the blocked times of the selected day', async () => {
 
   expect(await screen.findByText('Staff meeting')).toBeOnTheScreen();
   expect(screen.queryByText('Holiday')).toBeNull();
+});
+
+it('loads the blocked times too on Retry', async () => {
+  const { setNetworkMode } = await renderApp({
+    user: buildUser('provider'),
+    prepare: api => Object.assign(api.state, { blockedTimes: [buildBlockedTime()] }),
+  });
+  await setNetworkMode('error');
+  await navigateTo('ProviderTabs', { screen: 'Schedule' });
+  await screen.findByText('Could not load this');
+  await setNetworkMode('online');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Staff meeting')).toBeOnTheScreen();
+});
+
+it('confirms a time that was blocked on another day', async () => {
+  await renderSchedule();
+  await pressButton('Block time');
+  await pressButton(/^First day/);
+  await fillField('date picker', addDays(getToday(), 2));
+
+  await pressButton('Block this time');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 describe('on the Ethiopian clock', () => {

@@ -5,10 +5,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '../../components/booking/AppointmentRow';
-import { Header, IconButton, PagedList, Screen } from '../../components/common';
+import { CardSkeleton, Header, IconButton, PagedList, Screen } from '../../components/common';
 import { AgendaHeader } from '../../components/schedule/AgendaHeader';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getListBookingsQueryKey, listBookings, useListSchedules } from '../../services/api';
+import { useAgenda } from '../../hooks/useAgenda';
+import { useListSchedules } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 
 export function ScheduleScreen(): ReactElement {
@@ -17,10 +17,7 @@ export function ScheduleScreen(): ReactElement {
   // The tab stays mounted overnight, so today is read on each render.
   const [chosenDate, setChosenDate] = useState<string>();
   const date = chosenDate ?? getToday();
-  const query = usePagedQuery({
-    queryKey: getListBookingsQueryKey({ date }),
-    fetchPage: (cursor, signal) => listBookings({ date, cursor }, undefined, signal),
-  });
+  const query = useAgenda(date);
   const schedules = useListSchedules().data?.items;
   const openEditor = (): void => navigation.navigate('SlotEditor');
 
@@ -51,6 +48,7 @@ export function ScheduleScreen(): ReactElement {
     >
       <PagedList
         query={query}
+        skeleton={<CardSkeleton bodyHeight={0} />}
         empty={empty}
         ListHeaderComponent={
           <AgendaHeader schedules={schedules ?? []} date={date} onDateChange={setChosenDate} />

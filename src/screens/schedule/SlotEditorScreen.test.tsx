@@ -48,6 +48,16 @@ describe('weekly hours', () => {
     expect(await screen.findAllByRole('button', { name: /24 hours/ })).toHaveLength(7);
   });
 
+  it("restores a day's intervals when Open follows Closed", async () => {
+    await renderEditor();
+    await pressButton(/^Monday/);
+
+    await pressByRole('radio', 'Closed');
+    await pressByRole('radio', 'Open');
+
+    expect(screen.getByRole('button', { name: 'Closes: 12:00' })).toBeOnTheScreen();
+  });
+
   it('points out an interval that ends on the next day', async () => {
     await renderEditor();
 

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSkeleton, Header, QueryContent, Screen } from '../../components/common';
+import { Header, QueryContent, Screen } from '../../components/common';
 import { AddScheduleRow } from '../../components/schedule/AddScheduleRow';
 import { BlockedTimesSection } from '../../components/schedule/BlockedTimesSection';
 import { ScheduleSelector } from '../../components/schedule/ScheduleSelector';
 import { SlotSettings } from '../../components/schedule/SlotSettings';
+import { WeeklyHoursSkeleton } from '../../components/schedule/WeeklyHoursCard';
 import { WeeklyHoursSection } from '../../components/schedule/WeeklyHoursSection';
 import { useOwnProvider } from '../../contexts/UserContext';
 import { type SchedulePage, useListSchedules } from '../../services/api';
@@ -43,7 +44,7 @@ export function SlotEditorScreen(): ReactElement {
       header={<Header title={t(hasSlots ? 'schedule.editorTitle' : 'schedule.hoursTitle')} />}
       query={query}
     >
-      <QueryContent query={query} skeleton={<CardSkeleton cardCount={1} bodyHeight={320} />}>
+      <QueryContent query={query} skeleton={<WeeklyHoursSkeleton />}>
         {renderSections}
       </QueryContent>
     </Screen>
