@@ -2,14 +2,7 @@ import type { TFunction } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { spacing } from '../../styles/theme';
-import { SearchField, type StateViewProps } from '../common';
-
-const Container = styled.View`
-  gap: 8px;
-  padding: 0px ${spacing.gutter}px ${spacing.gap}px;
-`;
+import { HeaderSearchField, type StateViewProps } from '../common';
 
 interface CatalogSearchBarProps {
   text: string;
@@ -26,15 +19,13 @@ export function CatalogSearchBar({
 }: CatalogSearchBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Container>
-      <SearchField
-        fill="background"
-        placeholder={t('order.searchCatalog')}
-        value={text}
-        onChangeText={onChangeText}
-      />
+    <HeaderSearchField
+      placeholder={t('order.searchCatalog')}
+      value={text}
+      onChangeText={onChangeText}
+    >
       {children}
-    </Container>
+    </HeaderSearchField>
   );
 }
 

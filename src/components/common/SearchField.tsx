@@ -2,8 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAlerts } from '../../contexts/AlertContext';
-import { colors } from '../../styles/theme';
+import { colors, spacing } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -52,3 +53,17 @@ export function SearchField({ onChangeText, ...props }: SearchFieldProps): React
     />
   );
 }
+
+/** A SearchField for a Header's children. Its own children, such as filters, go under the field. */
+export function HeaderSearchField({ children, ...props }: SearchFieldProps): ReactElement {
+  return (
+    <View style={styles.inHeader}>
+      <SearchField fill="background" {...props} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inHeader: { gap: 8, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+});

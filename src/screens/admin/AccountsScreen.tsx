@@ -1,17 +1,17 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { AccountCard } from '../../components/admin/AccountCard';
-import { CardSkeleton, Header, PagedList, Screen, SearchField } from '../../components/common';
+import {
+  CardSkeleton,
+  Header,
+  HeaderSearchField,
+  PagedList,
+  Screen,
+} from '../../components/common';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getSearchUsersQueryKey, searchUsers } from '../../services/api';
-import { spacing } from '../../styles/theme';
-
-const SearchBar = styled.View`
-  padding: 0px ${spacing.gutter}px ${spacing.gap}px;
-`;
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,14 +23,11 @@ export function AccountsScreen(): ReactElement {
   });
   const header = (
     <Header title={t('common.tabs.accounts')}>
-      <SearchBar>
-        <SearchField
-          fill="background"
-          placeholder={t('admin.accounts.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </SearchBar>
+      <HeaderSearchField
+        placeholder={t('admin.accounts.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
     </Header>
   );
   return (
