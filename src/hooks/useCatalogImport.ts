@@ -78,6 +78,8 @@ export function useCatalogImport(): CatalogImport {
         setProgress(progress?.step === 'preview' ? { ...progress, step: 'columns' } : null);
       }
     },
-    retryRequest: () => request.variables && request.mutate(request.variables),
+    // The user can change the mapping between a failure and its retry.
+    retryRequest: () =>
+      request.variables && request.mutate({ ...request.variables, mapping: progress?.mapping }),
   };
 }

@@ -77,6 +77,20 @@ it('previews with the mapping that the user changed', async () => {
   expect(actualMapping).toEqual({ name: [0, 1], price: 2, stock: 4 });
 });
 
+it('retries a failed preview with the mapping that the user changed since', async () => {
+  const { api } = await renderWithFile();
+  await screen.findByText('stock.csv');
+  api.failOnce(IMPORT_ROUTE, 500, 'internal');
+  await pressButton('Next');
+  await pressButton('Price (ETB): Selling price');
+  await pressByRole('radio', /Cost price/);
+
+  await pressButton('Retry');
+
+  await screen.findByText('Row 9');
+  expect(JSON.parse(api.listRequests(IMPORT_ROUTE).at(-1).body.columnMapping).price).toBe(2);
+});
+
 it('says how to save a file in another encoding', async () => {
   await renderWithFile(api => api.failOnce(IMPORT_ROUTE, 415, 'import_encoding'));
 
