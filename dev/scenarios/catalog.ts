@@ -55,12 +55,12 @@ export const catalogScenarios: Scenario[] = [
   },
   {
     ...stockEditor,
-    name: 'catalog/selection-release',
+    name: 'catalog/selection-over-the-counter',
     listPresses: t => [
       t('catalog.actions'),
       t('catalog.selection.start'),
       'Amoxicillin 500 mg capsule',
-      t('catalog.selection.release'),
+      t('catalog.selection.overTheCounter'),
     ],
   },
   { ...serviceEditor, name: 'catalog/services', hasNetworkStates: true },

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOwnProvider } from '../../contexts/UserContext';
 import type { CatalogItem } from '../../services/api';
 import { colors } from '../../styles/theme';
 import { formatItemName } from '../../utils/orderLines';
-import { AppText, Card, IconTile, Row, Stack, Tag } from '../common';
+import { AppText, Card, CategoryTile, Row, Stack, Tag } from '../common';
 import { ItemPrice } from '../order/ItemPrice';
 import { PrescriptionFlag } from '../order/PrescriptionFlag';
 
@@ -18,10 +18,11 @@ export function CatalogItemCard({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { category } = useOwnProvider();
   return (
     <Card onPress={onPress}>
       <Row>
-        {item.kind === 'service' && <IconTile icon={Stethoscope} />}
+        {item.kind === 'service' && <CategoryTile category={category} />}
         <Stack $fill $gap={2}>
           <AppText preset="label">{formatItemName(item)}</AppText>
           <Row $spread $wrap $gap={4}>

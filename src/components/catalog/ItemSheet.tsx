@@ -12,6 +12,8 @@ import {
 } from '../../utils/itemForm';
 import { Button, ErrorNotice, FormTextField, Row, Sheet, Stack, SwitchRow } from '../common';
 
+const MAX_SINGLE_LINE_NAME_LENGTH = 36;
+
 type ItemControl = Control<ItemFormValues, unknown, ItemFields>;
 
 interface ItemSheetProps {
@@ -41,6 +43,8 @@ export function ItemSheet({ item, kind, onClose }: ItemSheetProps): ReactElement
         name="name"
         label={t('catalog.fields.name')}
         placeholder={t(`catalog.nameExample.${kind}`)}
+        multiline={item && item.name.length > MAX_SINGLE_LINE_NAME_LENGTH}
+        submitBehavior="blurAndSubmit"
         autoCorrect={false}
       />
       {kind === 'drug' && (
@@ -61,7 +65,7 @@ export function ItemSheet({ item, kind, onClose }: ItemSheetProps): ReactElement
       {kind !== 'service' && <GoodsFields control={control} />}
       <FormSwitch control={control} name="active" />
       <ErrorNotice error={editor.saveError} onRetry={submit} />
-      <ErrorNotice error={editor.deleteError} />
+      {item && <ErrorNotice error={editor.deleteError} onRetry={() => editor.deleteItem(item)} />}
       <Row $gap={8}>
         {item && (
           <Button

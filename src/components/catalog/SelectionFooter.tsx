@@ -51,9 +51,9 @@ export function SelectionFooter({
 
   function confirmOverTheCounter(): Promise<boolean> {
     return confirm({
-      title: t('catalog.selection.releaseTitle'),
-      message: t('catalog.selection.releaseMessage', { total: selectedIds.size }),
-      confirmLabel: t('catalog.selection.release'),
+      title: t('catalog.selection.overTheCounterTitle'),
+      message: t('catalog.selection.overTheCounterMessage', { total: selectedIds.size }),
+      confirmLabel: t('catalog.selection.overTheCounter'),
       isDestructive: true,
     });
   }
@@ -93,7 +93,11 @@ export function SelectionFooter({
             flex={1}
             isCompact
             variant={prescriptionOnly ? 'primary' : 'outline'}
-            label={t(prescriptionOnly ? 'catalog.selection.require' : 'catalog.selection.release')}
+            label={t(
+              prescriptionOnly
+                ? 'catalog.selection.requirePrescription'
+                : 'catalog.selection.overTheCounter',
+            )}
             isDisabled={selectedIds.size === 0 || update.isPending}
             isBusy={update.isPending && update.variables.data.prescriptionOnly === prescriptionOnly}
             onPress={() => setPrescriptionOnly(prescriptionOnly)}

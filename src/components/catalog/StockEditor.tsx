@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOwnCatalog } from '../../hooks/useOwnCatalog';
 import type { CatalogItem, ListMyCatalogParams } from '../../services/api';
@@ -33,15 +34,15 @@ export function StockEditor({ onAdd, onEdit }: EditorProps): ReactElement {
     Object.keys(typedFilter).length > 0 || query.data?.pages[0].items.length !== 0;
   const endSelection = (): void => setSelectedIds(null);
   const openImport = (): void => navigation.navigate('CatalogImport');
+  const selectionTitle = selectedIds
+    ? t('catalog.selection.count', { total: selectedIds.size })
+    : undefined;
+  useAnnouncement(selectionTitle);
   useAndroidBack(useIsFocused() && selectedIds !== null, endSelection);
 
   const header = (
     <Header
-      title={
-        selectedIds
-          ? t('catalog.selection.count', { total: selectedIds.size })
-          : t('common.tabs.catalog')
-      }
+      title={selectionTitle ?? t('common.tabs.catalog')}
       hasBack={selectedIds !== null}
       onBack={endSelection}
       action={

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { setPharmacyItems } from '../../../dev/fake-api/fixtures/catalog';
+import { AccessibilityInfo } from 'react-native';
+import { buildVariedItems, setPharmacyItems } from '../../../dev/fake-api/fixtures/catalog';
 import { buildDrug } from '../../../dev/fake-api/fixtures/providers';
 import { buildPharmacist, buildUser } from '../../../dev/fake-api/fixtures/users';
 import { fillField, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
@@ -10,6 +11,11 @@ function renderCatalog(setup = {}) {
     route: ['ProviderTabs', { screen: 'Catalog' }],
     ...setup,
   });
+}
+
+async function startSelection() {
+  await pressButton('Catalog tools');
+  await pressButton(/Set prescription rules/);
 }
 
 async function findSavedBody(api, route) {
@@ -88,10 +94,40 @@ it('deletes an item after a confirmation', async () => {
   ]);
 });
 
+it('offers Retry after a failed deletion', async () => {
+  const { api } = await renderCatalog();
+  api.failOnce('DELETE /me/provider/catalog/{id}', 500, 'internal');
+  await pressButton(/Amoxicillin/);
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  await pressButton('Retry');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Deleted')).toBeOnTheScreen();
+});
+
+it('edits a long name on several lines', async () => {
+  await renderCatalog({ prepare: api => setPharmacyItems(api.state, buildVariedItems()) });
+
+  await pressButton(/Insulin soluble/);
+
+  expect(await screen.findByLabelText('Name')).toHaveProp('multiline', true);
+});
+
+it('announces the count after Select all', async () => {
+  await renderCatalog();
+  await startSelection();
+
+  await pressButton('Select all in this list');
+
+  await screen.findByText('2 selected');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 selected');
+});
+
 it('includes unloaded pages in Select all', async () => {
   const { api } = await renderCatalog();
-  await pressButton('Catalog tools');
-  await pressButton(/Set prescription rules/);
+  await startSelection();
   api.routes['GET /me/provider/catalog'] = ({ query: { cursor } }) => ({
     items: [buildDrug({ id: cursor ?? 'amoxicillin' })],
     nextCursor: cursor ? null : 'paracetamol',
@@ -111,8 +147,7 @@ it('includes unloaded pages in Select all', async () => {
 
 it('asks before it sells the selected items over the counter', async () => {
   const { api } = await renderCatalog();
-  await pressButton('Catalog tools');
-  await pressButton(/Set prescription rules/);
+  await startSelection();
   await pressByRole('checkbox', /Amoxicillin/);
 
   await pressButton('Over the counter');
