@@ -47,7 +47,7 @@ func (s *Service) Import(ctx context.Context, caller auth.Principal, input Impor
 	mapping := lo.FromPtrOr(input.ColumnMapping, sheet.ProposeMapping())
 	if !input.IsDryRun && !stocksheet.IsMappingComplete(mapping) {
 		return api.ImportResult{}, apperror.Invalid("import_columns_missing", "columnMapping",
-			"columnMapping needs a name column and a price or stock column; a dry run lists the file's columns")
+			"columnMapping needs a name column and a price, stock or prescriptionOnly column; a dry run lists the file's columns")
 	}
 	var plan stocksheet.Plan
 	err = s.runWithCatalogLock(ctx, caller, func(tx *postgres.Tx, category api.Category) error {
