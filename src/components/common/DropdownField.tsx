@@ -65,7 +65,8 @@ export function DropdownField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  chevron: { marginRight: 12 },
+  // Only the text and the chevron take presses, so the spacing is theirs and not the box's.
+  chevron: { marginVertical: 14, marginRight: 12 },
   invalid: { borderColor: colors.danger },
   list: {
     minWidth: 180,
@@ -75,10 +76,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   option: { padding: 12 },
-  // Only the text and the chevron take presses, so the padding is theirs and not the box's.
   text: {
     paddingLeft: 12,
-    paddingVertical: 12,
     fontSize: textPresets.input.fontSize,
     lineHeight: textPresets.input.lineHeight,
     color: colors.text,

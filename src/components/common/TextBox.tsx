@@ -54,6 +54,8 @@ export function TextBox({
         style={[
           styles.input,
           { fontFamily },
+          Boolean(leading) && styles.afterLeading,
+          Boolean(trailing) && styles.beforeTrailing,
           props.multiline && styles.multiline,
           isCompact && styles.compactInput,
         ]}
@@ -78,6 +80,8 @@ const styles = StyleSheet.create({
     color: colors.text,
     includeFontPadding: false,
   },
+  afterLeading: { paddingLeft: 8 },
+  beforeTrailing: { paddingRight: 0 },
   multiline: {
     minHeight: 96,
     maxHeight: 168,
