@@ -18,6 +18,7 @@ import {
   isAtProvider,
   isFinished,
 } from '../../utils/bookingStatus';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import { formatPhone } from '../../utils/phone';
 import { Card, DetailRow, Divider, Notice, Touchable } from '../common';
 import { BookingHeading } from './BookingHeading';
@@ -94,7 +95,10 @@ function StatusNotice({ booking }: { booking: Booking }): ReactElement {
   }
   if (booking.viewer === 'client' && getBookingStatus(booking) === 'readyForPickup') {
     return (
-      <Notice tone="done" message={t('booking.readyHint', { reference: booking.reference })} />
+      <Notice
+        tone="done"
+        message={t('booking.readyHint', { reference: preventLineBreaks(booking.reference) })}
+      />
     );
   }
   return <Divider />;

@@ -20,6 +20,7 @@ import { useBooking } from '../../hooks/useBooking';
 import type { ScreenProps } from '../../routes/types';
 import { type Booking, hasErrorCode } from '../../services/api';
 import { formatReference, formatStatus } from '../../utils/bookingText';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 
 function renderActions(booking: Booking): ReactNode {
   return booking.viewer === 'client'
@@ -34,9 +35,8 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
   const booking = hasErrorCode(result.error, 'not_found') ? undefined : result.data;
   const query = { ...result, data: booking };
   useAnnouncement(booking && formatStatus(t, booking));
-  // U+2060 keeps a wrapped title from splitting the reference at its hyphen.
   const title = booking
-    ? formatReference(t, booking).replace('-', '-\u2060')
+    ? formatReference(t, { ...booking, reference: preventLineBreaks(booking.reference) })
     : t('booking.title.appointment', { reference: '' });
   return (
     <Screen
