@@ -57,8 +57,9 @@ func (s *Service) storeUpload(ctx context.Context, content []byte, params db.Ins
 		return db.Upload{}, err
 	}
 	defer removeFile(temporaryPath)
-	// A disconnect between the rename and the commit would leave a file without a row.
-	ctx = context.WithoutCancel(ctx)
+	if err := s.scheduleFileChecks(ctx, s.DB.Queries, params.ID); err != nil {
+		return db.Upload{}, err
+	}
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (db.Upload, error) {
 		row, err := tx.InsertUpload(ctx, params)
 		if postgres.IsNoRows(err) {

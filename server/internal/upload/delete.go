@@ -24,8 +24,7 @@ func (s *Service) DeleteUserUploads(ctx context.Context, tx *postgres.Tx, userID
 	if err != nil {
 		return fmt.Errorf("delete uploads: %w", err)
 	}
-	s.removeFilesAfterCommit(tx, deletedIDs)
-	return nil
+	return s.removeFilesAfterCommit(ctx, tx, deletedIDs)
 }
 
 func (s *Service) purgeUnattachedUploads(ctx context.Context) error {
@@ -51,14 +50,10 @@ func (s *Service) purgeBatch(ctx context.Context, tx *postgres.Tx) (int, error) 
 	if err != nil {
 		return 0, fmt.Errorf("delete unattached uploads: %w", err)
 	}
-	s.removeFilesAfterCommit(tx, deletedIDs)
-	return len(dueIDs), nil
+	return len(dueIDs), s.removeFilesAfterCommit(ctx, tx, deletedIDs)
 }
 
-func (s *Service) removeFilesAfterCommit(tx *postgres.Tx, ids []uuid.UUID) {
-	tx.AfterCommit(func() {
-		for _, id := range ids {
-			removeFile(s.getFilePath(id))
-		}
-	})
+func (s *Service) removeFilesAfterCommit(ctx context.Context, tx *postgres.Tx, ids []uuid.UUID) error {
+	tx.AfterCommit(func() { s.removeStoredFiles(ids) })
+	return s.scheduleFileChecks(ctx, tx.Queries, ids...)
 }

@@ -68,6 +68,12 @@ func (s *Service) purgeTemporaryFiles() error {
 	return nil
 }
 
+func (s *Service) removeStoredFiles(ids []uuid.UUID) {
+	for _, id := range ids {
+		removeFile(s.getFilePath(id))
+	}
+}
+
 func removeFile(path string) {
 	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		slog.Error("remove upload file", "error", err)

@@ -14,5 +14,5 @@ func (s *Service) ListJobs() []jobs.Job {
 }
 
 func (s *Service) purgeUploads(ctx context.Context) error {
-	return errors.Join(s.purgeTemporaryFiles(), s.purgeUnattachedUploads(ctx))
+	return errors.Join(s.purgeTemporaryFiles(), s.purgeOrphanedFiles(ctx), s.purgeUnattachedUploads(ctx))
 }

@@ -59,3 +59,13 @@ WHERE uploads.id = ANY(@ids::uuid[])
   AND (SELECT count(*) FROM bookings WHERE bookings.attachment_ids <> '{}' AND bookings.attachment_ids @> ARRAY[uploads.id]) = 0
   AND (SELECT count(*) FROM messages WHERE messages.attachment_ids <> '{}' AND messages.attachment_ids @> ARRAY[uploads.id]) = 0
 RETURNING id;
+
+-- name: ScheduleUploadFileChecks :exec
+INSERT INTO upload_file_checks (upload_id, check_at)
+SELECT unnest(@upload_ids::uuid[]), @check_at::timestamptz
+ON CONFLICT (upload_id) DO UPDATE SET check_at = excluded.check_at;
+
+-- name: CompleteUploadFileChecks :many
+-- Deletes the due checks, and returns those of their ids that have no upload.
+WITH due AS (DELETE FROM upload_file_checks WHERE check_at <= @now RETURNING upload_id)
+SELECT upload_id FROM due WHERE NOT EXISTS (SELECT FROM uploads WHERE uploads.id = due.upload_id);
