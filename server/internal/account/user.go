@@ -10,6 +10,7 @@ import (
 	"wanza.et/server/api"
 	"wanza.et/server/internal/db"
 	"wanza.et/server/internal/postgres"
+	"wanza.et/server/internal/searchindex"
 	"wanza.et/server/internal/textinput"
 )
 
@@ -23,10 +24,27 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input api.Us
 	if err := textinput.TrimRequired("fullName", input.FullName); err != nil {
 		return api.User{}, err
 	}
-	if err := s.DB.UpdateAccount(ctx, db.UpdateAccountParams{ID: userID, FullName: input.FullName, Language: input.Language}); err != nil {
-		return api.User{}, fmt.Errorf("update user: %w", err)
+	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (api.User, error) {
+		if err := tx.UpdateAccount(ctx, db.UpdateAccountParams{ID: userID, FullName: input.FullName, Language: input.Language}); err != nil {
+			return api.User{}, fmt.Errorf("update user: %w", err)
+		}
+		if err := renameIndependentAmbulance(ctx, tx.Queries, userID); err != nil {
+			return api.User{}, err
+		}
+		return loadUser(ctx, tx.Queries, userID)
+	})
+}
+
+// renameIndependentAmbulance copies userID's name to the one-vehicle provider that it owns as a driver, if any.
+func renameIndependentAmbulance(ctx context.Context, q *db.Queries, userID uuid.UUID) error {
+	providerID, err := q.RenameDriverOwnProvider(ctx, userID)
+	if postgres.IsNoRows(err) {
+		return nil
 	}
-	return s.GetUser(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("rename provider of driver: %w", err)
+	}
+	return searchindex.RefreshProvider(ctx, q, providerID)
 }
 
 // EraseUser marks userID as deleted, clears its profile, frees its phone, and deletes its codes, sessions,

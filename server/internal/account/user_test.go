@@ -32,6 +32,27 @@ func TestUpdateMe_RejectsABlankName(t *testing.T) {
 	user.Patch("/me", api.UserUpdate{FullName: new(" ")}).RequireError(http.StatusBadRequest, "required")
 }
 
+func TestUpdateMe_RenamesAnIndependentAmbulanceInSearch(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	driver := f.CreateDriver(api.VehicleTypeAmbulance)
+
+	driver.Patch("/me", api.UserUpdate{FullName: new("Tolosa Gudeta")}).RequireStatus(http.StatusOK)
+
+	results := apitest.Decode[api.ProviderSummaryPage](f.anonymous.Get("/providers/search?q=tolosa")).Items
+	require.Len(t, results, 1)
+	assert.Equal(t, "Tolosa Gudeta", results[0].Name)
+}
+
+func TestUpdateMe_KeepsTheNameOfABusiness(t *testing.T) {
+	t.Parallel()
+	clinic := newFixture(t).CreateProvider(api.CategoryClinic)
+
+	owner := apitest.Decode[api.User](clinic.Patch("/me", api.UserUpdate{FullName: new("Tolosa Gudeta")}))
+
+	assert.Equal(t, clinic.Name, owner.Provider.Name)
+}
+
 func TestGetMe_IncludesTheProvidersStatus(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -50,6 +50,11 @@ SET name = @name, license_no = @license_no, license_upload_id = @license_upload_
 WHERE owner_user_id = @user_id
 RETURNING id;
 
+-- name: RenameDriverOwnProvider :one
+UPDATE providers SET name = users.full_name FROM users
+WHERE users.id = @user_id AND users.role = 'driver' AND providers.owner_user_id = users.id
+RETURNING providers.id;
+
 -- name: GetFleetOwner :one
 SELECT owner_user_id FROM providers
 JOIN users ON users.id = providers.owner_user_id
