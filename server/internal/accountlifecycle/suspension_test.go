@@ -67,6 +67,17 @@ func TestSuspend_LetsTheOtherPartyCancelABookingInProgress(t *testing.T) {
 	f.client.PatchBookingState(bookingID, api.BookingStateCancelled).RequireStatus(http.StatusOK)
 }
 
+func TestSuspend_LetsTheClientOfAResubmittedProviderCancelABookingInProgress(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	bookingID := f.createOrder(api.BookingStateInProgress)
+	f.server.ExecSQL("UPDATE providers SET status = 'pending'")
+
+	f.admin.SetUserStatus(f.pharmacy.UserID, api.UserStatusSuspended)
+
+	f.client.PatchBookingState(bookingID, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+}
+
 func TestSuspend_SuspendsAVerifiedProvider(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -82,12 +82,11 @@ func loadRecords(ctx context.Context, q *db.Queries, rows []db.Booking) ([]*reco
 
 func newRecord(row db.Booking, parties db.ListBookingPartiesRow) *record {
 	booking := &record{
-		Booking: row,
-		Client:  api.Contact{Name: parties.ClientName, Phone: lo.FromPtr(parties.ClientPhone)},
-		HasInactiveParty: parties.ClientStatus != api.UserStatusActive ||
-			lo.FromPtr(parties.Status) == api.VerificationStatusSuspended,
-		hasRide:    parties.HasRide,
-		hasMessage: parties.HasMessage,
+		Booking:          row,
+		Client:           api.Contact{Name: parties.ClientName, Phone: lo.FromPtr(parties.ClientPhone)},
+		HasInactiveParty: parties.ClientStatus != api.UserStatusActive || parties.IsProviderSuspended,
+		hasRide:          parties.HasRide,
+		hasMessage:       parties.HasMessage,
 	}
 	// A read without a lock can see an ambulance's operator change between its two queries.
 	if row.ProviderID == nil || parties.OwnerUserID == nil {

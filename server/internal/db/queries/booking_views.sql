@@ -1,9 +1,16 @@
 -- name: ListBookingParties :many
 -- has_ride and has_message let a page skip the queries that would return nothing.
+-- A pending or rejected provider keeps that status while its owner's account is suspended.
 SELECT bookings.id AS booking_id,
        users.full_name AS client_name, users.phone AS client_phone, users.status AS client_status,
        providers.owner_user_id, providers.name, providers.category, providers.phone, providers.city,
-       providers.address_text, providers.lat, providers.lng, providers.photo_upload_id, providers.status,
+       providers.address_text, providers.lat, providers.lng, providers.photo_upload_id,
+       coalesce(
+           providers.status = 'suspended' OR (
+               providers.status <> 'verified'
+               AND (SELECT owners.status FROM users AS owners WHERE owners.id = providers.owner_user_id) = 'suspended'
+           ), false
+       )::boolean AS is_provider_suspended,
        EXISTS (
            SELECT FROM users AS owners
            WHERE owners.id = providers.owner_user_id AND owners.role = 'provider' AND owners.status <> 'deleted'
