@@ -64,6 +64,20 @@ func TestListRecords_PagesSimultaneousRecordsWithoutLoss(t *testing.T) {
 	assert.Equal(t, listRecords(conversation.Client, "").Items, append(page.Items, nextPage.Items...))
 }
 
+func TestListRecords_PagesPastAnAmbulanceRequestWithoutAnOperator(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateUser(api.RoleClient)
+	createHistory(server, client, nil, 0)
+	server.AdvanceTime(time.Hour)
+	client.CreateBooking(api.BookingInput{
+		Kind: api.BookingKindAmbulance, AttachmentUrls: &[]string{client.UploadPDF()},
+		Pickup: &api.Place{Lat: apitest.DefaultPosition.Lat, Lng: apitest.DefaultPosition.Lng},
+	})
+
+	assert.NotNil(t, listRecords(client, "limit=1").NextCursor)
+}
+
 func TestListRecords_DescribesResult(t *testing.T) {
 	t.Parallel()
 	_, conversation := apitest.StartConversation(t)

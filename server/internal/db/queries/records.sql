@@ -11,6 +11,7 @@ WITH patient_bookings AS (
            coalesce(bookings.service_name, bookings.tourism ->> 'treatment', '')::text AS title
     FROM bookings
     WHERE bookings.client_id = @client_id AND bookings.patient_id IS NOT DISTINCT FROM sqlc.narg(patient_id)::uuid
+      AND bookings.provider_id IS NOT NULL
 ), records AS (
     SELECT id, 'visit'::text AS type, 2::smallint AS type_rank, id AS booking_id, '{}'::uuid[] AS attachment_ids, visited_at AS occurred_at
     FROM patient_bookings WHERE state = 'completed' AND kind IN ('appointment', 'tourism') AND NOT is_removed_by_client
