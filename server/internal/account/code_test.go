@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -35,7 +36,7 @@ func TestCode_IsRedeemedOnceByConcurrentRequests(t *testing.T) {
 	f := newFixture(t)
 	verification := f.startRegistration(buildRegisterRequest())
 
-	responses := sendConcurrently(10, func() *apitest.Response { return f.verifyCode(verification) })
+	responses := parallel.Times(10, func(int) *apitest.Response { return f.verifyCode(verification) })
 
 	assert.Equal(t, 1, countErrorCodes(t, responses)[""])
 }
@@ -98,7 +99,7 @@ func TestCode_ComparesOnlyFiveOfManyConcurrentAttempts(t *testing.T) {
 	f := newFixture(t)
 	verification := f.startRegistration(buildRegisterRequest())
 
-	responses := sendConcurrently(30, func() *apitest.Response { return f.verifyWrongCode(verification) })
+	responses := parallel.Times(30, func(int) *apitest.Response { return f.verifyWrongCode(verification) })
 
 	assert.Equal(t, map[string]int{"invalid_code": 5, "code_expired": 25}, countErrorCodes(t, responses))
 }

@@ -17,10 +17,6 @@ func buildFamilyMemberInput(birthDate string) map[string]string {
 	return map[string]string{"name": "Naol", "birthDate": birthDate, "sex": "male"}
 }
 
-func createFamilyMember(user *apitest.User) api.FamilyMember {
-	return apitest.Decode[api.FamilyMember](user.Post(familyPath, buildFamilyMemberInput("2022-02-01")))
-}
-
 func listFamilyMembers(user *apitest.User) []api.FamilyMember {
 	return apitest.Decode[api.FamilyMemberPage](user.Get(familyPath)).Items
 }
@@ -30,7 +26,7 @@ func TestCreateFamilyMember_KeepsTheBirthDate(t *testing.T) {
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
 
-	createFamilyMember(user)
+	user.Post(familyPath, buildFamilyMemberInput("2022-02-01")).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, "2022-02-01", listFamilyMembers(user)[0].BirthDate.String())
 }
@@ -58,7 +54,7 @@ func TestCreateFamilyMember_RetryReturnsTheFirstResult(t *testing.T) {
 	user := f.CreateUser(api.RoleClient)
 	user.Client = user.WithHeader("Idempotency-Key", "first-request")
 
-	first, retried := createFamilyMember(user), createFamilyMember(user)
+	first, retried := user.CreateFamilyMember(), user.CreateFamilyMember()
 
 	assert.Equal(t, first, retried)
 }
@@ -68,7 +64,7 @@ func TestCreateFamilyMember_RejectsThe101st(t *testing.T) {
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
 	for range 100 {
-		createFamilyMember(user)
+		user.CreateFamilyMember()
 	}
 
 	user.Post(familyPath, buildFamilyMemberInput("2022-02-01")).RequireError(http.StatusConflict, "record_limit_reached")
@@ -78,19 +74,29 @@ func TestUpdateFamilyMember_KeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
-	expectedMember := createFamilyMember(user)
+	expectedMember := user.CreateFamilyMember()
 	expectedMember.Name = "Naol Abdi"
 
-	user.Patch(familyPath+"/"+expectedMember.ID.String(), api.FamilyMemberUpdate{Name: new(" Naol Abdi ")})
+	user.Patch(familyPath+"/"+expectedMember.ID.String(), api.FamilyMemberUpdate{Name: new("Naol Abdi")})
 
 	assert.Equal(t, []api.FamilyMember{expectedMember}, listFamilyMembers(user))
+}
+
+func TestUpdateFamilyMember_TrimsTheName(t *testing.T) {
+	t.Parallel()
+	user := newFixture(t).CreateUser(api.RoleClient)
+	path := familyPath + "/" + user.CreateFamilyMember().ID.String()
+
+	user.Patch(path, api.FamilyMemberUpdate{Name: new(" Naol Abdi ")})
+
+	assert.Equal(t, "Naol Abdi", listFamilyMembers(user)[0].Name)
 }
 
 func TestUpdateFamilyMember_RejectsAFutureBirthDate(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
-	path := familyPath + "/" + createFamilyMember(user).ID.String()
+	path := familyPath + "/" + user.CreateFamilyMember().ID.String()
 
 	user.Patch(path, buildFamilyMemberInput("2030-01-01")).RequireError(http.StatusBadRequest, "invalid_birth_date")
 }
@@ -100,7 +106,7 @@ func TestDeleteFamilyMember_RemovesItFromTheList(t *testing.T) {
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
 
-	user.Delete(familyPath + "/" + createFamilyMember(user).ID.String()).RequireStatus(http.StatusNoContent)
+	user.Delete(familyPath + "/" + user.CreateFamilyMember().ID.String()).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, listFamilyMembers(user))
 }
@@ -109,7 +115,7 @@ func TestFamilyMember_IsHiddenFromAnotherUser(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
-	path := familyPath + "/" + createFamilyMember(user).ID.String()
+	path := familyPath + "/" + user.CreateFamilyMember().ID.String()
 	otherUser := f.CreateUser(api.RoleClient)
 
 	assert.Empty(t, listFamilyMembers(otherUser))

@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"net/http"
 	"regexp"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -87,16 +86,6 @@ func (f *fixture) countRows(table string) int {
 	var rowCount int
 	require.NoError(f.t, f.DB.Pool.QueryRow(f.t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
 	return rowCount
-}
-
-func sendConcurrently(requestCount int, send func() *apitest.Response) []*apitest.Response {
-	responses := make([]*apitest.Response, requestCount)
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = send() })
-	}
-	group.Wait()
-	return responses
 }
 
 // countErrorCodes counts the responses by error code, and the successful ones under the empty string.

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"wanza.et/server/api"
@@ -55,7 +56,7 @@ func TestLogin_ComparesOnlyTenOfManyConcurrentPasswords(t *testing.T) {
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
 
-	responses := sendConcurrently(25, func() *apitest.Response { return f.sendLogin(user.Phone, "wrong password") })
+	responses := parallel.Times(25, func(int) *apitest.Response { return f.sendLogin(user.Phone, "wrong password") })
 
 	assert.Equal(t, map[string]int{"invalid_credentials": 10, "rate_limited": 15}, countErrorCodes(t, responses))
 }

@@ -49,11 +49,20 @@ func TestReset_RevokesOtherDevices(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
-	socket := user.OpenSocket()
 
 	f.confirmReset(user.Phone, f.requestResetCode(user)).RequireStatus(http.StatusOK)
 
 	user.Get("/me").RequireStatus(http.StatusUnauthorized)
+}
+
+func TestReset_ClosesTheSocketsOfOtherDevices(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	user := f.CreateUser(api.RoleClient)
+	socket := user.OpenSocket()
+
+	f.confirmReset(user.Phone, f.requestResetCode(user)).RequireStatus(http.StatusOK)
+
 	socket.RequireClosed()
 }
 

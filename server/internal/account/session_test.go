@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"wanza.et/server/api"
@@ -68,7 +69,7 @@ func TestRefresh_GivesConcurrentRequestsOneToken(t *testing.T) {
 	session := f.startSession(user)
 
 	tokens := map[string]bool{}
-	for _, response := range sendConcurrently(10, func() *apitest.Response { return f.refreshSession(session) }) {
+	for _, response := range parallel.Times(10, func(int) *apitest.Response { return f.refreshSession(session) }) {
 		tokens[apitest.Decode[api.Session](response).RefreshToken] = true
 	}
 

@@ -74,7 +74,7 @@ func TestEraseUser_LeavesNoPersonalData(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	user := f.CreateUser(api.RoleClient)
-	createFamilyMember(user)
+	user.CreateFamilyMember()
 	createAddress(user)
 	f.requestResetCode(user)
 

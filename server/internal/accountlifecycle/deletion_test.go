@@ -21,8 +21,7 @@ import (
 // sendPhoto returns the URL of a photo that sender has attached to a message.
 func sendPhoto(sender *apitest.User, bookingID uuid.UUID) string {
 	url := sender.UploadPhoto(api.UploadPurposeAttachment)
-	message := api.MessageInput{Text: new(personalText), AttachmentUrls: &[]string{url}}
-	sender.Post(apitest.FormatBookingPath(bookingID)+"/messages", message).RequireStatus(http.StatusCreated)
+	sender.SendMessage(bookingID, personalText, url)
 	return url
 }
 
@@ -170,6 +169,16 @@ func TestDelete_KeepsAnErasedAmbulanceBookingReadable(t *testing.T) {
 	deleteAccount(f.client)
 
 	assert.Equal(t, api.BookingStateCompleted, operator.GetBooking(booking.ID).State)
+}
+
+func TestDelete_KeepsAClientsRideInTheDriversHistory(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	driver := f.server.CreateOnlineDriver(api.VehicleTypeAmbulance, 1)
+	f.startAmbulanceRide(driver, personalPlace, api.RideStateDelivered)
+
+	deleteAccount(f.client)
+
 	assert.Len(t, driver.ListJobs(api.JobTabPast), 1)
 }
 

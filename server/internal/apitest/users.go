@@ -48,3 +48,10 @@ func (s *Server) CreateUser(role api.Role) *User {
 		user.SessionID, user.UserID, user.SessionID[:], s.Clock.Now().AddDate(1, 0, 0))
 	return user
 }
+
+// CreateFamilyMember adds Naol, born on 2022-02-01, to the family of c.
+func (c *Client) CreateFamilyMember() api.FamilyMember {
+	c.server.t.Helper()
+	input := map[string]string{"name": "Naol", "birthDate": "2022-02-01", "sex": "male"}
+	return Decode[api.FamilyMember](c.Post("/me/family-members", input))
+}

@@ -14,6 +14,17 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
+func TestReschedule_MovesTheSlotEnd(t *testing.T) {
+	t.Parallel()
+	doctor := apitest.NewServer(t).CreateBookableProvider(api.CategoryDoctor)
+	client, booking := doctor.BookNewClient(1, "10:00")
+	doctor.AdvanceBooking(booking.ID, api.BookingStateAccepted)
+
+	moved := apitest.Decode[api.Booking](client.PatchBookingSlot(booking.ID, 2, "14:00"))
+
+	assert.Equal(t, new(apitest.GetLocalTime(2, "14:30")), moved.SlotEnd)
+}
+
 func TestReschedule_KeepsAnAcceptedBookingAccepted(t *testing.T) {
 	t.Parallel()
 	doctor := apitest.NewServer(t).CreateBookableProvider(api.CategoryDoctor)
@@ -23,7 +34,6 @@ func TestReschedule_KeepsAnAcceptedBookingAccepted(t *testing.T) {
 	moved := apitest.Decode[api.Booking](client.PatchBookingSlot(booking.ID, 2, "14:00"))
 
 	assert.Equal(t, api.BookingStateAccepted, moved.State)
-	assert.Equal(t, new(apitest.GetLocalTime(2, "14:30")), moved.SlotEnd)
 }
 
 func TestReschedule_NotifiesTheProvider(t *testing.T) {
@@ -101,13 +111,21 @@ func TestReschedule_RefusesACancelledBooking(t *testing.T) {
 	client.PatchBookingSlot(booking.ID, 1, "11:00").RequireError(http.StatusConflict, "action_not_allowed")
 }
 
-func TestReschedule_IsOnlyForTheClient(t *testing.T) {
+func TestReschedule_IsForbiddenToTheProvider(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	doctor := server.CreateBookableProvider(api.CategoryDoctor)
 	_, booking := doctor.BookNewClient(1, "10:00")
 
 	doctor.PatchBookingSlot(booking.ID, 1, "11:00").RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestReschedule_IsNotFoundForAThirdParty(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	doctor := server.CreateBookableProvider(api.CategoryDoctor)
+	_, booking := doctor.BookNewClient(1, "10:00")
+
 	server.CreateUser(api.RoleClient).PatchBookingSlot(booking.ID, 1, "11:00").RequireError(http.StatusNotFound, "not_found")
 }
 

@@ -2,10 +2,10 @@ package booking_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo/parallel"
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -57,7 +57,7 @@ func TestCreateBooking_AddsEntryToProvidersInbox(t *testing.T) {
 
 	id := f.createAppointment(1, "10:00")
 
-	entry := apitest.Decode[api.NotificationPage](f.clinic.Get("/me/notifications")).Items[0]
+	entry := f.clinic.GetInbox().Items[0]
 	assert.Equal(t, api.NotificationTypeBookingRequested, entry.Type)
 	assert.Equal(t, &id, entry.BookingID)
 }
@@ -66,13 +66,8 @@ func TestCreateBooking_ConcurrentRetriesReturnOneBooking(t *testing.T) {
 	t.Parallel()
 	f := newClinicFixture(t)
 	client := f.client.WithHeader("Idempotency-Key", uuid.NewString())
-	responses := make([]*apitest.Response, 10)
 
-	var requests sync.WaitGroup
-	for index := range responses {
-		requests.Go(func() { responses[index] = client.Post("/bookings", f.clinic.NewAppointmentInput(1, "10:00")) })
-	}
-	requests.Wait()
+	responses := parallel.Times(10, func(int) *apitest.Response { return client.Post("/bookings", f.clinic.NewAppointmentInput(1, "10:00")) })
 
 	storedIDs := listBookingIDs(f.client, "")
 	require.Len(t, storedIDs, 1)

@@ -11,6 +11,16 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
+func TestUpdateBooking_TrimsNotes(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+	path := apitest.FormatBookingPath(f.createAppointment(1, "10:00"))
+
+	booking := apitest.Decode[api.Booking](f.client.Patch(path, api.BookingUpdate{Notes: new(" Fever since Thursday ")}))
+
+	assert.Equal(t, "Fever since Thursday", booking.Notes)
+}
+
 func TestUpdateBooking_KeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	f := newClinicFixture(t)
@@ -18,9 +28,8 @@ func TestUpdateBooking_KeepsOmittedFields(t *testing.T) {
 	photoURLs := []string{f.client.UploadPhoto(api.UploadPurposeAttachment)}
 	f.client.Patch(path, api.BookingUpdate{AttachmentUrls: &photoURLs}).RequireStatus(http.StatusOK)
 
-	booking := apitest.Decode[api.Booking](f.client.Patch(path, api.BookingUpdate{Notes: new(" Fever since Thursday ")}))
+	booking := apitest.Decode[api.Booking](f.client.Patch(path, api.BookingUpdate{Notes: new("Fever")}))
 
-	assert.Equal(t, "Fever since Thursday", booking.Notes)
 	assert.Equal(t, photoURLs, booking.AttachmentUrls)
 }
 

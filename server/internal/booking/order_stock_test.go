@@ -50,9 +50,16 @@ func TestAcceptOrder_ShortageLeavesOrderRequested(t *testing.T) {
 
 	f.pharmacy.PatchBookingState(order.ID, api.BookingStateAccepted).RequireError(http.StatusConflict, "insufficient_stock")
 
-	actual := f.pharmacy.GetBooking(order.ID)
-	assert.Equal(t, api.BookingStateRequested, actual.State)
-	assert.Equal(t, new(1), actual.Lines[0].AvailableStock)
+	assert.Equal(t, api.BookingStateRequested, f.pharmacy.GetBooking(order.ID).State)
+}
+
+func TestGetOrder_ReportsAShortageThatAroseAfterSubmit(t *testing.T) {
+	t.Parallel()
+	f := newOrderFixture(t)
+	order := f.client.CreateBooking(f.buildInput(2))
+	f.updateDrug(map[string]any{"stock": 1})
+
+	assert.Equal(t, new(1), f.pharmacy.GetBooking(order.ID).Lines[0].AvailableStock)
 }
 
 func TestCancelOrder_RestoresStockOnce(t *testing.T) {

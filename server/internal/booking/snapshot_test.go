@@ -12,9 +12,8 @@ import (
 
 // buildChildInput adds a family member to owner, and returns a request for that patient.
 func (f clinicFixture) buildChildInput(owner *apitest.User) api.BookingInput {
-	fields := map[string]any{"name": "Naol", "birthDate": "2022-02-01", "sex": "male"}
 	input := f.clinic.NewAppointmentInput(1, "10:00")
-	input.PatientID = new(apitest.Decode[api.FamilyMember](owner.Post("/me/family-members", fields)).ID)
+	input.PatientID = new(owner.CreateFamilyMember().ID)
 	return input
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apitest"
@@ -131,8 +132,8 @@ func TestCancelOpenBookings_DependsOnReason(t *testing.T) {
 				return f.server.App.Services.Bookings.CancelOpenBookings(t.Context(), tx, f.clinic.UserID, reason)
 			})
 
+			require.NoError(t, err)
 			assert.Equal(t, expectedStates, lo.Map(ids, func(id uuid.UUID, _ int) api.BookingState { return f.client.GetBooking(id).State }))
-			assert.NoError(t, err)
 		})
 	}
 }

@@ -34,19 +34,30 @@ func TestGetBooking_PutsCancelDeadlineTwoHoursBeforeSlot(t *testing.T) {
 	assert.Equal(t, new(apitest.GetLocalTime(1, "08:00")), booking.CancelDeadline)
 }
 
-func TestGetBooking_SummarizesMessagesForViewer(t *testing.T) {
+func (f clinicFixture) createAppointmentWithTwoMessages() uuid.UUID {
+	id := f.createAppointment(1, "10:00")
+	f.clinic.SendMessage(id, "Please fast for 8 hours.")
+	f.clinic.SendMessage(id, "Bring the vaccination card.")
+	return id
+}
+
+func TestGetBooking_HasTheLastMessage(t *testing.T) {
 	t.Parallel()
 	f := newClinicFixture(t)
-	id := f.createAppointment(1, "10:00")
-	for _, text := range []string{"Please fast for 8 hours.", "Bring the vaccination card."} {
-		f.clinic.Post(apitest.FormatBookingPath(id)+"/messages", api.MessageInput{Text: &text}).RequireStatus(http.StatusCreated)
-	}
 
-	clientView, providerView := f.client.GetBooking(id), f.clinic.GetBooking(id)
+	id := f.createAppointmentWithTwoMessages()
 
-	assert.Equal(t, new("Bring the vaccination card."), clientView.LastMessageText)
-	assert.Equal(t, 2, clientView.UnreadMessageCount)
-	assert.Equal(t, 0, providerView.UnreadMessageCount)
+	assert.Equal(t, new("Bring the vaccination card."), f.client.GetBooking(id).LastMessageText)
+}
+
+func TestGetBooking_CountsOnlyReceivedMessagesAsUnread(t *testing.T) {
+	t.Parallel()
+	f := newClinicFixture(t)
+
+	id := f.createAppointmentWithTwoMessages()
+
+	assert.Equal(t, 2, f.client.GetBooking(id).UnreadMessageCount)
+	assert.Equal(t, 0, f.clinic.GetBooking(id).UnreadMessageCount)
 }
 
 func (f clinicFixture) createReviewedAppointment() uuid.UUID {

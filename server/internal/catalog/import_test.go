@@ -43,7 +43,7 @@ func TestImport_CreatesPrescriptionOnlyDrugsForPharmacy(t *testing.T) {
 func TestImport_IndexesTheLastItemOfALargeFileUnderItsOwnName(t *testing.T) {
 	t.Parallel()
 	_, pharmacy := createPharmacy(t)
-	items := lo.Times(2001, buildBenchmarkItem)
+	items := lo.Times(2001, buildNumberedItem)
 
 	importFile(pharmacy, formatCSV(items), nil)
 
@@ -126,6 +126,16 @@ func TestImport_RefusesInvalidMapping(t *testing.T) {
 		postImport(pharmacy, stockCSV, map[string]string{"columnMapping": mapping, "dryRun": "true"}).
 			RequireError(http.StatusBadRequest, "invalid_request")
 	}
+}
+
+func TestImport_IsRateLimited(t *testing.T) {
+	t.Parallel()
+	_, pharmacy := createPharmacy(t)
+	for range 60 {
+		importFile(pharmacy, stockCSV, nil)
+	}
+
+	postImport(pharmacy, stockCSV, nil).RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
 func TestExport_ReimportsUnchanged(t *testing.T) {

@@ -2,12 +2,10 @@ package catalog_test
 
 import (
 	"net/http"
-	"net/url"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -26,14 +24,6 @@ func createPharmacy(t testing.TB) (*apitest.Server, *apitest.Provider) {
 
 func formatItemPath(item api.CatalogItem) string {
 	return catalogPath + "/" + item.ID.String()
-}
-
-func formatPublicPath(provider *apitest.Provider) string {
-	return "/providers/" + provider.ProviderID.String() + "/catalog"
-}
-
-func listNames(response *apitest.Response) []string {
-	return lo.Map(apitest.Decode[api.CatalogItemPage](response).Items, func(item api.CatalogItem, _ int) string { return item.Name })
 }
 
 func TestCreateItem_RefusesACallerWhoWasDeletedAfterAuthentication(t *testing.T) {
@@ -111,70 +101,25 @@ func TestUpdateItems_SetsPrescriptionOnlyOnListedItems(t *testing.T) {
 	assert.Equal(t, []string{"Insulin", "Morphine"}, listNames(pharmacy.Get(catalogPath+"?prescriptionOnly=true")))
 }
 
-func TestServiceWrites_RefreshProviderSearch(t *testing.T) {
+func searchThyroidProviders(client *apitest.Client) []api.ProviderSummary {
+	return apitest.Decode[api.ProviderSummaryPage](client.Get("/providers/search?q=thyroid")).Items
+}
+
+func TestCreateItem_AddsAServiceToProviderSearch(t *testing.T) {
 	t.Parallel()
 	lab := apitest.NewServer(t).CreateProvider(api.CategoryLab)
-	searchProviders := func() []api.ProviderSummary {
-		return apitest.Decode[api.ProviderSummaryPage](lab.Get("/providers/search?q=thyroid")).Items
-	}
 
+	lab.CreateItem(api.CatalogItemInput{Name: "Thyroid panel", Kind: api.ItemKindService})
+
+	assert.Len(t, searchThyroidProviders(lab.Client), 1)
+}
+
+func TestDeleteItem_RemovesAServiceFromProviderSearch(t *testing.T) {
+	t.Parallel()
+	lab := apitest.NewServer(t).CreateProvider(api.CategoryLab)
 	service := lab.CreateItem(api.CatalogItemInput{Name: "Thyroid panel", Kind: api.ItemKindService})
-	assert.Len(t, searchProviders(), 1)
 
 	lab.Delete(formatItemPath(service)).RequireStatus(http.StatusNoContent)
-	assert.Empty(t, searchProviders())
-}
 
-func TestListOwnItems_FiltersLowStock(t *testing.T) {
-	t.Parallel()
-	_, pharmacy := createPharmacy(t)
-	pharmacy.CreateDrug("Insulin", 900, 10)
-	pharmacy.CreateDrug("Paracetamol", 20, 11)
-	pharmacy.CreateItem(api.CatalogItemInput{Name: "Untracked gauze", Kind: api.ItemKindProduct})
-
-	assert.Equal(t, []string{"Insulin"}, listNames(pharmacy.Get(catalogPath+"?lowStock=true")))
-}
-
-func TestListOwnItems_PagesByNameIgnoringCase(t *testing.T) {
-	t.Parallel()
-	_, pharmacy := createPharmacy(t)
-	for _, name := range []string{"Zinc", "aspirin", "Insulin"} {
-		pharmacy.CreateDrug(name, 10, 1)
-	}
-
-	firstPage := pharmacy.Get(catalogPath + "?limit=2")
-	secondPage := pharmacy.Get(catalogPath + "?limit=2&cursor=" + *apitest.Decode[api.CatalogItemPage](firstPage).NextCursor)
-
-	assert.Equal(t, []string{"aspirin", "Insulin", "Zinc"}, append(listNames(firstPage), listNames(secondPage)...))
-}
-
-func TestListPublicItems_MatchesWordPrefixesAsText(t *testing.T) {
-	t.Parallel()
-	server, pharmacy := createPharmacy(t)
-	pharmacy.CreateDrug("Alcohol 100%", 80, 5)
-	pharmacy.CreateDrug("Aspirin 100 mg", 30, 5)
-	pharmacy.CreateItem(api.CatalogItemInput{Name: "Moxal 500 mg", GenericName: new("Amoxicillin"), Kind: api.ItemKindDrug})
-
-	for query, expectedNames := range map[string][]string{
-		"amox 500mg": {"Moxal 500 mg"}, "100%": {"Alcohol 100%"}, "_": {}, "spirin": {},
-	} {
-		response := server.NewAnonymousClient().Get(formatPublicPath(pharmacy) + "?q=" + url.QueryEscape(query))
-		assert.Equal(t, expectedNames, listNames(response), "q=%s", query)
-	}
-}
-
-func TestListPublicItems_HidesInactiveItem(t *testing.T) {
-	t.Parallel()
-	server, pharmacy := createPharmacy(t)
-	pharmacy.CreateItem(api.CatalogItemInput{Name: "Gauze", Kind: api.ItemKindProduct, Active: new(false)})
-
-	assert.Empty(t, listNames(server.NewAnonymousClient().Get(formatPublicPath(pharmacy))))
-}
-
-func TestListPublicItems_HidesPendingProvider(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	pharmacy := server.CreateProvider(api.CategoryPharmacy, apitest.WithStatus(api.VerificationStatusPending))
-
-	server.NewAnonymousClient().Get(formatPublicPath(pharmacy)).RequireStatus(http.StatusNotFound)
+	assert.Empty(t, searchThyroidProviders(lab.Client))
 }

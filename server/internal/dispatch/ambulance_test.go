@@ -15,20 +15,31 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
-func TestAmbulance_WithoutACandidateFailsWithRetryAndTheNearestOperatorsPhone(t *testing.T) {
+func TestAmbulance_WithoutACandidateIsCreatedWithAFailedRide(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	response := server.CreateUser(api.RoleClient).Post("/bookings", buildAmbulanceInput())
+
+	response.RequireStatus(http.StatusCreated)
+	assert.Equal(t, api.RideStateFailed, apitest.Decode[api.Booking](response).Ride.State)
+}
+
+func TestAmbulance_WithoutACandidateAllowsRetry(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	assert.Contains(t, requestAmbulance(server).getBooking().AllowedActions, api.BookingActionRetryRide)
+}
+
+func TestAmbulance_WithoutACandidateHasTheNearestVerifiedOperatorsPhone(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateProvider(api.CategoryAmbulance, apitest.WithPosition(11.6, 37.4))
 	server.CreateProvider(api.CategoryAmbulance, apitest.WithStatus(api.VerificationStatusPending))
 	nearest := server.CreateProvider(api.CategoryAmbulance, apitest.WithPosition(8.5, 39.3))
 
-	response := server.CreateUser(api.RoleClient).Post("/bookings", buildAmbulanceInput())
-
-	response.RequireStatus(http.StatusCreated)
-	booking := apitest.Decode[api.Booking](response)
-	assert.Equal(t, api.RideStateFailed, booking.Ride.State)
-	assert.Equal(t, &nearest.Phone, booking.Ride.ProviderPhone)
-	assert.Contains(t, booking.AllowedActions, api.BookingActionRetryRide)
+	assert.Equal(t, &nearest.Phone, requestAmbulance(server).getRide().ProviderPhone)
 }
 
 func TestAmbulance_RejectsIncompleteInput(t *testing.T) {
@@ -55,7 +66,7 @@ func TestAmbulance_RejectsIncompleteInput(t *testing.T) {
 func TestAmbulance_ContactPhoneDefaultsToTheClients(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request := createTrip(server, nil, api.BookingInput{Kind: api.BookingKindAmbulance, Pickup: new(buildPlace(0))})
+	request := createRideBooking(server, nil, api.BookingInput{Kind: api.BookingKindAmbulance, Pickup: new(buildPlace(0))})
 
 	assert.Equal(t, request.client.Phone, request.getBooking().Ambulance.ContactPhone)
 }
@@ -71,9 +82,14 @@ func TestAmbulance_DriversAcceptMakesItsOperatorTheProvider(t *testing.T) {
 
 	driver.DriveUntil(request.rideID, api.RideStateAssigned)
 
-	booking := apitest.Decode[api.Booking](operator.Get(request.path))
-	assert.Equal(t, api.BookingStateAccepted, booking.State)
-	assert.Equal(t, &operator.ProviderID, booking.ProviderID)
+	assert.Equal(t, &operator.ProviderID, operator.GetBooking(request.bookingID).ProviderID)
+}
+
+func TestAmbulance_DriversAcceptAcceptsTheBooking(t *testing.T) {
+	t.Parallel()
+	request, _ := startAmbulanceJob(apitest.NewServer(t), api.RideStateAssigned)
+
+	assert.Equal(t, api.BookingStateAccepted, request.getBooking().State)
 }
 
 func TestAmbulance_DriversStepsMoveTheBookingToCompleted(t *testing.T) {
@@ -90,9 +106,9 @@ func TestAmbulance_OperatorCannotAcceptInPlaceOfADriver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	operator := server.CreateProvider(api.CategoryAmbulance)
-	request := createTrip(server, operator, buildAmbulanceInput())
+	request := createRideBooking(server, operator, buildAmbulanceInput())
 
-	request.setBookingState(operator.User, api.BookingStateAccepted).RequireError(http.StatusConflict, "invalid_transition")
+	operator.PatchBookingState(request.bookingID, api.BookingStateAccepted).RequireError(http.StatusConflict, "invalid_transition")
 }
 
 func TestAmbulance_WithoutADestinationPinIsPricedAtDelivery(t *testing.T) {
@@ -101,7 +117,7 @@ func TestAmbulance_WithoutADestinationPinIsPricedAtDelivery(t *testing.T) {
 	driver := server.CreateOnlineDriver(ambulance, 1)
 	input := buildAmbulanceInput()
 	input.Destination = &api.Destination{Text: "Nearest hospital"}
-	request := createTrip(server, nil, input)
+	request := createRideBooking(server, nil, input)
 	driver.DriveUntil(request.rideID, api.RideStatePickedUp)
 	require.Nil(t, request.getRide().Fare)
 
@@ -115,35 +131,55 @@ func TestAmbulance_WithoutADestinationPinIsPricedAtDelivery(t *testing.T) {
 func TestAmbulance_WithdrawalReturnsTheBookingToRequestedWithoutAProvider(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request, first := startAmbulanceJob(server, api.RideStateArrived)
-	server.AdvanceTime(10 * time.Minute)
-	second := server.CreateOnlineDriver(ambulance, 5)
+	request, driver := startAmbulanceJob(server, api.RideStateArrived)
+	server.CreateOnlineDriver(ambulance, 5)
 
-	first.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
+	driver.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
 
 	booking := request.getBooking()
 	assert.Equal(t, api.BookingStateRequested, booking.State)
 	assert.Nil(t, booking.ProviderID)
-	assert.Equal(t, server.Clock.Now().Add(5*time.Minute), *booking.ExpiresAt)
-	assert.Len(t, second.ListOffers(), 1)
+}
+
+func TestAmbulance_WithdrawalRestartsThe5Minutes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, driver := startAmbulanceJob(server, api.RideStateArrived)
+	server.AdvanceTime(10 * time.Minute)
+
+	driver.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, server.Clock.Now().Add(5*time.Minute), *request.getBooking().ExpiresAt)
+}
+
+func TestAmbulance_LateWithdrawalOffersTheRideToTheNextDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, driver := startAmbulanceJob(server, api.RideStateArrived)
+	server.AdvanceTime(10 * time.Minute)
+	nextDriver := server.CreateOnlineDriver(ambulance, 5)
+
+	driver.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
+
+	assert.Len(t, nextDriver.ListOffers(), 1)
 }
 
 func TestAmbulance_RetryAfterABreakdownStartsWhereTheVehicleStopped(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request, broken := startAmbulanceJob(server, api.RideStatePickedUp)
-	broken.GoOnline(2)
-	broken.SetRideState(request.rideID, api.RideStateFailed).RequireStatus(http.StatusOK)
+	request, driver := startAmbulanceJob(server, api.RideStatePickedUp)
+	driver.GoOnline(2)
+	driver.SetRideState(request.rideID, api.RideStateFailed).RequireStatus(http.StatusOK)
 
-	assert.InDelta(t, apitest.GetPositionAtKm(2).Lat, request.retry().Ride.PickupLat, 1e-9)
+	assert.InDelta(t, apitest.GetPositionAtKm(2).Lat, request.retryRide().Ride.PickupLat, 1e-9)
 }
 
-func TestAmbulance_ExpiryAfter5MinutesCancelsTheBookingAndFailsItsRide(t *testing.T) {
-	t.Parallel()
+// expireAmbulanceRequest returns a request whose offers went unanswered for 5 min, with a candidate left.
+func expireAmbulanceRequest(t *testing.T) rideBooking {
+	t.Helper()
 	server := apitest.NewServer(t)
 	drivers := lo.Times(6, func(int) *apitest.Driver { return server.CreateOnlineDriver(ambulance, 1) })
 	request := requestAmbulance(server)
-
 	for range 5 {
 		require.Equal(t, api.RideStateSearching, request.getRide().State)
 		for _, driver := range drivers {
@@ -151,10 +187,19 @@ func TestAmbulance_ExpiryAfter5MinutesCancelsTheBookingAndFailsItsRide(t *testin
 		}
 		server.AdvanceTime(time.Minute)
 	}
+	return request
+}
 
-	booking := request.getBooking()
-	assert.Equal(t, api.BookingStateCancelled, booking.State)
-	assert.Equal(t, new(api.RideFailureExpired), booking.Ride.Failure)
+func TestAmbulance_ExpiryAfter5MinutesCancelsTheBooking(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, api.BookingStateCancelled, expireAmbulanceRequest(t).getBooking().State)
+}
+
+func TestAmbulance_ExpiryAfter5MinutesFailsTheRide(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, new(api.RideFailureExpired), expireAmbulanceRequest(t).getRide().Failure)
 }
 
 func TestAmbulance_RetryOffersANewRide(t *testing.T) {
@@ -163,7 +208,7 @@ func TestAmbulance_RetryOffersANewRide(t *testing.T) {
 	request := requestAmbulance(server)
 	driver := server.CreateOnlineDriver(ambulance, 1)
 
-	booking := request.retry()
+	booking := request.retryRide()
 
 	assert.NotEqual(t, request.rideID, booking.Ride.ID)
 	assert.Len(t, driver.ListOffers(), 1)
@@ -175,7 +220,7 @@ func TestAmbulance_RetryRestartsThe5Minutes(t *testing.T) {
 	request := requestAmbulance(server)
 	server.AdvanceTime(4 * time.Minute)
 
-	booking := request.retry()
+	booking := request.retryRide()
 
 	assert.Equal(t, server.Clock.Now().Add(5*time.Minute), *booking.ExpiresAt)
 }
@@ -187,23 +232,33 @@ func TestAmbulance_RetryWithTheSameKeyReturnsTheFirstRide(t *testing.T) {
 	server.CreateOnlineDriver(ambulance, 1)
 	request.client.Client = request.client.WithHeader("Idempotency-Key", uuid.NewString())
 
-	first, second := request.retry(), request.retry()
+	first, second := request.retryRide(), request.retryRide()
 
 	assert.Equal(t, first.Ride.ID, second.Ride.ID)
 }
 
-func TestAmbulance_RetryAfterExpiryCreatesOneNewBookingWithTheSameDetails(t *testing.T) {
+func TestAmbulance_RetryAfterExpiryCreatesANewBookingWithTheSameDetails(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	request := requestAmbulance(server)
 	server.AdvanceTime(5 * time.Minute)
 	expired := request.getBooking()
 
-	successor := request.retry()
+	successor := request.retryRide()
 
 	assert.NotEqual(t, expired.ID, successor.ID)
 	assert.Equal(t, expired.Ambulance, successor.Ambulance)
-	assert.Equal(t, successor.ID, request.retry().ID)
+}
+
+func TestAmbulance_RepeatedRetryAfterExpiryReturnsOneBooking(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := requestAmbulance(server)
+	server.AdvanceTime(5 * time.Minute)
+
+	first, second := request.retryRide(), request.retryRide()
+
+	assert.Equal(t, first.ID, second.ID)
 }
 
 func TestAmbulance_RejectionByTheOperatorLeavesRetry(t *testing.T) {
@@ -211,9 +266,9 @@ func TestAmbulance_RejectionByTheOperatorLeavesRetry(t *testing.T) {
 	server := apitest.NewServer(t)
 	operator := server.CreateProvider(api.CategoryAmbulance)
 	server.CreateOnlineDriver(ambulance, 1).JoinFleet(operator)
-	request := createTrip(server, operator, buildAmbulanceInput())
+	request := createRideBooking(server, operator, buildAmbulanceInput())
 
-	request.setBookingState(operator.User, api.BookingStateRejected).RequireStatus(http.StatusOK)
+	operator.AdvanceBooking(request.bookingID, api.BookingStateRejected)
 
 	assert.Contains(t, request.getBooking().AllowedActions, api.BookingActionRetryRide)
 }
@@ -223,7 +278,7 @@ func TestAmbulance_CancellationByTheClientLeavesNoRetry(t *testing.T) {
 	server := apitest.NewServer(t)
 	request := requestAmbulance(server)
 
-	request.setBookingState(request.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+	request.client.AdvanceBooking(request.bookingID, api.BookingStateCancelled)
 
 	request.client.Post(request.path+"/retry", nil).RequireError(http.StatusConflict, "action_not_allowed")
 }

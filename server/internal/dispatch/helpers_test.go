@@ -13,24 +13,21 @@ const (
 	taxi      = api.VehicleTypeTaxi
 )
 
-// trip is a booking with its parties and its first ride.
-type trip struct {
-	client   *apitest.User
-	provider *apitest.Provider
-	path     string
-	rideID   uuid.UUID
+// rideBooking is a booking with its parties and its first ride.
+type rideBooking struct {
+	client    *apitest.User
+	provider  *apitest.Provider
+	bookingID uuid.UUID
+	path      string
+	rideID    uuid.UUID
 }
 
-func (t trip) getBooking() api.Booking { return apitest.Decode[api.Booking](t.client.Get(t.path)) }
+func (b rideBooking) getBooking() api.Booking { return b.client.GetBooking(b.bookingID) }
 
-func (t trip) getRide() api.Ride { return *t.getBooking().Ride }
+func (b rideBooking) getRide() api.Ride { return *b.getBooking().Ride }
 
-func (t trip) retry() api.Booking {
-	return apitest.Decode[api.Booking](t.client.Post(t.path+"/retry", nil))
-}
-
-func (t trip) setBookingState(user *apitest.User, state api.BookingState) *apitest.Response {
-	return user.Patch(t.path+"/state", api.BookingStateChange{State: state, Reason: new("Closed today")})
+func (b rideBooking) retryRide() api.Booking {
+	return apitest.Decode[api.Booking](b.client.Post(b.path+"/retry", nil))
 }
 
 func buildPlace(distanceKm float64) api.Place {
@@ -38,13 +35,16 @@ func buildPlace(distanceKm float64) api.Place {
 	return api.Place{Lat: position.Lat, Lng: position.Lng, Text: "Behind the school", Area: new("Bole, Addis Ababa")}
 }
 
-func createTrip(server *apitest.Server, provider *apitest.Provider, input api.BookingInput) trip {
+func createRideBooking(server *apitest.Server, provider *apitest.Provider, input api.BookingInput) rideBooking {
 	client := server.CreateUser(api.RoleClient)
 	if provider != nil {
 		input.ProviderID = &provider.ProviderID
 	}
-	booking := apitest.Decode[api.Booking](client.Post("/bookings", input))
-	return trip{client: client, provider: provider, path: "/bookings/" + booking.ID.String(), rideID: lo.FromPtr(booking.Ride).ID}
+	booking := client.CreateBooking(input)
+	return rideBooking{
+		client: client, provider: provider,
+		bookingID: booking.ID, path: apitest.FormatBookingPath(booking.ID), rideID: lo.FromPtr(booking.Ride).ID,
+	}
 }
 
 // buildAmbulanceInput requests a ride from DefaultPosition to a hospital 4 km away.
@@ -57,12 +57,12 @@ func buildAmbulanceInput() api.BookingInput {
 	}
 }
 
-func requestAmbulance(server *apitest.Server) trip {
-	return createTrip(server, nil, buildAmbulanceInput())
+func requestAmbulance(server *apitest.Server) rideBooking {
+	return createRideBooking(server, nil, buildAmbulanceInput())
 }
 
 // startAmbulanceJob returns a request that an independent driver has taken as far as state.
-func startAmbulanceJob(server *apitest.Server, state api.RideState) (trip, *apitest.Driver) {
+func startAmbulanceJob(server *apitest.Server, state api.RideState) (rideBooking, *apitest.Driver) {
 	driver := server.CreateOnlineDriver(ambulance, 1)
 	request := requestAmbulance(server)
 	driver.DriveUntil(request.rideID, state)
@@ -70,23 +70,23 @@ func startAmbulanceJob(server *apitest.Server, state api.RideState) (trip, *apit
 }
 
 // submitDelivery orders goods of ETB 200 to an address 4 km from the pharmacy.
-func submitDelivery(server *apitest.Server) trip {
+func submitDelivery(server *apitest.Server) rideBooking {
 	pharmacy := server.CreateProvider(api.CategoryPharmacy)
 	drug := pharmacy.CreateDrug("Paracetamol 500 mg", 100, 10)
-	return createTrip(server, pharmacy, api.BookingInput{
+	return createRideBooking(server, pharmacy, api.BookingInput{
 		Kind: api.BookingKindOrder, Fulfilment: new(api.FulfilmentDelivery), Address: new(buildPlace(4)),
 		Lines: &[]api.OrderLineInput{{ItemID: drug.ID, Qty: 2}},
 	})
 }
 
-func acceptBooking(request trip) trip {
-	accepted := apitest.Decode[api.Booking](request.setBookingState(request.provider.User, api.BookingStateAccepted))
+func acceptBooking(request rideBooking) rideBooking {
+	accepted := apitest.Decode[api.Booking](request.provider.PatchBookingState(request.bookingID, api.BookingStateAccepted))
 	request.rideID = lo.FromPtr(accepted.Ride).ID
 	return request
 }
 
 // startDeliveryJob returns an accepted order that a taxi driver has taken as far as state.
-func startDeliveryJob(server *apitest.Server, state api.RideState) (trip, *apitest.Driver) {
+func startDeliveryJob(server *apitest.Server, state api.RideState) (rideBooking, *apitest.Driver) {
 	driver := server.CreateOnlineDriver(taxi, 1)
 	order := acceptBooking(submitDelivery(server))
 	driver.DriveUntil(order.rideID, state)
@@ -94,6 +94,6 @@ func startDeliveryJob(server *apitest.Server, state api.RideState) (trip, *apite
 }
 
 func listNotificationTypes(user *apitest.User) []api.NotificationType {
-	entries := apitest.Decode[api.NotificationPage](user.Get("/me/notifications")).Items
+	entries := user.GetInbox().Items
 	return lo.Map(entries, func(entry api.Notification, _ int) api.NotificationType { return entry.Type })
 }

@@ -58,6 +58,12 @@ func TestJob_IndependentAmbulanceDriverGetsNoAccessToTheBooking(t *testing.T) {
 	request, driver := startAmbulanceJob(server, api.RideStateDelivered)
 
 	driver.Get(request.path).RequireStatus(http.StatusForbidden)
+}
+
+func TestJob_IndependentAmbulanceDriverGetsNoBookingNotification(t *testing.T) {
+	t.Parallel()
+	_, driver := startAmbulanceJob(apitest.NewServer(t), api.RideStateDelivered)
+
 	assert.Empty(t, listNotificationTypes(driver.User))
 }
 
@@ -76,7 +82,20 @@ func TestJob_RepeatedStepsChangeNothing(t *testing.T) {
 	assert.ElementsMatch(t, expected, listNotificationTypes(request.client))
 }
 
-func TestJob_RepeatedWithdrawalNeitherAffectsNorRevealsTheNextDriver(t *testing.T) {
+func TestJob_RepeatedWithdrawalKeepsTheNextDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, first := startAmbulanceJob(server, api.RideStateAssigned)
+	second := server.CreateOnlineDriver(ambulance, 5)
+	first.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
+	second.DriveUntil(request.rideID, api.RideStateAssigned)
+
+	first.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, &second.DriverID, request.getRide().DriverID)
+}
+
+func TestJob_RepeatedWithdrawalOmitsTheNextDriversPosition(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	request, first := startAmbulanceJob(server, api.RideStateAssigned)
@@ -87,7 +106,6 @@ func TestJob_RepeatedWithdrawalNeitherAffectsNorRevealsTheNextDriver(t *testing.
 	result := apitest.Decode[api.RideUpdatedEvent](first.SetRideState(request.rideID, api.RideStateSearching))
 
 	assert.Nil(t, result.DriverLat)
-	assert.Equal(t, &second.DriverID, request.getRide().DriverID)
 }
 
 func TestJob_SkippedStepConflicts(t *testing.T) {
@@ -98,7 +116,7 @@ func TestJob_SkippedStepConflicts(t *testing.T) {
 	driver.SetRideState(request.rideID, api.RideStateDelivered).RequireError(http.StatusConflict, "invalid_transition")
 }
 
-func TestJob_IsNotFoundForStrangers(t *testing.T) {
+func TestJob_IsNotFoundForThirdParties(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	request, _ := startAmbulanceJob(server, api.RideStateAssigned)
@@ -129,13 +147,13 @@ func TestJob_ReportedFailureTakesTheDriverOffline(t *testing.T) {
 func TestJob_ClientReplacesADriverAfter3MinutesWithoutAPosition(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request, silent := startAmbulanceJob(server, api.RideStateAssigned)
+	request, stale := startAmbulanceJob(server, api.RideStateAssigned)
 	server.AdvanceTime(3 * time.Minute)
 	replacement := server.CreateOnlineDriver(ambulance, 5)
 
 	request.client.SetRideState(request.rideID, api.RideStateSearching).RequireStatus(http.StatusOK)
 
-	assert.Empty(t, silent.ListJobs(api.JobTabActive))
+	assert.Empty(t, stale.ListJobs(api.JobTabActive))
 	assert.Len(t, replacement.ListOffers(), 1)
 }
 
@@ -145,4 +163,12 @@ func TestJob_ClientCannotReplaceADriverWhoSendsPositions(t *testing.T) {
 	request, _ := startAmbulanceJob(server, api.RideStateAssigned)
 
 	request.client.SetRideState(request.rideID, api.RideStateSearching).RequireError(http.StatusConflict, "action_not_allowed")
+}
+
+func TestJob_DriversPhoneIsHiddenAfterTheRide(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, _ := startAmbulanceJob(server, api.RideStateDelivered)
+
+	assert.Nil(t, request.getRide().Driver.Phone)
 }

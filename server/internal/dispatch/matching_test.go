@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -39,16 +40,25 @@ func TestMatching_SkipsANearerDriverWhosePositionIsStale(t *testing.T) {
 	assert.Len(t, current.ListOffers(), 1)
 }
 
-func TestMatching_FindsNoCandidateAmongIneligibleDrivers(t *testing.T) {
+func TestMatching_SkipsAnIneligibleDriver(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	server.CreateOnlineDriver(ambulance, 1)
-	server.AdvanceTime(90 * time.Second)
-	server.CreateOnlineDriver(ambulance, 20.1)
-	server.CreateOnlineDriver(ambulance, 1).GoOffline()
-	server.CreateOnlineDriver(taxi, 1)
+	for name, createDriver := range map[string]func(*apitest.Server){
+		"beyond 20 km": func(server *apitest.Server) { server.CreateOnlineDriver(ambulance, 20.1) },
+		"offline":      func(server *apitest.Server) { server.CreateOnlineDriver(ambulance, 1).GoOffline() },
+		"taxi":         func(server *apitest.Server) { server.CreateOnlineDriver(taxi, 1) },
+		"position 90 s old": func(server *apitest.Server) {
+			server.CreateOnlineDriver(ambulance, 1)
+			server.AdvanceTime(90 * time.Second)
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			createDriver(server)
 
-	assert.Equal(t, api.RideStateFailed, requestAmbulance(server).getRide().State)
+			assert.Equal(t, api.RideStateFailed, requestAmbulance(server).getRide().State)
+		})
+	}
 }
 
 func TestMatching_ReachesDriversJustWithin20Km(t *testing.T) {
@@ -91,13 +101,13 @@ func TestMatching_PrefersTheSellersOwnDriver(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	order := submitDelivery(server)
-	stranger, ownDriver := server.CreateOnlineDriver(taxi, 1), server.CreateOnlineDriver(taxi, 8)
+	independent, ownDriver := server.CreateOnlineDriver(taxi, 1), server.CreateOnlineDriver(taxi, 8)
 	ownDriver.JoinFleet(order.provider)
 
 	acceptBooking(order)
 
 	assert.Len(t, ownDriver.ListOffers(), 1)
-	assert.Empty(t, stranger.ListOffers())
+	assert.Empty(t, independent.ListOffers())
 }
 
 func TestMatching_AsksOnlyTheChosenOperatorsFleet(t *testing.T) {
@@ -108,7 +118,7 @@ func TestMatching_AsksOnlyTheChosenOperatorsFleet(t *testing.T) {
 	member := server.CreateOnlineDriver(ambulance, 9)
 	member.JoinFleet(operator)
 
-	createTrip(server, operator, buildAmbulanceInput())
+	createRideBooking(server, operator, buildAmbulanceInput())
 
 	assert.Len(t, member.ListOffers(), 1)
 	assert.Empty(t, independent.ListOffers())
@@ -119,7 +129,7 @@ func TestMatching_GivesTheSecondSimultaneousRequestToTheNextDriver(t *testing.T)
 	server := apitest.NewServer(t)
 	nearer, farther := server.CreateOnlineDriver(ambulance, 1), server.CreateOnlineDriver(ambulance, 5)
 
-	requests := requestAmbulancesConcurrently(server, 2)
+	requests := parallel.Times(2, func(int) rideBooking { return requestAmbulance(server) })
 
 	offers := append(nearer.ListOffers(), farther.ListOffers()...)
 	require.Len(t, offers, 2)
@@ -129,10 +139,10 @@ func TestMatching_GivesTheSecondSimultaneousRequestToTheNextDriver(t *testing.T)
 func TestMatching_Pairs200ConcurrentRequestsWith200DriversOneToOne(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	const count = 200
-	drivers := lo.Times(count, func(index int) *apitest.Driver { return server.CreateOnlineDriver(ambulance, float64(index)/20) })
+	const driverCount = 200
+	drivers := lo.Times(driverCount, func(index int) *apitest.Driver { return server.CreateOnlineDriver(ambulance, float64(index)/20) })
 
-	requests := requestAmbulancesConcurrently(server, count)
+	requests := parallel.Times(driverCount, func(int) rideBooking { return requestAmbulance(server) })
 	var accepts sync.WaitGroup
 	for _, driver := range drivers {
 		for _, offer := range driver.ListOffers() {
@@ -146,47 +156,5 @@ func TestMatching_Pairs200ConcurrentRequestsWith200DriversOneToOne(t *testing.T)
 		require.Len(t, activeJobs, 1)
 		return activeJobs[0].RideID
 	})
-	assert.ElementsMatch(t, lo.Map(requests, func(request trip, _ int) uuid.UUID { return request.rideID }), actualRideIDs)
-}
-
-func requestAmbulancesConcurrently(server *apitest.Server, count int) []trip {
-	requests := make([]trip, count)
-	var group sync.WaitGroup
-	for index := range requests {
-		group.Go(func() { requests[index] = requestAmbulance(server) })
-	}
-	group.Wait()
-	return requests
-}
-
-func TestAvailability_ListsEachOperatorOnceByItsNearestFreeAmbulance(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	operator := server.CreateProvider(api.CategoryAmbulance)
-	server.CreateOnlineDriver(ambulance, 7).JoinFleet(operator)
-	server.CreateOnlineDriver(ambulance, 2).JoinFleet(operator)
-	independent := server.CreateOnlineDriver(ambulance, 5)
-	startAmbulanceJob(server, api.RideStateAssigned)
-
-	operators := getAvailability(server).Items
-
-	require.Len(t, operators, 2)
-	assert.Equal(t, api.NearbyAmbulance{ProviderID: operator.ProviderID, Name: operator.Name, DistanceKm: 2}, operators[0])
-	assert.Equal(t, independent.FullName, operators[1].Name)
-}
-
-func TestAvailability_ListsHospitalsClosestFirst(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	server.CreateProvider(api.CategoryHospital, apitest.WithName("Far"), apitest.WithPosition(9.1, 38.75))
-	server.CreateProvider(api.CategoryHospital, apitest.WithName("Near"))
-	server.CreateProvider(api.CategoryPharmacy)
-
-	names := lo.Map(getAvailability(server).Hospitals, func(hospital api.NearbyHospital, _ int) string { return hospital.Name })
-
-	assert.Equal(t, []string{"Near", "Far"}, names)
-}
-
-func getAvailability(server *apitest.Server) api.AmbulanceAvailability {
-	return apitest.Decode[api.AmbulanceAvailability](server.CreateUser(api.RoleClient).Get("/ambulances/nearby?lat=9.02&lng=38.75"))
+	assert.ElementsMatch(t, lo.Map(requests, func(request rideBooking, _ int) uuid.UUID { return request.rideID }), actualRideIDs)
 }

@@ -47,17 +47,28 @@ func TestOffer_CanBeAcceptedAt59Seconds(t *testing.T) {
 	driver.SetRideState(request.rideID, api.RideStateAssigned).RequireStatus(http.StatusOK)
 }
 
-func TestOffer_AcceptAt61SecondsConflictsAfterItMovedToTheNextDriver(t *testing.T) {
+func TestOffer_HasMovedToTheNextDriverAt61Seconds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	first, second := server.CreateOnlineDriver(ambulance, 1), server.CreateOnlineDriver(ambulance, 5)
+	requestAmbulance(server)
+
+	server.AdvanceTime(61 * time.Second)
+
+	assert.Empty(t, first.ListOffers())
+	assert.Len(t, second.ListOffers(), 1)
+}
+
+func TestOffer_AcceptConflictsAfterItMovedToTheNextDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first := server.CreateOnlineDriver(ambulance, 1)
+	server.CreateOnlineDriver(ambulance, 5)
 	request := requestAmbulance(server)
 
 	server.AdvanceTime(61 * time.Second)
 
 	first.SetRideState(request.rideID, api.RideStateAssigned).RequireError(http.StatusConflict, "offer_expired")
-	assert.Empty(t, first.ListOffers())
-	assert.Len(t, second.ListOffers(), 1)
 }
 
 func TestOffer_CannotBeAcceptedLateBeforeItsTimerHasRun(t *testing.T) {
@@ -122,6 +133,16 @@ func TestOffer_DeclineOfTheLastAmbulanceFailsTheRide(t *testing.T) {
 	declineOffer(driver, request)
 
 	assert.Equal(t, api.RideStateFailed, apitest.WaitForEvent[api.RideUpdatedEvent](socket, api.EventTypeRideUpdated).State)
+}
+
+func TestOffer_DeclineOfTheLastAmbulanceNotifiesTheClient(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := server.CreateOnlineDriver(ambulance, 1)
+	request := requestAmbulance(server)
+
+	declineOffer(driver, request)
+
 	assert.Contains(t, listNotificationTypes(request.client), api.NotificationTypeRideFailed)
 }
 
@@ -141,14 +162,24 @@ func TestOffer_EndsWhenTheClientCancels(t *testing.T) {
 	server := apitest.NewServer(t)
 	driver := server.CreateOnlineDriver(ambulance, 1)
 	request := requestAmbulance(server)
-	socket := driver.OpenSocket()
 
-	request.setBookingState(request.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+	request.client.AdvanceBooking(request.bookingID, api.BookingStateCancelled)
 
-	assert.Equal(t, request.rideID, apitest.WaitForEvent[api.JobUpdatedEvent](socket, api.EventTypeJobUpdated).RideID)
 	assert.Empty(t, driver.ListOffers())
 }
 
-func declineOffer(driver *apitest.Driver, request trip) {
+func TestOffer_CancellationReachesTheDriversSocket(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := server.CreateOnlineDriver(ambulance, 1)
+	request := requestAmbulance(server)
+	socket := driver.OpenSocket()
+
+	request.client.AdvanceBooking(request.bookingID, api.BookingStateCancelled)
+
+	assert.Equal(t, request.rideID, apitest.WaitForEvent[api.JobUpdatedEvent](socket, api.EventTypeJobUpdated).RideID)
+}
+
+func declineOffer(driver *apitest.Driver, request rideBooking) {
 	driver.Post("/rides/"+request.rideID.String()+"/decline", nil).RequireStatus(http.StatusNoContent)
 }

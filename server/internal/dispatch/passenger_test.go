@@ -122,7 +122,7 @@ func TestPassengerRide_RetryRepeatsASearchThatFoundNoDriver(t *testing.T) {
 	server.AdvanceTime(10 * time.Minute)
 	driver := server.CreateOnlineDriver(taxi, 3)
 
-	visit.retry()
+	visit.retryRide()
 
 	assert.Len(t, driver.ListOffers(), 1)
 }
@@ -132,7 +132,7 @@ func TestPassengerRide_IsCancelledWithItsBooking(t *testing.T) {
 	server := apitest.NewServer(t)
 	visit, _ := startPassengerJob(server, api.RideStateAssigned)
 
-	visit.setBookingState(visit.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+	visit.client.AdvanceBooking(visit.bookingID, api.BookingStateCancelled)
 
 	assert.Equal(t, api.RideStateCancelled, visit.getRide().State)
 }
@@ -152,20 +152,28 @@ func TestPassengerRide_ContinuesAfterPickupWhenItsBookingIsCancelled(t *testing.
 	server := apitest.NewServer(t)
 	visit, driver := startPassengerJob(server, api.RideStatePickedUp)
 
-	visit.setBookingState(visit.client, api.BookingStateCancelled).RequireStatus(http.StatusOK)
+	visit.client.AdvanceBooking(visit.bookingID, api.BookingStateCancelled)
 
 	driver.SetRideState(visit.rideID, api.RideStateDelivered).RequireStatus(http.StatusOK)
 }
 
-func TestReturnRide_StartsAtTheProviderUntil12HoursAfterCompletion(t *testing.T) {
+func TestReturnRide_StartsAtTheProvider(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visit := completeAppointment(server)
+
+	ride := apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeReturn)))
+
+	assert.Contains(t, ride.PickupText, visit.provider.Name)
+}
+
+func TestReturnRide_IsAllowed12HoursAfterCompletion(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	visit := completeAppointment(server)
 	server.AdvanceTime(12 * time.Hour)
 
-	ride := apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeReturn)))
-
-	assert.Contains(t, ride.PickupText, visit.provider.Name)
+	requestRide(visit, buildRideInput(api.RidePurposeReturn)).RequireStatus(http.StatusCreated)
 }
 
 func TestReturnRide_ConflictsMoreThan12HoursAfterCompletion(t *testing.T) {
@@ -178,15 +186,14 @@ func TestReturnRide_ConflictsMoreThan12HoursAfterCompletion(t *testing.T) {
 }
 
 // submitAppointment books a visit of ETB 600 at 14:00, six hours ahead.
-func submitAppointment(server *apitest.Server) trip {
+func submitAppointment(server *apitest.Server) rideBooking {
 	doctor := server.CreateBookableProvider(api.CategoryDoctor)
-	return createTrip(server, doctor.Provider, doctor.NewAppointmentInput(0, "14:00"))
+	return createRideBooking(server, doctor.Provider, doctor.NewAppointmentInput(0, "14:00"))
 }
 
-func completeAppointment(server *apitest.Server) trip {
+func completeAppointment(server *apitest.Server) rideBooking {
 	visit := acceptBooking(submitAppointment(server))
-	visit.setBookingState(visit.provider.User, api.BookingStateInProgress).RequireStatus(http.StatusOK)
-	visit.setBookingState(visit.provider.User, api.BookingStateCompleted).RequireStatus(http.StatusOK)
+	visit.provider.AdvanceBooking(visit.bookingID, api.BookingStateInProgress, api.BookingStateCompleted)
 	return visit
 }
 
@@ -194,11 +201,11 @@ func buildRideInput(purpose api.RidePurpose) api.RideInput {
 	return api.RideInput{Purpose: purpose, Place: buildPlace(4)}
 }
 
-func requestRide(visit trip, input api.RideInput) *apitest.Response {
+func requestRide(visit rideBooking, input api.RideInput) *apitest.Response {
 	return visit.client.Post(visit.path+"/rides", input)
 }
 
-func startPassengerJob(server *apitest.Server, state api.RideState) (trip, *apitest.Driver) {
+func startPassengerJob(server *apitest.Server, state api.RideState) (rideBooking, *apitest.Driver) {
 	driver := server.CreateOnlineDriver(taxi, 3)
 	visit := acceptBooking(submitAppointment(server))
 	visit.rideID = apitest.Decode[api.Ride](requestRide(visit, buildRideInput(api.RidePurposeOutbound))).ID

@@ -6,11 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apitest"
-	"wanza.et/server/internal/postgres"
 )
 
 func TestSaveDriver_SubmitsAPendingApplication(t *testing.T) {
@@ -71,6 +69,15 @@ func TestSaveDriver_NewLicenseNeedsApprovalAgain(t *testing.T) {
 	profile := saveDriver(driver.User, buildDriverInput(driver.User))
 
 	assert.Equal(t, api.VerificationStatusPending, profile.Status)
+}
+
+func TestSaveDriver_NewLicenseUnlistsAnIndependentAmbulance(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := server.CreateOnlineDriver(ambulance, 1)
+
+	saveDriver(driver.User, buildDriverInput(driver.User))
+
 	assert.Empty(t, searchAmbulanceNames(server))
 }
 
@@ -105,16 +112,24 @@ func TestApproval_ListsAnIndependentAmbulanceAsAProvider(t *testing.T) {
 	assert.Equal(t, []string{applicant.FullName}, searchAmbulanceNames(server))
 }
 
-func TestSuspension_FailsTheDriversRideAndLeavesRetry(t *testing.T) {
+func TestSuspension_FailsTheDriversRide(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	request, driver := startAmbulanceJob(server, api.RideStateAssigned)
 
 	setDriverStatus(server, driver.DriverID, api.VerificationStatusSuspended)
 
-	booking := request.getBooking()
-	assert.Equal(t, new(api.RideFailureDriverUnavailable), booking.Ride.Failure)
-	assert.Contains(t, booking.AllowedActions, api.BookingActionRetryRide)
+	assert.Equal(t, new(api.RideFailureDriverUnavailable), request.getRide().Failure)
+}
+
+func TestSuspension_LetsTheDriversClientRetry(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request, driver := startAmbulanceJob(server, api.RideStateAssigned)
+
+	setDriverStatus(server, driver.DriverID, api.VerificationStatusSuspended)
+
+	assert.Contains(t, request.getBooking().AllowedActions, api.BookingActionRetryRide)
 }
 
 func TestSuspension_PassesTheDriversOfferOn(t *testing.T) {
@@ -126,28 +141,6 @@ func TestSuspension_PassesTheDriversOfferOn(t *testing.T) {
 	setDriverStatus(server, first.DriverID, api.VerificationStatusSuspended)
 
 	assert.Len(t, second.ListOffers(), 1)
-}
-
-func TestEraseUser_RemovesAClientsAddressFromRides(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	order, _ := startDeliveryJob(server, api.RideStateDelivered)
-
-	eraseUser(t, server, order.client)
-
-	ride := apitest.Decode[api.Booking](order.provider.Get(order.path)).Ride
-	assert.Empty(t, ride.DropText)
-	assert.Nil(t, ride.DropLat)
-}
-
-func TestEraseUser_MakesAProvidersDriversIndependent(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	operator, driver := createFleet(server)
-
-	eraseUser(t, server, operator.User)
-
-	assert.Nil(t, apitest.Decode[api.Driver](driver.Get("/me/driver")).FleetLink)
 }
 
 func buildDriverInput(user *apitest.User) api.DriverInput {
@@ -164,10 +157,4 @@ func saveDriver(user *apitest.User, input api.DriverInput) api.Driver {
 func setDriverStatus(server *apitest.Server, driverID uuid.UUID, status api.VerificationStatus) {
 	body := map[string]any{"status": status, "reason": "License checked"}
 	server.CreateUser(api.RoleAdmin).Patch("/admin/drivers/"+driverID.String()+"/status", body).RequireStatus(http.StatusOK)
-}
-
-func eraseUser(t *testing.T, server *apitest.Server, user *apitest.User) {
-	require.NoError(t, server.DB.RunInTx(t.Context(), func(tx *postgres.Tx) error {
-		return server.App.Services.Dispatch.EraseUser(t.Context(), tx, user.UserID)
-	}))
 }

@@ -42,7 +42,7 @@ func TestSendMessage_AcceptsOnlyOwnAttachments(t *testing.T) {
 	}
 }
 
-func TestSendMessage_RefusesOutsider(t *testing.T) {
+func TestSendMessage_RefusesAThirdParty(t *testing.T) {
 	t.Parallel()
 	server, conversation := apitest.StartConversation(t)
 

@@ -34,7 +34,7 @@ func TestListMessages_PagesBothPartiesNewestFirst(t *testing.T) {
 	assert.Equal(t, []api.Message{third, second, first}, append(page.Items, nextPage.Items...))
 }
 
-func TestListMessages_RefusesOutsider(t *testing.T) {
+func TestListMessages_RefusesAThirdParty(t *testing.T) {
 	t.Parallel()
 	server, conversation := apitest.StartConversation(t)
 
@@ -75,7 +75,7 @@ func TestMarkMessagesRead_PublishesToSender(t *testing.T) {
 	assert.Equal(t, conversation.BookingID, apitest.WaitForEvent[api.BookingUpdatedEvent](socket, api.EventTypeBookingUpdated).BookingID)
 }
 
-func TestMarkMessagesRead_RefusesOutsider(t *testing.T) {
+func TestMarkMessagesRead_RefusesAThirdParty(t *testing.T) {
 	t.Parallel()
 	server, conversation := apitest.StartConversation(t)
 

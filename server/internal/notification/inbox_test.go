@@ -66,19 +66,6 @@ func TestInbox_GivesBookingReference(t *testing.T) {
 	assert.Equal(t, new(conversation.Client.GetBooking(conversation.BookingID).Reference), conversation.Provider.GetInbox().Items[0].BookingReference)
 }
 
-func TestNotify_PublishesNewEntry(t *testing.T) {
-	t.Parallel()
-	_, conversation := apitest.StartConversation(t)
-	socket := conversation.Client.OpenSocket()
-
-	conversation.Provider.AdvanceBooking(conversation.BookingID, api.BookingStateRejected)
-
-	expected := api.NotificationNewEvent{
-		NotificationID: conversation.Client.GetInbox().Items[0].ID, Type: api.NotificationTypeBookingRejected, BookingID: &conversation.BookingID,
-	}
-	assert.Equal(t, expected, apitest.WaitForEvent[api.NotificationNewEvent](socket, api.EventTypeNotificationNew))
-}
-
 func TestMarkRead_EmptySelectionMarksAll(t *testing.T) {
 	t.Parallel()
 	admin := createAdminWithEntries(t, apitest.NewServer(t), "A", "B")
@@ -117,25 +104,4 @@ func TestMarkRead_IgnoresAnotherUsersEntry(t *testing.T) {
 	markRead(conversation.Client, api.NotificationSelection{NotificationID: &conversation.Provider.GetInbox().Items[0].ID})
 
 	assert.Equal(t, 1, conversation.Provider.GetInbox().UnreadCount)
-}
-
-func TestEraseUser_RemovesAFormerNameFromOtherInboxes(t *testing.T) {
-	t.Parallel()
-	server, conversation := apitest.StartConversation(t)
-	conversation.Client.Patch("/me", api.UserUpdate{FullName: new("Hirut Alemu")}).RequireStatus(http.StatusOK)
-
-	require.NoError(t, notification.EraseUser(t.Context(), server.DB.Queries, conversation.Client.UserID))
-
-	assert.Equal(t, []string{""}, listSubjectNames(conversation.Provider.GetInbox().Items))
-}
-
-func TestEraseUser_KeepsTheSameNameOfAnotherUser(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	client := server.CreateUser(api.RoleClient)
-	admin := createAdminWithEntries(t, server, client.FullName)
-
-	require.NoError(t, notification.EraseUser(t.Context(), server.DB.Queries, client.UserID))
-
-	assert.Equal(t, []string{client.FullName}, listSubjectNames(admin.GetInbox().Items))
 }

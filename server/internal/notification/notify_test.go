@@ -1,9 +1,11 @@
 package notification_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"wanza.et/server/api"
 	"wanza.et/server/internal/apitest"
@@ -69,4 +71,38 @@ func TestRecurringEntry_SendsAnotherEmailAfterReading(t *testing.T) {
 
 		assert.Len(t, server.Mailbox.ListMessages(client.Email), 2)
 	})
+}
+
+func TestNotify_PublishesNewEntry(t *testing.T) {
+	t.Parallel()
+	_, conversation := apitest.StartConversation(t)
+	socket := conversation.Client.OpenSocket()
+
+	conversation.Provider.AdvanceBooking(conversation.BookingID, api.BookingStateRejected)
+
+	expected := api.NotificationNewEvent{
+		NotificationID: conversation.Client.GetInbox().Items[0].ID, Type: api.NotificationTypeBookingRejected, BookingID: &conversation.BookingID,
+	}
+	assert.Equal(t, expected, apitest.WaitForEvent[api.NotificationNewEvent](socket, api.EventTypeNotificationNew))
+}
+
+func TestEraseUser_RemovesAFormerNameFromOtherInboxes(t *testing.T) {
+	t.Parallel()
+	server, conversation := apitest.StartConversation(t)
+	conversation.Client.Patch("/me", api.UserUpdate{FullName: new("Hirut Alemu")}).RequireStatus(http.StatusOK)
+
+	require.NoError(t, notification.EraseUser(t.Context(), server.DB.Queries, conversation.Client.UserID))
+
+	assert.Equal(t, []string{""}, listSubjectNames(conversation.Provider.GetInbox().Items))
+}
+
+func TestEraseUser_KeepsTheSameNameOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateUser(api.RoleClient)
+	admin := createAdminWithEntries(t, server, client.FullName)
+
+	require.NoError(t, notification.EraseUser(t.Context(), server.DB.Queries, client.UserID))
+
+	assert.Equal(t, []string{client.FullName}, listSubjectNames(admin.GetInbox().Items))
 }

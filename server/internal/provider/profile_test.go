@@ -36,10 +36,6 @@ func (f *fixture) submitWithStatus(status api.VerificationStatus) {
 	f.ExecSQL("UPDATE providers SET status = $1 WHERE id = $2", status, f.saveProvider().ID)
 }
 
-func countNotifications(user *apitest.User) int {
-	return len(apitest.Decode[api.NotificationPage](user.Get("/me/notifications")).Items)
-}
-
 func TestGetProvider_IsNotFoundBeforeTheApplication(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -73,7 +69,7 @@ func TestSaveProvider_NotifiesAdminsOnceForConcurrentRetries(t *testing.T) {
 	}
 	group.Wait()
 
-	assert.Equal(t, 1, countNotifications(admin))
+	assert.Len(t, admin.GetInbox().Items, 1)
 }
 
 func TestSaveProvider_ResubmitsAfterARejection(t *testing.T) {
@@ -96,7 +92,7 @@ func TestSaveProvider_NotifiesAdminsOfAResubmission(t *testing.T) {
 
 	f.saveProvider()
 
-	assert.Equal(t, 1, countNotifications(admin))
+	assert.Len(t, admin.GetInbox().Items, 1)
 }
 
 func TestSaveProvider_NeedsApprovalAgainOnlyForNewCredentials(t *testing.T) {

@@ -22,11 +22,6 @@ func listRecordTypes(user *apitest.User) []api.RecordType {
 	return lo.Map(listRecords(user, "").Items, func(record api.PatientRecord, _ int) api.RecordType { return record.Type })
 }
 
-func createFamilyMember(client *apitest.User) uuid.UUID {
-	input := map[string]string{"name": "Naol", "birthDate": "2020-06-14", "sex": "male"}
-	return apitest.Decode[api.FamilyMember](client.Post("/me/family-members", input)).ID
-}
-
 // createHistory adds a prescription, a completed visit and a result, in that order and interval apart.
 func createHistory(server *apitest.Server, client *apitest.User, patientID *uuid.UUID, interval time.Duration) apitest.Conversation {
 	conversation := server.CreateConversation(client, api.BookingInput{
@@ -103,7 +98,7 @@ func TestListRecords_SeparatesPatients(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.CreateUser(api.RoleClient)
-	patientID, siblingID := createFamilyMember(client), createFamilyMember(client)
+	patientID, siblingID := client.CreateFamilyMember().ID, client.CreateFamilyMember().ID
 	createHistory(server, client, &patientID, 0)
 
 	assert.Len(t, listRecords(client, "patientId="+patientID.String()).Items, 3)
@@ -114,7 +109,7 @@ func TestListRecords_SeparatesPatients(t *testing.T) {
 func TestListRecords_RefusesAnotherUsersFamilyMember(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	patientID := createFamilyMember(server.CreateUser(api.RoleClient))
+	patientID := server.CreateUser(api.RoleClient).CreateFamilyMember().ID
 
 	server.CreateUser(api.RoleClient).Get("/me/records?patientId="+patientID.String()).RequireError(http.StatusNotFound, "not_found")
 }

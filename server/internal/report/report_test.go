@@ -60,7 +60,7 @@ func TestCreateReport_NotifiesTheAdminsOnceDespiteARetry(t *testing.T) {
 	client.ReportProvider(f.provider, "No receipt")
 	client.ReportProvider(f.provider, "No receipt")
 
-	inbox := apitest.Decode[api.NotificationPage](admin.Get("/me/notifications")).Items
+	inbox := admin.GetInbox().Items
 	require.Len(t, inbox, 1)
 	assert.Equal(t, api.NotificationTypeReportSubmitted, inbox[0].Type)
 }
@@ -150,7 +150,7 @@ func TestUpdateReport_NotifiesTheAdminsOfAReopenedReport(t *testing.T) {
 
 	f.client.Patch(path, api.ReportUpdate{Reason: "It happened again"}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, 1, apitest.Decode[api.NotificationPage](admin.Get("/me/notifications")).UnreadCount)
+	assert.Equal(t, 1, admin.GetInbox().UnreadCount)
 }
 
 func TestDeleteReport_RemovesIt(t *testing.T) {

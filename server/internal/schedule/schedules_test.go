@@ -21,12 +21,21 @@ func TestCreateSchedule_IsListedAfterTheDefault(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.NewServer(t).CreateProvider(api.CategoryClinic)
 
-	scheduleID := clinic.AddSchedule("  Pediatrics ")
+	scheduleID := clinic.AddSchedule("Pediatrics")
 
 	assert.Equal(t, []api.Schedule{
 		{ID: clinic.ScheduleID, IsDefault: true, Hours: []api.OpeningHours{}},
 		{ID: scheduleID, Name: "Pediatrics", Hours: []api.OpeningHours{}},
 	}, listSchedules(clinic))
+}
+
+func TestCreateSchedule_TrimsTheName(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.NewServer(t).CreateProvider(api.CategoryClinic)
+
+	clinic.AddSchedule("  Pediatrics ")
+
+	assert.Equal(t, "Pediatrics", listSchedules(clinic)[1].Name)
 }
 
 func TestCreateSchedule_RefusesABlankName(t *testing.T) {

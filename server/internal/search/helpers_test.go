@@ -15,8 +15,8 @@ const origin = "lat=9.02&lng=38.75"
 
 // withDistanceKm puts a provider north of the origin.
 func withDistanceKm(distanceKm float64) apitest.ProviderOption {
-	const kmPerDegree = 111.195
-	return apitest.WithPosition(apitest.DefaultPosition.Lat+distanceKm/kmPerDegree, apitest.DefaultPosition.Lng)
+	position := apitest.GetPositionAtKm(distanceKm)
+	return apitest.WithPosition(position.Lat, position.Lng)
 }
 
 func createProvider(server *apitest.Server, category api.Category, name string, options ...apitest.ProviderOption) *apitest.Provider {

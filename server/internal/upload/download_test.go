@@ -11,7 +11,7 @@ import (
 	"wanza.et/server/internal/apitest"
 )
 
-// listReaders returns who can download url, of the conversation's parties and an outsider of each role.
+// listReaders returns who can download url, of the conversation's parties and a third party of each role.
 func listReaders(server *apitest.Server, conversation apitest.Conversation, url string) []string {
 	userByName := map[string]*apitest.User{
 		"client":         conversation.Client,
