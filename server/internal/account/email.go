@@ -2,7 +2,7 @@ package account
 
 import (
 	"context"
-	netmail "net/mail"
+	"net/mail"
 	"strings"
 
 	"github.com/samber/lo"
@@ -62,7 +62,7 @@ func (s *Service) ConfirmEmailChange(ctx context.Context, principal auth.Princip
 func normalizeEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
 	_, domain, _ := strings.Cut(email, "@")
-	parsed, err := netmail.ParseAddress(email)
+	parsed, err := mail.ParseAddress(email)
 	if err != nil || parsed.Address != email || !strings.Contains(domain, ".") {
 		return "", errInvalidEmail
 	}

@@ -67,7 +67,7 @@ func (s *Service) VerifyRegistration(ctx context.Context, input api.VerifyReques
 	attempt := codeAttempt{
 		key:  codeKey{purposeRegistration, registration.ID.String()},
 		code: input.Code,
-		// Counting by phone would let a stranger's registration lock out the phone's owner for a day.
+		// Counting by phone would let a third party's registration lock out the phone's owner for a day.
 		limitSubject: registration.Email,
 	}
 	var session api.Session

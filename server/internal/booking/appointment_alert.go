@@ -35,7 +35,7 @@ func newFreedSlot(booking *record) freedTime {
 
 // SetEarlierSlotAlert turns the client's alert on or off. Only an appointment that can still move can turn it on.
 func (s *Service) SetEarlierSlotAlert(ctx context.Context, caller auth.Principal, id uuid.UUID, isEnabled bool) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		if err := checkAppointmentClient(current); err != nil {
 			return err
 		}

@@ -22,7 +22,7 @@ var (
 // Reschedule lets the client move an appointment to another slot of its schedule. The state does not change, and
 // after any error the booking keeps its slot. Repeating a move, as after a lost response, changes nothing.
 func (s *Service) Reschedule(ctx context.Context, caller auth.Principal, id uuid.UUID, input api.SlotChange) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		if err := checkAppointmentClient(current); err != nil {
 			return err
 		}

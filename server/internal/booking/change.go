@@ -23,9 +23,9 @@ type change struct {
 	Reason     string
 }
 
-// modify runs edit on the locked booking id and returns the result as caller sees it.
+// modifyBooking runs edit on the locked booking id and returns the result as caller sees it.
 // current is caller's view before the edit. A caller who is not a party gets a not-found error.
-func (s *Service) modify(
+func (s *Service) modifyBooking(
 	ctx context.Context, caller auth.Principal, id uuid.UUID,
 	edit func(tx *postgres.Tx, booking *record, current view) error,
 ) (api.Booking, error) {

@@ -13,7 +13,7 @@ import (
 
 // Update lets the client edit the notes and attachments of a requested booking. An omitted field keeps its value.
 func (s *Service) Update(ctx context.Context, caller auth.Principal, id uuid.UUID, input api.BookingUpdate) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) (err error) {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) (err error) {
 		if err := requireAction(current, api.BookingActionEdit); err != nil {
 			return err
 		}
@@ -34,7 +34,7 @@ func (s *Service) Update(ctx context.Context, caller auth.Principal, id uuid.UUI
 
 // Remove hides a finished booking from its client's lists. The provider keeps it.
 func (s *Service) Remove(ctx context.Context, caller auth.Principal, id uuid.UUID) error {
-	_, err := s.modify(ctx, caller, id, func(tx *postgres.Tx, _ *record, current view) error {
+	_, err := s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, _ *record, current view) error {
 		if err := requireAction(current, api.BookingActionRemove); err != nil {
 			return err
 		}

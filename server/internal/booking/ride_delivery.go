@@ -24,7 +24,7 @@ func (s *Service) startDeliveryRide(ctx context.Context, tx *postgres.Tx, order 
 
 // SwitchToPickup lets the client collect an order whose delivery failed, without its fare.
 func (s *Service) SwitchToPickup(ctx context.Context, caller auth.Principal, id uuid.UUID) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, order *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, order *record, current view) error {
 		isRepeated := order.Fulfilment == api.FulfilmentPickup && hasRideIn(current, api.RidePurposeDelivery, api.RideStateFailed)
 		if isRepeated {
 			return nil

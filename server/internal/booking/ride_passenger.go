@@ -36,7 +36,7 @@ func (s *Service) PreviewPassengerRide(ctx context.Context, caller auth.Principa
 // CreatePassengerRide requests a taxi to or from the booking's provider. The booking itself does not change.
 func (s *Service) CreatePassengerRide(ctx context.Context, caller auth.Principal, id uuid.UUID, input api.RideInput, idempotencyKey *string) (api.Ride, error) {
 	rideID := idempotency.DeriveID(id, idempotencyKey)
-	result, err := s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	result, err := s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		if _, err := tx.GetRideBookingID(ctx, rideID); !postgres.IsNoRows(err) {
 			return err
 		}

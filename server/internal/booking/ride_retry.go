@@ -17,7 +17,7 @@ import (
 func (s *Service) RetryRide(ctx context.Context, caller auth.Principal, id uuid.UUID, idempotencyKey *string) (api.Booking, error) {
 	rideID := idempotency.DeriveID(id, idempotencyKey)
 	var newRequest *api.BookingInput
-	result, err := s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) (err error) {
+	result, err := s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) (err error) {
 		if _, err := tx.GetRideBookingID(ctx, rideID); !postgres.IsNoRows(err) {
 			return err
 		}

@@ -24,7 +24,7 @@ func (s *Service) SendQuote(ctx context.Context, caller auth.Principal, id uuid.
 	if err := validateQuote(quote, s.Clock.Now()); err != nil {
 		return api.Booking{}, err
 	}
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		if err := requireAction(current, api.BookingActionQuote); err != nil {
 			return err
 		}
@@ -43,7 +43,7 @@ func (s *Service) SendQuote(ctx context.Context, caller auth.Principal, id uuid.
 
 // ConfirmQuote sets the booking's total to the amount of the quote, if input names its latest revision.
 func (s *Service) ConfirmQuote(ctx context.Context, caller auth.Principal, id uuid.UUID, input api.QuoteConfirmation) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		quote := getQuote(booking.Tourism)
 		if quote != nil && current.Viewer == api.PartyClient {
 			switch {

@@ -14,7 +14,7 @@ import (
 
 // ChangeState applies a party's transition. Repeating one, as after a lost response, changes nothing.
 func (s *Service) ChangeState(ctx context.Context, caller auth.Principal, id uuid.UUID, input api.BookingStateChange) (api.Booking, error) {
-	return s.modify(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
+	return s.modifyBooking(ctx, caller, id, func(tx *postgres.Tx, booking *record, current view) error {
 		if isRepeatedTransition(current, input.State) {
 			return nil
 		}

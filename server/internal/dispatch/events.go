@@ -71,15 +71,15 @@ func isConfirmed(linkStatus *api.FleetLinkStatus) bool {
 	return lo.FromPtr(linkStatus) == api.FleetLinkStatusConfirmed
 }
 
-// publish ignores uuid.Nil and repeated entries of userIDs.
-func (s *Service) publish(eventType api.EventType, data any, userIDs ...uuid.UUID) {
+// publishEvent ignores uuid.Nil and repeated entries of userIDs.
+func (s *Service) publishEvent(eventType api.EventType, data any, userIDs ...uuid.UUID) {
 	if recipients := lo.Uniq(lo.Compact(userIDs)); len(recipients) > 0 {
 		s.Events.Publish(realtime.Event{Type: eventType, Data: data}, recipients...)
 	}
 }
 
 func (s *Service) publishAfterCommit(tx *postgres.Tx, eventType api.EventType, data any, userIDs ...uuid.UUID) {
-	tx.AfterCommit(func() { s.publish(eventType, data, userIDs...) })
+	tx.AfterCommit(func() { s.publishEvent(eventType, data, userIDs...) })
 }
 
 func (s *Service) notifyAboutRide(ctx context.Context, tx *postgres.Tx, ride *db.Ride, userID uuid.UUID, entryType api.NotificationType) error {

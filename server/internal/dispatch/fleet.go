@@ -14,7 +14,7 @@ import (
 	"wanza.et/server/internal/postgres"
 )
 
-// RequestFleetLink asks providerID to take the driver on, in place of any other link. Asking again changes nothing.
+// RequestFleetLink asks providerID to add the driver to its fleet, in place of any other link. Asking again changes nothing.
 func (s *Service) RequestFleetLink(ctx context.Context, driverID, providerID uuid.UUID) (api.Driver, error) {
 	return s.modifyDriver(ctx, driverID, func(tx *postgres.Tx, profile db.ListDriverProfilesRow) error {
 		ownerUserID, err := tx.GetFleetOwner(ctx, providerID)

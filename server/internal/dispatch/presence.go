@@ -38,7 +38,7 @@ func (s *Service) SavePosition(ctx context.Context, driverID uuid.UUID, input ap
 	}
 	operatorUserID := getOperatorUserID(row.FleetUserID, row.FleetLinkStatus)
 	if row.IsOnline && !isReceivingOffers(row.WasOnline, row.PreviousReportedAt, now) {
-		s.publish(api.EventTypeFleetUpdated, api.FleetUpdatedEvent{DriverID: driverID}, operatorUserID)
+		s.publishEvent(api.EventTypeFleetUpdated, api.FleetUpdatedEvent{DriverID: driverID}, operatorUserID)
 	}
 	if row.RideID != nil {
 		ride := &db.Ride{
@@ -46,7 +46,7 @@ func (s *Service) SavePosition(ctx context.Context, driverID uuid.UUID, input ap
 			PickupLat: *row.PickupLat, PickupLng: *row.PickupLng, DropLat: row.DropLat, DropLng: row.DropLng,
 		}
 		event := buildRideEvent(ride, position{input.Lat, input.Lng, &now})
-		s.publish(api.EventTypeRideUpdated, event, listRideViewers(ride, operatorUserID)...)
+		s.publishEvent(api.EventTypeRideUpdated, event, listRideViewers(ride, operatorUserID)...)
 	}
 	return toAPIPresence(row.IsOnline, now, now), nil
 }

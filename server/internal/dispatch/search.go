@@ -91,7 +91,7 @@ func (s *Service) releaseClaim(ctx context.Context, tx *postgres.Tx, ride *db.Ri
 	return nil
 }
 
-// restartSearch takes the assigned driver off ride for good, and asks every other driver anew.
+// restartSearch takes the assigned driver off ride permanently, and offers it to the other drivers again.
 func (s *Service) restartSearch(ctx context.Context, tx *postgres.Tx, ride *db.Ride) error {
 	if err := s.releaseClaim(ctx, tx, ride); err != nil {
 		return err
