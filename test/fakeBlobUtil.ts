@@ -11,6 +11,8 @@ export const fakeBlobUtil = {
     dirs: { CacheDir: '/cache' },
     mkdir: async () => {},
     exists: async (path: string) => listPathsUnder(path).length > 0,
+    ls: async (path: string) =>
+      listPathsUnder(path).map(filePath => filePath.slice(path.length + 1).split('/')[0]),
     async unlink(path: string) {
       listPathsUnder(path).forEach(filePath => filePaths.delete(filePath));
     },

@@ -52,6 +52,13 @@ export async function deleteIfPresent(path: string): Promise<void> {
   }
 }
 
+/** Deletes the files that a library has left beside CACHE_DIRECTORY, where clearCache does not look. */
+export async function deleteTemporaryFiles(namePrefix: string): Promise<void> {
+  const { CacheDir } = BlobUtil.fs.dirs;
+  const fileNames = (await BlobUtil.fs.ls(CacheDir)).filter(name => name.startsWith(namePrefix));
+  await Promise.all(fileNames.map(name => BlobUtil.fs.unlink(`${CacheDir}/${name}`)));
+}
+
 export function clearCache(): Promise<void> {
   return deleteIfPresent(CACHE_DIRECTORY);
 }

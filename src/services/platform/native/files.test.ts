@@ -22,6 +22,14 @@ function mockTransfer(status?: number) {
   return controls;
 }
 
+/** Resolves with the error of a download that receives no byte for 60 s. */
+async function runStalledDownload() {
+  mockTransfer();
+  const failure = files.download({ ...request, fileName: 'a.pdf' }).catch(error => error);
+  await jest.advanceTimersByTimeAsync(60_000);
+  return failure;
+}
+
 beforeEach(() => filePaths.clear());
 
 it('finds a file whose URI is encoded', async () => {
@@ -51,13 +59,13 @@ it('continues a slow upload that makes progress', () => {
   expect(transfer.cancel).not.toHaveBeenCalled();
 });
 
-it('cancels a stalled download and leaves no file', async () => {
-  mockTransfer();
-  const failure = files.download({ ...request, fileName: 'a.pdf' }).catch(error => error);
+it('cancels a stalled download', async () => {
+  expect(await runStalledDownload()).toEqual(new Error('canceled'));
+});
 
-  await jest.advanceTimersByTimeAsync(60_000);
+it('leaves no file after a stalled download', async () => {
+  await runStalledDownload();
 
-  expect(await failure).toEqual(new Error('canceled'));
   expect([...filePaths]).toEqual([]);
 });
 

@@ -39,6 +39,25 @@ it('moves a picked photo into the directory that signing out deletes', async () 
   expect([...filePaths]).toEqual([expect.stringMatching(/^\/cache\/user-files\//)]);
 });
 
+it('deletes the full-size copy that the image picker leaves on Android', async () => {
+  const copyPath = '/cache/rn_image_picker_lib_temp_1.jpg';
+  filePaths.add(copyPath);
+  mockPickedImage({ type: 'image/jpeg' });
+
+  await pickers.pickPhoto();
+
+  expect(filePaths).not.toContain(copyPath);
+});
+
+it("keeps other libraries' cache files", async () => {
+  filePaths.add('/cache/bugsnag/report.json');
+  mockPickedImage({ type: 'image/jpeg' });
+
+  await pickers.pickPhoto();
+
+  expect(filePaths).toContain('/cache/bugsnag/report.json');
+});
+
 it('converts a PNG to JPEG', async () => {
   const image = createFakeImage(720, 1600);
   (Images.loadFromFileAsync as jest.Mock).mockResolvedValue(image);

@@ -8,11 +8,19 @@ import {
 import { launchImageLibrary } from 'react-native-image-picker';
 import { Images } from 'react-native-nitro-image';
 import type { DocumentKind, LocalFile, Pickers } from '../types';
-import { convertUriToPath, deleteIfPresent, moveIntoCache } from './fileCache';
+import {
+  convertUriToPath,
+  deleteIfPresent,
+  deleteTemporaryFiles,
+  moveIntoCache,
+} from './fileCache';
 import { MAX_PHOTO_SIDE_PX, PHOTO_METADATA, PHOTO_QUALITY, saveAsJpeg } from './photoEncoding';
 
 /** The image picker re-encodes every other format as a JPEG with an EXIF orientation, HEIC included. */
 const UNCONVERTED_TYPES = ['image/png', 'image/gif'];
+
+/** On Android the image picker also writes a full-size copy with its EXIF data, and does not return its path. */
+const IMAGE_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 const typesByDocumentKind: Record<DocumentKind, string[]> = {
   pdf: [types.pdf],
@@ -47,6 +55,7 @@ async function pickPhoto(): Promise<LocalFile | null> {
       : { ...PHOTO_METADATA, uri: await moveIntoCache(uri, PHOTO_METADATA.name) };
   } finally {
     await deleteIfPresent(path);
+    await deleteTemporaryFiles(IMAGE_PICKER_FILE_PREFIX);
   }
 }
 
