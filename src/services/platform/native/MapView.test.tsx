@@ -46,7 +46,7 @@ it('shows the neighbourhood of a single point', () => {
   });
 });
 
-it('leaves the camera alone while the focus points keep their values', () => {
+it('does not move the camera while the focus points keep their values', () => {
   const map = renderMap();
   finishLoading();
 
@@ -62,4 +62,19 @@ it('reports the position of a press', () => {
   screen.root.props.onPress({ nativeEvent: { coordinate: { latitude: 9, longitude: 38.75 } } });
 
   expect(onMapPress).toHaveBeenCalledWith(point);
+});
+
+it('reports the position of a pressed landmark', () => {
+  const onMapPress = jest.fn();
+  renderMap({ onMapPress });
+
+  screen.root.props.onPoiClick({ nativeEvent: { coordinate: { latitude: 9, longitude: 38.75 } } });
+
+  expect(onMapPress).toHaveBeenCalledWith(point);
+});
+
+it("stays light in the system's dark mode", () => {
+  renderMap();
+
+  expect(screen.root.props.userInterfaceStyle).toBe('light');
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import NativeMap, { Marker, type Region } from 'react-native-maps';
+import NativeMap, { type LatLng, Marker, type Region } from 'react-native-maps';
 import { MapMarker } from '../../../components/location/MapMarker';
 import type { Coordinates, MapViewProps } from '../types';
 
@@ -44,11 +44,16 @@ export function MapView({
     }
   }, [isReady, topInset, bottomInset, latitude, longitude, latitudeDelta, longitudeDelta]);
 
+  function handleMapPress(coordinate: LatLng): void {
+    onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
   return (
     <NativeMap
       ref={map}
       initialRegion={region}
       mapPadding={isReady ? { top: topInset, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -57,9 +62,11 @@ export function MapView({
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') {
-          onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+          handleMapPress(coordinate);
         }
       }}
+      // Google Maps reports a press on a landmark's icon or name here instead of in onPress.
+      onPoiClick={event => handleMapPress(event.nativeEvent.coordinate)}
       style={styles.map}
     >
       {pins.map(({ id, kind, label, lat, lng }) => (
