@@ -36,3 +36,12 @@ it('explains a blocked notification permission', async () => {
 
   expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
 });
+
+it('does not promise ringing requests without the notification permission', async () => {
+  await renderApp({ user, permissions: { notifications: 'blocked' } });
+
+  await pressByRole('switch', 'On duty');
+
+  await screen.findByText(/Notifications are off/);
+  expect(screen.queryByText(/New requests ring/)).toBeNull();
+});

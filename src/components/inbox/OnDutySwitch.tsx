@@ -16,7 +16,7 @@ export function OnDutySwitch(): ReactElement | null {
   const { foregroundService } = useServices();
   const dispatch = useAppDispatch();
   const isOnDuty = useAppSelector(state => state.preferences.isOnDuty);
-  const { status, requestPermission } = usePermission('notifications');
+  const { status = 'granted', requestPermission } = usePermission('notifications');
   if (!foregroundService.isSupported) {
     return null;
   }
@@ -28,24 +28,26 @@ export function OnDutySwitch(): ReactElement | null {
     }
   }
 
+  const lacksPermission = isOnDuty && status !== 'granted';
+  const canRing = isOnDuty && !lacksPermission;
   return (
     <Card style={styles.card}>
       <SwitchRow
         title={t('inbox.onDuty.title')}
-        subtitle={t(isOnDuty ? 'inbox.onDuty.on' : 'inbox.onDuty.off')}
+        subtitle={
+          lacksPermission ? undefined : t(isOnDuty ? 'inbox.onDuty.on' : 'inbox.onDuty.off')
+        }
         leading={
           <IconTile
-            icon={isOnDuty ? BellRing : BellOff}
+            icon={canRing ? BellRing : BellOff}
             size={36}
-            tone={isOnDuty ? 'done' : 'neutral'}
+            tone={canRing ? 'done' : 'neutral'}
           />
         }
         isOn={isOnDuty}
         onChange={handleChange}
       />
-      {isOnDuty && status && status !== 'granted' && (
-        <PermissionNotice permission="notifications" />
-      )}
+      {lacksPermission && <PermissionNotice permission="notifications" />}
     </Card>
   );
 }

@@ -17,7 +17,6 @@ import {
   Stack,
   TitleBlock,
 } from '../../components/common';
-import { useFormatter } from '../../hooks/useFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { preferencesChanged } from '../../store/preferencesSlice';
@@ -25,7 +24,6 @@ import { LEAD_MINUTES_OPTIONS } from '../../utils/reminders';
 
 export function ReminderSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
   const dispatch = useAppDispatch();
   const selectedLeadMinutes = useAppSelector(state => state.preferences.reminderLeadMinutes);
   return (
@@ -45,7 +43,7 @@ export function ReminderSettingsScreen(): ReactElement {
         {LEAD_MINUTES_OPTIONS.map(reminderLeadMinutes => (
           <OptionRow
             key={reminderLeadMinutes}
-            title={t('inbox.settings.leadTime', { duration: formatDuration(reminderLeadMinutes) })}
+            title={t('inbox.settings.leadTime', { hours: reminderLeadMinutes / 60 })}
             isSelected={reminderLeadMinutes === selectedLeadMinutes}
             onPress={() => dispatch(preferencesChanged({ reminderLeadMinutes }))}
           />
