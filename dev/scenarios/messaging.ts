@@ -84,14 +84,7 @@ export const messagingScenarios: Scenario[] = [
     route: ['BookingDetail', { bookingId: 'appointment' }],
     prepare: api => {
       const lastMessageText = api.state.messages[0].text;
-      api.state.bookings = [
-        buildAppointment({
-          lastMessageText,
-          unreadMessageCount: 2,
-          state: 'in_progress',
-          allowedActions: ['message'],
-        }),
-      ];
+      api.state.bookings = [buildAppointment({ lastMessageText, unreadMessageCount: 2 })];
     },
   },
   { ...inbox, name: 'messaging/inbox', prepare: addUnreadEntries, hasNetworkStates: true },

@@ -7,12 +7,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Message } from '../../services/api';
 import { colors, radii, shadows } from '../../styles/theme';
 import { AppText, Row } from '../common';
-import { isPhoto, UploadList } from './UploadList';
+import { isPhoto, UPLOAD_GAP, UploadList } from './UploadList';
 
 const HORIZONTAL_PADDING = 12;
-/** As wide as two grouped photos and their gap. */
-const SINGLE_PHOTO_SIZE = 208;
 const GROUPED_PHOTO_SIZE = 100;
+const SINGLE_PHOTO_SIZE = 2 * GROUPED_PHOTO_SIZE + UPLOAD_GAP;
 
 interface MessageBubbleProps {
   message: Message;

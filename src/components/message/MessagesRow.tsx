@@ -25,7 +25,7 @@ export function MessagesRow({ booking }: { booking: Booking }): ReactElement | n
             <AppText preset="heading">{t('message.title')}</AppText>
             {unreadMessageCount > 0 && (
               <Tag
-                tone="failed"
+                tone="primary"
                 label={t('message.unreadCount', { unreadCount: unreadMessageCount })}
               />
             )}

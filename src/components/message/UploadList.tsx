@@ -9,6 +9,8 @@ import { colors, radii } from '../../styles/theme';
 import { AppText, IconTile, Row, Stack, Touchable } from '../common';
 import { PhotoThumbnail } from '../photo/PhotoThumbnail';
 
+export const UPLOAD_GAP = 6;
+
 const BYTES_PER_KILOBYTE = 1_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -30,9 +32,9 @@ export function UploadList({ uploads, photoSize }: UploadListProps): ReactElemen
   const documents = uploads.filter(upload => !isPhoto(upload));
   const photos = uploads.filter(isPhoto);
   return (
-    <Stack $gap={6}>
+    <Stack $gap={UPLOAD_GAP}>
       {photos.length > 0 && (
-        <Row $wrap $gap={6}>
+        <Row $wrap $gap={UPLOAD_GAP}>
           {photos.map(({ id, url }, index) => (
             <PhotoThumbnail
               key={id}
@@ -62,7 +64,7 @@ function DocumentRow({ upload }: { upload: Upload }): ReactElement {
       onPress={openUpload}
       style={styles.document}
     >
-      <IconTile icon={FileText} size={36} tone="failed" />
+      <IconTile icon={FileText} size={36} />
       <Stack $gap={0} style={styles.documentText}>
         <AppText preset="label" numberOfLines={2}>
           {fileName}

@@ -77,7 +77,7 @@ export function useMessageDraft(bookingId: string): MessageDraft {
     text,
     attachments,
     isTooLong,
-    canSend: hasContent && !isTooLong && !attachments.isIncomplete && !isPending,
+    canSend: hasContent && !isTooLong && !attachments.isIncomplete,
     isSending: isPending,
     error,
     setText,

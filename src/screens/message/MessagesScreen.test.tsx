@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildMessage } from '../../../dev/fake-api/fixtures/messaging';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { setForeground } from '../../../test/foreground';
 import { fillField, navigateTo, pressButton, renderApp } from '../../../test/renderApp';
 
 const INPUT_LABEL = 'Write a message';
+const LIST_ROUTE = 'GET /bookings/{id}/messages';
 const SEND_ROUTE = 'POST /bookings/{id}/messages';
 const READ_ROUTE = 'POST /bookings/{id}/messages/read';
 
@@ -47,7 +49,7 @@ it('moves a sent message from the input to the conversation', async () => {
 
 it('shows a sent message when the refetch fails', async () => {
   const { api } = await renderThread();
-  api.failOnce('GET /bookings/{id}/messages', 500, 'internal');
+  api.failOnce(LIST_ROUTE, 500, 'internal');
 
   await sendText('We are on our way');
 
@@ -122,6 +124,43 @@ it('says when no app can open a PDF', async () => {
   await pressButton('Open Blood count.pdf');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Install a PDF reader/);
+});
+
+it('loads the booking and its messages with one Retry', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    route: ['Messages', { bookingId: 'appointment' }],
+    prepare(api) {
+      api.routes['GET /bookings'] = () => ({ items: [], nextCursor: null });
+      api.failOnce('GET /bookings/{id}', 500, 'internal');
+      api.failOnce(LIST_ROUTE, 500, 'internal');
+    },
+  });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Please bring the vaccination card.')).toBeOnTheScreen();
+});
+
+it('offers Retry when a received message fails to load', async () => {
+  const { api, emitter } = await renderThread();
+  const message = buildMessage({ text: 'Come to room 4' });
+  api.state.messages.unshift(message);
+  api.failOnce(LIST_ROUTE, 500, 'internal');
+  await emitter.emit('message:new', { bookingId: 'appointment', messageId: message.id });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(message.text)).toBeOnTheScreen();
+});
+
+it('announces a received message', async () => {
+  const { receiveMessage } = await renderThread();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await receiveMessage();
+
+  expect(announce).toHaveBeenCalledWith('Come to room 4');
 });
 
 it('marks nothing as read in the background', async () => {

@@ -30,6 +30,8 @@ export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): 
     fetchPage: (cursor, signal) => listMessages(bookingId, { cursor }, undefined, signal),
   });
   const booking = bookingQuery.data;
+  const refetchThread = (): Promise<unknown> =>
+    Promise.all([bookingQuery.refetch(), messagesQuery.refetch()]);
   const peerName = booking?.viewer === 'provider' ? booking.client.name : booking?.provider?.name;
   const footer = booking?.allowedActions.includes('message') ? (
     <MessageComposer bookingId={bookingId} />
@@ -57,7 +59,7 @@ export function MessagesScreen({ navigation, route }: ScreenProps<'Messages'>): 
       footer={booking && footer}
     >
       <QueryContent
-        query={bookingQuery}
+        query={{ ...bookingQuery, refetch: refetchThread }}
         skeleton={
           <View style={contentStyle}>
             <MessageSkeleton />
