@@ -1,6 +1,7 @@
 import type { Booking } from '../../src/services/api';
 import { buildAppointment } from '../fake-api/fixtures/bookings';
 import { buildReview } from '../fake-api/fixtures/reviews';
+import { getInstantFromNow } from '../fake-api/fixtures/time';
 import { buildUser } from '../fake-api/fixtures/users';
 import type { AppSetup, Scenario } from './types';
 
@@ -16,6 +17,12 @@ export function openCompletedBooking(overrides: Partial<Booking>): AppSetup {
           state: 'completed',
           allowedActions: [],
           cancelDeadline: null,
+          slotStart: getInstantFromNow(-25),
+          timeline: [
+            ...buildAppointment().timeline,
+            { state: 'in_progress', actor: 'provider', createdAt: getInstantFromNow(-25) },
+            { state: 'completed', actor: 'provider', createdAt: getInstantFromNow(-2) },
+          ],
           ...overrides,
         }),
       ];
@@ -38,7 +45,9 @@ export const reviewScenarios: Scenario[] = [
   },
   {
     name: 'review/written',
-    ...openCompletedBooking({ review: buildReview({ bookingId: 'appointment' }) }),
+    ...openCompletedBooking({
+      review: buildReview({ bookingId: 'appointment', createdAt: getInstantFromNow(0) }),
+    }),
   },
   {
     name: 'review/provider',

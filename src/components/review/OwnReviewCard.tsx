@@ -18,7 +18,7 @@ export function OwnReviewCard({ review, title }: { review: Review; title: string
         <Stack $fill $gap={4}>
           <AppText preset="heading">{title}</AppText>
           <Row $wrap $gap={8}>
-            <Stars count={review.stars} />
+            <Stars rating={review.stars} />
             <AppText preset="caption" color="textSecondary">
               {formatRelativeDate(review.createdAt)}
             </AppText>

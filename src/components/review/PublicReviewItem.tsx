@@ -9,7 +9,7 @@ export function PublicReviewItem({ review }: { review: PublicReview }): ReactEle
   return (
     <Stack $gap={6}>
       <Row $spread $wrap $gap={4}>
-        <Stars count={review.stars} />
+        <Stars rating={review.stars} />
         <AppText preset="caption" color="textSecondary">
           {formatGregorianMonth(review.month)}
         </AppText>

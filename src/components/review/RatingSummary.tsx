@@ -12,11 +12,12 @@ const DESCENDING_STAR_VALUES = [...STAR_VALUES].reverse();
 export function RatingSummary({ provider }: { provider: ProviderDetail }): ReactElement {
   const { t } = useTranslation();
   const { ratingAvg, ratingCount, ratingDistribution } = provider;
+  const averageText = ratingAvg.toFixed(1);
   return (
     <Row $gap={20}>
       <Stack $align="center" $gap={2}>
-        <AppText preset="display">{ratingAvg.toFixed(1)}</AppText>
-        <Stars count={Math.round(ratingAvg)} />
+        <AppText preset="display">{averageText}</AppText>
+        <Stars rating={Number(averageText)} />
         <AppText preset="caption" color="textSecondary">
           {t('review.count', { count: ratingCount })}
         </AppText>

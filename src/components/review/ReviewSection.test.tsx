@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildReview } from '../../../dev/fake-api/fixtures/reviews';
 import { openCompletedBooking } from '../../../dev/scenarios/review';
 import { fillField, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
@@ -23,12 +24,31 @@ it('replaces the Review button with the sent review', async () => {
   expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });
 
+it('shows the sent review when the refetch fails', async () => {
+  const { api } = await openReviewSheet();
+  await pressByRole('radio', '4 stars');
+  api.failOnce('GET /bookings/{id}', 500, 'internal');
+
+  await pressButton('Send review');
+
+  expect(await screen.findByRole('img', { name: '4 stars' })).toBeOnTheScreen();
+});
+
 it('asks for stars before sending', async () => {
   await openReviewSheet();
 
   await pressButton('Send review');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Tap a star to rate');
+});
+
+it('announces the missing stars', async () => {
+  await openReviewSheet();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Send review');
+
+  expect(announce).toHaveBeenCalledWith('Tap a star to rate');
 });
 
 it('counts the characters of the comment', async () => {

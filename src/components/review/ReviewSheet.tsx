@@ -7,7 +7,14 @@ import { useAlerts } from '../../contexts/AlertContext';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useZodForm } from '../../hooks/useZodForm';
-import { createReview, type Review, type ReviewInput, updateReview } from '../../services/api';
+import {
+  type Booking,
+  createReview,
+  getGetBookingQueryKey,
+  type Review,
+  type ReviewInput,
+  updateReview,
+} from '../../services/api';
 import { createReviewBody, createReviewBodyTextMax } from '../../services/api/generated/validation';
 import { prefetchFirstPage } from '../../services/api/offlineQueries';
 import { ownReviewsRequest } from '../../services/api/pagedRequests';
@@ -49,8 +56,13 @@ export function ReviewSheet({
       review ? updateReview(bookingId, input) : createReview(bookingId, input, options),
     {
       reconcile: (_stored, input) => updateReview(bookingId, input),
-      async onSuccess() {
+      async onSuccess(savedReview) {
         await invalidatePaths(REVIEW_PATHS);
+        // After a failed refetch, the booking would still offer the Review button.
+        queryClient.setQueryData<Booking>(
+          getGetBookingQueryKey(bookingId),
+          booking => booking && { ...booking, review: savedReview },
+        );
         void prefetchFirstPage(queryClient, ownReviewsRequest);
         showToast(t(review ? 'common.saved' : 'review.sent'));
         onClose();

@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../styles/theme';
 import { AppText, Row, Stack, Touchable } from '../common';
 
@@ -18,12 +19,13 @@ function StarIcon({ isFilled, size }: { isFilled: boolean; size: number }): Reac
   );
 }
 
-export function Stars({ count }: { count: number }): ReactElement {
+/** Fills the nearest whole number of stars. The label gives the exact rating. */
+export function Stars({ rating }: { rating: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row accessible role="img" aria-label={t('review.stars', { count })} $gap={2}>
+    <Row accessible role="img" aria-label={t('review.stars', { count: rating })} $gap={2}>
       {STAR_VALUES.map(value => (
-        <StarIcon key={value} isFilled={value <= count} size={16} />
+        <StarIcon key={value} isFilled={value <= Math.round(rating)} size={16} />
       ))}
     </Row>
   );
@@ -39,9 +41,11 @@ interface StarPickerProps {
 export function StarPicker({ value, onChange, hasError }: StarPickerProps): ReactElement {
   const { t } = useTranslation();
   const ratingNames = t('review.ratingNames', { returnObjects: true });
+  const prompt = t('review.chooseStars');
+  useAnnouncement(hasError ? prompt : undefined);
   return (
     <Stack $align="center" $gap={4}>
-      <Row role="radiogroup" $gap={0}>
+      <Row role="radiogroup" aria-label={prompt} $gap={0}>
         {STAR_VALUES.map(count => (
           <Touchable
             key={count}
@@ -61,7 +65,7 @@ export function StarPicker({ value, onChange, hasError }: StarPickerProps): Reac
         preset="label"
         color={hasError ? 'danger' : 'textSecondary'}
       >
-        {ratingNames[value - 1] ?? t('review.chooseStars')}
+        {ratingNames[value - 1] ?? prompt}
       </AppText>
     </Stack>
   );
