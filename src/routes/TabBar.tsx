@@ -1,7 +1,13 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, labeledColumnStyles, type Icon, PopIn, Touchable } from '../components/common';
+import {
+  AppText,
+  CountBadge,
+  type Icon,
+  labeledColumnStyles,
+  Touchable,
+} from '../components/common';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 
@@ -13,7 +19,7 @@ export function createTabOptions(
   return {
     title,
     headerShown: false,
-    tabBarBadge: badgeCount > 99 ? '99+' : badgeCount || undefined,
+    tabBarBadge: badgeCount,
     tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
   };
 }
@@ -69,13 +75,7 @@ function TabBar({
             >
               {title}
             </AppText>
-            {tabBarBadge !== undefined && (
-              <PopIn key={tabBarBadge} style={styles.badge}>
-                <AppText preset="tag" color="onPrimary" maxFontSizeMultiplier={1}>
-                  {tabBarBadge}
-                </AppText>
-              </PopIn>
-            )}
+            <CountBadge count={Number(tabBarBadge)} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -92,20 +92,10 @@ const styles = StyleSheet.create({
   },
   tab: {
     ...labeledColumnStyles.column,
-
     alignItems: 'center',
     gap: 2,
     paddingTop: 9,
     paddingBottom: 7,
   },
-  badge: {
-    position: 'absolute',
-    top: 3,
-    left: '54%',
-    minWidth: 18,
-    alignItems: 'center',
-    paddingHorizontal: 4,
-    borderRadius: 9,
-    backgroundColor: colors.danger,
-  },
+  badge: { top: 3, left: '54%' },
 });

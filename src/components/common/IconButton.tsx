@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, colors, radii, sizes } from '../../styles/theme';
-import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
 import type { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 interface IconButtonProps {
   icon: Icon;
@@ -42,13 +40,7 @@ export function IconButton({
       ) : (
         <ButtonIcon size={22} color={colors[color]} />
       )}
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <AppText preset="tag" color="onPrimary" maxFontSizeMultiplier={1}>
-            {Math.min(badgeCount, MAX_BADGE_COUNT)}
-          </AppText>
-        </View>
-      )}
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -62,14 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   disabled: { opacity: 0.45 },
-  badge: {
-    position: 'absolute',
-    top: -4,
-    right: -4,
-    minWidth: 18,
-    alignItems: 'center',
-    paddingHorizontal: 4,
-    borderRadius: 9,
-    backgroundColor: colors.danger,
-  },
+  badge: { top: -4, right: -4 },
 });

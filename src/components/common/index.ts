@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './CategoryTile';
 export * from './Chip';
+export * from './CountBadge';
 export * from './CountedTextField';
 export * from './DateTimeField';
 export * from './DetailRow';

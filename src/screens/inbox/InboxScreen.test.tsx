@@ -57,6 +57,17 @@ it('shows the unread count on the bell', async () => {
   expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
 });
 
+it('shows 99+ on the bell for 100 unread entries', async () => {
+  await renderApp({
+    user: buildUser('client'),
+    prepare: api => {
+      api.state.notifications = Array.from({ length: 100 }, () => buildNotification());
+    },
+  });
+
+  expect(await screen.findByText('99+')).toBeOnTheScreen();
+});
+
 it('reports a failure to mark all read', async () => {
   const { api } = await renderInbox('client', 'booking_accepted');
   api.failOnce('POST /me/notifications/read', 500, 'internal');
