@@ -7,7 +7,7 @@ export const RuntimeContext = createContext<Runtime | null>(null);
 export function useRuntime(): Runtime {
   const runtime = useContext(RuntimeContext);
   if (!runtime) {
-    throw new Error('useRuntime must be called inside RuntimeContext');
+    throw new Error('useRuntime must be called inside RuntimeProvider');
   }
   return runtime;
 }

@@ -28,7 +28,7 @@ export function RuntimeProvider({
       <StoreProvider store={runtime.store}>
         <PersistGate persistor={runtime.storePersistor} onBeforeLift={runtime.restoreSession}>
           <PersistQueryClientProvider client={runtime.queryClient} persistOptions={persistOptions}>
-            <UserProvider>{children}</UserProvider>
+            <StoredUserProvider>{children}</StoredUserProvider>
           </PersistQueryClientProvider>
         </PersistGate>
       </StoreProvider>
@@ -36,7 +36,7 @@ export function RuntimeProvider({
   );
 }
 
-function UserProvider({ children }: { children: ReactNode }): ReactElement {
+function StoredUserProvider({ children }: { children: ReactNode }): ReactElement {
   const user = useAppSelector(state => state.auth.user);
   return <UserContext value={user}>{children}</UserContext>;
 }
