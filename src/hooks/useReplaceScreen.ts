@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { StackParams } from '../routes/types';
 
@@ -13,9 +13,18 @@ type ReplaceScreen = <Name extends keyof StackParams>(
  */
 export function useReplaceScreen(): ReplaceScreen {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   return useCallback(
-    (name, params) =>
-      navigation.dispatch(state => ({ ...StackActions.replace(name, params), target: state.key })),
-    [navigation],
+    (name, params) => {
+      const stack = navigation.getState();
+      if (stack?.routes.some(({ key }) => key === routeKey)) {
+        navigation.dispatch({
+          ...StackActions.replace(name, params),
+          source: routeKey,
+          target: stack.key,
+        });
+      }
+    },
+    [navigation, routeKey],
   );
 }
