@@ -2,54 +2,54 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { BookingKind, ProviderDashboard } from '../../services/api';
-import { colors, radii } from '../../styles/theme';
+import { type ColorName, colors, radii } from '../../styles/theme';
 import { AppText, Row } from '../common';
 
-const Tile = styled.View<{ $isContentSized?: boolean }>`
+// $isContentSized widens a tile for a value that is a word.
+const Tile = styled.View<{ $fill: ColorName; $isContentSized?: boolean }>`
   ${({ $isContentSized }) => ($isContentSized ? 'min-width: 31%;' : 'flex: 1;')}
   padding: 8px 10px;
   border-radius: ${radii.control}px;
-  background-color: ${colors.headerTile};
+  background-color: ${({ $fill }) => colors[$fill]};
 `;
-
-function StatisticTile({
-  label,
-  value = '–',
-  isContentSized,
-}: {
-  label: string;
-  value?: string | number;
-  /** Widens the tile for a value that is a word. */
-  isContentSized?: boolean;
-}): ReactElement {
-  return (
-    <Tile accessible $isContentSized={isContentSized}>
-      <AppText preset="title" color="onPrimary">
-        {value}
-      </AppText>
-      <AppText preset="caption" color="onPrimary">
-        {label}
-      </AppText>
-    </Tile>
-  );
-}
 
 interface DashboardStatisticsProps {
   kind: BookingKind;
   /** Absent until it has loaded. */
   dashboard?: ProviderDashboard;
+  isOnGradient?: boolean;
 }
 
-/** Its tiles are translucent and need a teal background. */
-export function DashboardStatistics({ kind, dashboard }: DashboardStatisticsProps): ReactElement {
+export function DashboardStatistics({
+  kind,
+  dashboard,
+  isOnGradient,
+}: DashboardStatisticsProps): ReactElement {
   const { t } = useTranslation();
   const rating =
     dashboard?.ratingCount === 0 ? t('search.provider.new') : dashboard?.ratingAvg.toFixed(1);
+  const statistics = [
+    { label: t('booking.dashboard.newRequests'), value: dashboard?.requestCount },
+    { label: t(`booking.dashboard.${kind}.count`), value: dashboard?.todayCount },
+    { label: t('booking.dashboard.rating'), value: rating, isContentSized: true },
+  ];
   return (
     <Row $gap={8} $align="stretch">
-      <StatisticTile label={t('booking.dashboard.newRequests')} value={dashboard?.requestCount} />
-      <StatisticTile label={t(`booking.dashboard.${kind}.count`)} value={dashboard?.todayCount} />
-      <StatisticTile isContentSized label={t('booking.dashboard.rating')} value={rating} />
+      {statistics.map(({ label, value = '–', isContentSized }) => (
+        <Tile
+          key={label}
+          accessible
+          $fill={isOnGradient ? 'headerTile' : 'headerStart'}
+          $isContentSized={isContentSized}
+        >
+          <AppText preset="title" color="onPrimary">
+            {value}
+          </AppText>
+          <AppText preset="caption" color="onPrimary">
+            {label}
+          </AppText>
+        </Tile>
+      ))}
     </Row>
   );
 }

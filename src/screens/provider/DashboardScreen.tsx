@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, CardSkeleton, MenuRow, QueryContent, Screen } from '../../components/common';
+import { useWindowDimensions } from 'react-native';
+import { CardSkeleton, MenuRow, QueryContent, Screen } from '../../components/common';
 import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
 import {
   OverdueSection,
@@ -15,7 +15,6 @@ import { SetupPrompts } from '../../components/dashboard/SetupPrompts';
 import { OnDutySwitch } from '../../components/inbox/OnDutySwitch';
 import { useOwnProvider } from '../../contexts/UserContext';
 import { useGetProviderDashboard } from '../../services/api';
-import { colors } from '../../styles/theme';
 import { bookingKindByCategory } from '../../utils/categories';
 
 /** The open state and the day change with time, which no event reports. */
@@ -31,19 +30,20 @@ export function DashboardScreen(): ReactElement {
   const query = useGetProviderDashboard({ query: { refetchInterval: REFETCH_INTERVAL_MS } });
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
-  const statistics = <DashboardStatistics kind={kind} dashboard={query.data} />;
+  const header = (
+    <DashboardHeader dashboard={query.data}>
+      {!isCompact && <DashboardStatistics isOnGradient kind={kind} dashboard={query.data} />}
+    </DashboardHeader>
+  );
   return (
-    <Screen
-      header={<DashboardHeader dashboard={query.data}>{!isCompact && statistics}</DashboardHeader>}
-      query={query}
-    >
+    <Screen header={header} query={query}>
       <QueryContent query={query} skeleton={<CardSkeleton cardCount={2} bodyHeight={96} />}>
         {dashboard => (
           <>
             <SetupPrompts kind={kind} dashboard={dashboard} />
             <RequestSection dashboard={dashboard} />
             <OnDutySwitch />
-            {isCompact && <Card style={styles.statistics}>{statistics}</Card>}
+            {isCompact && <DashboardStatistics kind={kind} dashboard={dashboard} />}
             <TodaySection kind={kind} dashboard={dashboard} />
             <OverdueSection dashboard={dashboard} />
             <MenuRow
@@ -58,5 +58,3 @@ export function DashboardScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ statistics: { padding: 8, backgroundColor: colors.headerEnd } });
