@@ -67,12 +67,12 @@ function RunningRide({ driver, job }: { driver: FleetDriver; job: FleetJob }): R
       <VehicleMap vehicleType={driver.type} pins={pins} />
       <MapPanel>
         <TrackingTitle title={t(`driver.purpose.${job.purpose}`)} position={position} />
-        <AreaStops job={job} />
         <RideStepper state={job.state} />
         <Row>
           <DriverIdentity driver={driver} />
           <CallButton name={driver.fullName} phone={driver.phone} />
         </Row>
+        <AreaStops job={job} />
       </MapPanel>
     </>
   );
