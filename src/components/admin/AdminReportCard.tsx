@@ -70,6 +70,7 @@ function ReportStatusButton({ report }: { report: Report }): ReactElement {
       flex={1}
       variant={isOpen ? 'primary' : 'outline'}
       label={t(isOpen ? 'admin.reports.close' : 'admin.reports.reopen')}
+      accessibilityHint={report.subjectName}
       isBusy={isPending}
       onPress={run}
     />

@@ -106,6 +106,7 @@ function DecisionButtons({ name, application, sendDecision }: DecisionButtonsPro
         flex={2}
         variant="outline"
         label={t('admin.verification.reject')}
+        accessibilityHint={name}
         isDisabled={approval.isPending}
         onPress={() => setIsRejecting(true)}
       />
@@ -113,6 +114,7 @@ function DecisionButtons({ name, application, sendDecision }: DecisionButtonsPro
         isCompact
         flex={3}
         label={t('admin.verification.approve')}
+        accessibilityHint={name}
         isBusy={approval.isPending}
         onPress={approval.run}
       />

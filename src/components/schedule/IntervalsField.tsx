@@ -3,7 +3,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getToday, toInstant, toLocalMoment } from '../../utils/calendar';
-import { endsNextDay, type Interval, isAllDay, MIDNIGHT } from '../../utils/schedules';
+import {
+  endsNextDay,
+  formatInterval,
+  type Interval,
+  isAllDay,
+  MIDNIGHT,
+} from '../../utils/schedules';
 import { Button, DateTimeField, Divider, Notice, Row, SegmentedControl, Stack } from '../common';
 
 const MAX_INTERVAL_COUNT = 10;
@@ -115,6 +121,7 @@ function IntervalFields({ interval, onChange, onRemove }: IntervalFieldsProps): 
             variant="dangerText"
             icon={Trash}
             label={t('common.remove')}
+            accessibilityHint={formatInterval(interval)}
             onPress={onRemove}
           />
           <Divider />

@@ -14,6 +14,14 @@ it('lowers the count after an approval', async () => {
   expect(await screen.findByRole('tab', { name: 'Providers (1)' })).toBeOnTheScreen();
 });
 
+it('tells a screen reader whose application a button approves', async () => {
+  await renderQueue();
+
+  const buttons = await screen.findAllByRole('button', { name: 'Approve' });
+
+  expect(buttons[0]).toHaveProp('accessibilityHint', 'Awash Laboratory');
+});
+
 it('rejects the submission on screen with a reason', async () => {
   const { api } = await renderQueue();
 
