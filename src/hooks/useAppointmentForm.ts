@@ -26,7 +26,6 @@ import {
 } from './useFreeSlots';
 import { useInvalidatePaths } from './useInvalidatePaths';
 import { type Steps, useSteps } from './useSteps';
-import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
 
 export type RequiredField = 'service' | 'schedule' | 'slot' | 'patient' | 'address' | 'attachments';
@@ -72,10 +71,8 @@ export function useAppointmentForm(
   const slotsQuery = useFreeSlots(provider.id, draft.scheduleId, needsSlots);
   const resetSlots = useResetSlots(provider.id);
   const invalidatePaths = useInvalidatePaths();
-  const storeBooking = useStoreBooking();
   const mutation = useSubmitBooking({
-    onSuccess: booking => {
-      storeBooking(booking);
+    onSuccess() {
       void invalidatePaths(SLOT_PATHS);
     },
     onError: recoverFromError,

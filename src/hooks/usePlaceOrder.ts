@@ -5,7 +5,6 @@ import { type ApiError, type Booking, type BookingInput, hasErrorCode } from '..
 import { useAppDispatch } from '../store';
 import { cartCleared } from '../store/cartSlice';
 import { useFormatter } from './useFormatter';
-import { useStoreBooking } from './useStoreBooking';
 import { useSubmitBooking } from './useSubmitBooking';
 
 const CONFLICT_STATUS = 409;
@@ -27,11 +26,9 @@ export function usePlaceOrder({
   const { confirm } = useAlerts();
   const { formatMoney } = useFormatter();
   const dispatch = useAppDispatch();
-  const storeBooking = useStoreBooking();
 
   const mutation = useSubmitBooking<OrderInput>({
     onSuccess(booking) {
-      storeBooking(booking);
       onPlaced(booking.id);
       dispatch(cartCleared());
     },

@@ -59,10 +59,10 @@ export function useSubmitBooking<Input extends BookingInput = BookingInput>(
     store.dispatch(bookingKeySet({ formId, idempotencyKey }));
     const booking = await createOpenBooking(input, idempotencyKey);
     store.dispatch(bookingKeyRemoved(formId));
+    storeBooking(booking);
     if (!earlierKey || matchesBookingInput(booking, input)) {
       return booking;
     }
-    storeBooking(booking);
     void offerBooking(booking);
     const { reference } = booking;
     throw new ApiError(409, 'already_created', `booking ${reference} has an earlier input`, {

@@ -10,7 +10,6 @@ import {
 } from '../../components/common';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useStoreBooking } from '../../hooks/useStoreBooking';
 import type { ScreenProps } from '../../routes/types';
 import { AmbulanceRouteFields } from './AmbulanceRouteFields';
 import { ConditionField } from './ConditionField';
@@ -25,9 +24,7 @@ export function AmbulanceRequestScreen({
   const providerId = route.params?.providerId;
   const { t } = useTranslation();
   const replaceScreen = useReplaceScreen();
-  const storeBooking = useStoreBooking();
   const request = useAmbulanceRequest(providerId, booking => {
-    storeBooking(booking);
     replaceScreen('RideTracking', { bookingId: booking.id });
   });
   const { control, availability, isWaitingForPosition } = request;

@@ -14,7 +14,6 @@ import { TourismRequestFields } from '../../components/tourism/TourismRequestFie
 import { useAttachments } from '../../hooks/useAttachments';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
-import { useStoreBooking } from '../../hooks/useStoreBooking';
 import { useSubmitBooking } from '../../hooks/useSubmitBooking';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/types';
@@ -25,7 +24,6 @@ export function TourismRequestScreen({ route }: ScreenProps<'TourismRequest'>): 
   const { providerId } = route.params;
   const query = useGetProvider(providerId);
   const replaceScreen = useReplaceScreen();
-  const storeBooking = useStoreBooking();
   const attachments = useAttachments('attachment');
   const form = useZodForm(tourismRequestSchema, {
     treatment: '',
@@ -35,7 +33,6 @@ export function TourismRequestScreen({ route }: ScreenProps<'TourismRequest'>): 
   });
   const mutation = useSubmitBooking({
     onSuccess(booking) {
-      storeBooking(booking);
       replaceScreen('BookingSuccess', { bookingId: booking.id });
     },
   });
