@@ -18,17 +18,24 @@ const Container = styled(Row)`
   background-color: ${colors.text};
 `;
 
-/** Appears while the device is offline, or while query shows cached data after a failed refetch. */
+function getSavedAt(query?: QueryState): number | undefined {
+  return query?.data === undefined ? undefined : query.dataUpdatedAt;
+}
+
+/** True while the device is offline, or while query shows cached data after a failed refetch. */
+export function useHasOfflineBanner(query?: QueryState): boolean {
+  return !useIsOnline() || Boolean(query?.isError && getSavedAt(query));
+}
+
 export function OfflineBanner({ query }: { query?: QueryState }): ReactElement | null {
   const isOnline = useIsOnline();
-  const savedAt = query?.data === undefined ? undefined : query.dataUpdatedAt;
-  if (isOnline && !(query?.isError && savedAt)) {
+  if (!useHasOfflineBanner(query)) {
     return null;
   }
   return (
     <Banner
       isOffline={!isOnline || hasErrorCode(query?.error, 'no_connection')}
-      savedAt={savedAt}
+      savedAt={getSavedAt(query)}
     />
   );
 }

@@ -4,14 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { colors, spacing } from '../../styles/theme';
 import { useIsTabScreen } from './Header';
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBanner, useHasOfflineBanner } from './OfflineBanner';
 import type { QueryState } from './QueryContent';
 
 /** The gutter and gaps of a screen's scrolling content. */
 export const contentStyle: ViewStyle = { flexGrow: 1, gap: spacing.gap, padding: spacing.gutter };
 
 interface ScreenProps {
-  /** A Header, HeaderSurface or GradientHeader. */
+  /** An opaque view, such as a Header, HeaderSurface or GradientHeader. */
   header: ReactNode;
   children: ReactNode;
   /** Actions pinned at the bottom. */
@@ -33,9 +33,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(query?.refetch);
+  const hasBanner = useHasOfflineBanner(query);
   return (
     <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
-      {header}
+      <View style={hasBanner && styles.headerOverBanner}>{header}</View>
       <OfflineBanner query={query} />
       {isScrollable ? (
         <ScrollView
@@ -57,6 +58,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  // Continues the banner behind a GradientHeader's rounded corners.
+  headerOverBanner: { backgroundColor: colors.text },
   body: { flex: 1 },
   footer: {
     gap: 8,

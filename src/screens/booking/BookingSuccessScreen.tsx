@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BookingSummary } from '../../components/booking/BookingSummary';
 import { ValueBand } from '../../components/booking/ValueBand';
@@ -9,6 +10,7 @@ import { useBooking } from '../../hooks/useBooking';
 import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import type { ScreenProps } from '../../routes/types';
 import type { Booking } from '../../services/api';
+import { colors } from '../../styles/theme';
 import { isUpcoming } from '../../utils/bookingStatus';
 import { nounByKind } from '../../utils/bookingText';
 
@@ -35,6 +37,7 @@ export function BookingSuccessScreen({
     }
   }, [isOutdated, replaceScreen, route.params]);
 
+  const header = <SafeAreaView edges={['top']} style={styles.header} />;
   const footer = (
     <>
       <Button
@@ -50,7 +53,7 @@ export function BookingSuccessScreen({
     </>
   );
   return (
-    <Screen header={<SafeAreaView edges={['top']} />} query={query} footer={footer}>
+    <Screen header={header} query={query} footer={footer}>
       <QueryContent query={query} skeleton={<CardSkeleton cardCount={1} bodyHeight={140} />}>
         {booking => (
           <>
@@ -70,3 +73,5 @@ export function BookingSuccessScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { backgroundColor: colors.background } });
