@@ -11,7 +11,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingText } from '../../hooks/useBookingText';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Booking } from '../../services/api';
+import { translateAreaName } from '../../utils/areas';
 import {
   getBookingStatus,
   hasDeletedProvider,
@@ -24,11 +26,41 @@ import { Card, DetailRow, Divider, Notice, Touchable } from '../common';
 import { BookingHeading } from './BookingHeading';
 import { ValueBand } from './ValueBand';
 
+type SummaryRow = ComponentProps<typeof DetailRow>;
+
+function useAmbulanceRows({ ambulance, viewer, client }: Booking): SummaryRow[] {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (!ambulance) {
+    return [];
+  }
+  const { pickup, destination, contactPhone } = ambulance;
+  const isInContactRow = viewer === 'provider' && contactPhone === client.phone;
+  return [
+    {
+      icon: MapPin,
+      label: t('ride.pickup'),
+      value: pickup.text || translateAreaName(pickup.area ?? '', language) || t('location.pin'),
+    },
+    {
+      icon: Hospital,
+      label: t('ride.destination'),
+      value: destination?.text || t('ride.ambulance.nearestHospital'),
+    },
+    {
+      icon: Phone,
+      label: t('ride.ambulance.contactPhone'),
+      value: isInContactRow ? '' : formatPhone(contactPhone),
+    },
+  ];
+}
+
 /** Returns the rows that have a value for booking's kind and viewer. */
-function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
+function useSummaryRows(booking: Booking): SummaryRow[] {
   const { t } = useTranslation();
   const { when, alternateWhen, patient, addressLines } = useBookingText(booking);
   const { formatDateTime } = useFormatter();
+  const ambulanceRows = useAmbulanceRows(booking);
   const { kind, state, viewer, client, tourism, expiresAt } = booking;
   const isOwnAddress = viewer === 'provider' && isAtProvider(booking);
   const [address = '', area] = isOwnAddress ? [] : addressLines;
@@ -58,6 +90,7 @@ function useSummaryRows(booking: Booking): ComponentProps<typeof DetailRow>[] {
       value: isOwnAddress && kind === 'order' ? t('booking.clientCollects') : address,
       note: [area, isApproximate && t('location.approximate')].filter(Boolean).join(' · '),
     },
+    ...ambulanceRows,
     {
       icon: Phone,
       label: t('booking.field.contact'),

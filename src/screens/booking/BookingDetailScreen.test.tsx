@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildRequestFields } from '../../../dev/fake-api/fixtures/bookingRequests';
 import { buildAppointment, buildOrder, buildRide } from '../../../dev/fake-api/fixtures/bookings';
+import { buildAmbulanceRequest, buildFailedRide } from '../../../dev/fake-api/fixtures/rides';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildQuotedTourism } from '../../../dev/fake-api/fixtures/tourism';
 import { renderBookingDetail } from '../../../test/renderBookingDetail';
@@ -18,6 +19,22 @@ describe('for the client', () => {
     await renderBookingDetail(buildAppointment());
 
     expect(screen.getByText('Tir 6, 4:00 in the morning, Ethiopian time')).toBeOnTheScreen();
+  });
+
+  it('shows an ambulance patient’s condition once', async () => {
+    await renderBookingDetail(buildAmbulanceRequest());
+
+    expect(screen.getAllByText('Labour, contractions every 4 min')).toHaveLength(1);
+  });
+
+  it('shows Emergency call above a failed ambulance’s summary', async () => {
+    await renderBookingDetail(
+      buildAmbulanceRequest({ ride: buildFailedRide('ambulance'), allowedActions: ['retry_ride'] }),
+    );
+
+    const [firstText] = screen.getAllByText(/^(Emergency call|When)$/);
+
+    expect(firstText).toHaveTextContent('Emergency call');
   });
 
   it('shows the reason for a rejection in the summary', async () => {
@@ -45,7 +62,7 @@ describe('for the client', () => {
   it('says how to collect a ready order', async () => {
     await renderBookingDetail(buildOrder({ state: 'in_progress', fulfilment: 'pickup' }));
 
-    expect(screen.getByText(/Give W-3HD9XP when you collect it/)).toBeOnTheScreen();
+    expect(screen.getByText(/Give W-\u20603HD9XP when you collect it/)).toBeOnTheScreen();
   });
 
   it('lists the confirmation of a quote as a remaining step', async () => {
@@ -265,6 +282,18 @@ describe('for the provider', () => {
     await pressButton('Deliver it ourselves');
 
     expect(screen.getByText('The Wanza ride for this order will be cancelled.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the client’s own', '+251911234567', '091 123 4567'],
+    ['another', '+251922000111', '092 200 0111'],
+  ])('shows %s contact phone of an ambulance once', async (_, contactPhone, expectedText) => {
+    const booking = buildAmbulanceRequest({ viewer: 'provider' });
+    booking.ambulance.contactPhone = contactPhone;
+
+    await renderBookingDetail(booking);
+
+    expect(screen.getAllByText(expectedText)).toHaveLength(1);
   });
 
   it('asks before starting a visit of a later day', async () => {

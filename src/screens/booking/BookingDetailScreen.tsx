@@ -53,14 +53,17 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
 
 /** Each section renders nothing for a booking that it does not apply to. */
 function BookingSections({ booking }: { booking: Booking }): ReactElement {
+  // On a small phone the summary would push an ambulance's status and Emergency call out of view.
+  const isRideFirst = booking.kind === 'ambulance';
   return (
     <>
+      {isRideFirst && <RideSection booking={booking} />}
       <BookingSummary
         booking={booking}
         hasPrice={booking.kind !== 'order' && !booking.quoteAmount}
       />
       <QuoteCard booking={booking} />
-      <RideSection booking={booking} />
+      {!isRideFirst && <RideSection booking={booking} />}
       <ShortcutTiles booking={booking} />
       <ReviewSection booking={booking} />
       <MessagesRow booking={booking} />
