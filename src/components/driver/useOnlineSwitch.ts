@@ -1,10 +1,16 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { type PositionStatus, useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { usePermission } from '../../hooks/usePermission';
 import { savePresence } from '../../services/api';
-import { JOB_PATHS, storeDevicePosition, storePresence, usePresence } from './driverQueries';
+import {
+  JOB_PATHS,
+  storeDevicePosition,
+  storePresence,
+  useOffer,
+  usePresence,
+} from './driverQueries';
 
 export interface OnlineSwitch {
   setOnline(isOnline: boolean): void;
@@ -51,6 +57,19 @@ export function useOnlineSwitch(): OnlineSwitch {
       reset();
     }
   }, [isErrorObsolete, reset]);
+
+  // On a small phone an earlier error would take half of the panel's height for the whole job.
+  const offeredRideId = useOffer().offer?.rideId;
+  const clearError = useEffectEvent(() => {
+    if (error) {
+      reset();
+    }
+  });
+  useEffect(() => {
+    if (offeredRideId) {
+      clearError();
+    }
+  }, [offeredRideId]);
 
   return { setOnline: mutate, isPending, error, positionStatus };
 }

@@ -129,6 +129,21 @@ describe('online switch', () => {
     expect(await screen.findByText('No connection; try again')).toBeOnTheScreen();
   });
 
+  it('removes its error when an offer arrives', async () => {
+    const { api, emitter } = await renderApp(onlineDriverSetup);
+    await screen.findByLabelText('pin: Your position');
+    api.failOnce(PRESENCE_ROUTE, 503, 'internal');
+    await pressByRole('switch', 'You are online');
+    await screen.findByRole('button', { name: 'Retry' });
+    const offer = buildOffer();
+
+    api.state.offers = [offer];
+    await emitter.emit('job:offered', { rideId: offer.rideId, expiresAt: offer.expiresAt });
+    await screen.findByText('New delivery · 4 km');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+  });
+
   describe('after a lost response', () => {
     async function goOnlineWithLostResponse() {
       const { api } = await renderApp({ user });
