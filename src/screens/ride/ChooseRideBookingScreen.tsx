@@ -32,7 +32,7 @@ export function ChooseRideBookingScreen({
   function renderBookings(bookings: Booking[]): ReactElement {
     if (bookings.length === 0) {
       const action = {
-        label: t('ride.request.findProvider'),
+        label: t('booking.findProvider'),
         onPress: () => navigation.replace('Search'),
       };
       return (
