@@ -9,6 +9,7 @@ import {
   toLocalDate,
   toLocalMoment,
 } from './calendar';
+import { preventLineBreaks } from './lineBreaks';
 
 export type ClockName = 'international' | 'ethiopian';
 
@@ -65,11 +66,6 @@ type DayPeriod = (typeof DAY_PERIODS)[number];
 /** The periods start at 00:00, 06:00, 12:00 and 18:00. */
 export function getDayPeriod(value: DateValue): DayPeriod {
   return DAY_PERIODS[Math.floor(toLocalMoment(value).hour() / 6)];
-}
-
-/** An hour that wraps away from its day period is easily misread. A dash needs a word joiner (U+2060) too. */
-function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0').replace('–', '–\u2060');
 }
 
 export function createDateFormatter(
