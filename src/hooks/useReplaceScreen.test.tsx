@@ -13,12 +13,11 @@ function delayResponses(api, route: string) {
   };
 }
 
-it.each([
+describe.each([
   ['AmbulanceRequest', 'Available near you', 'Request ambulance now'],
   ['Checkout', 'Total', 'Place order'],
-] as const)(
-  'keeps Home when %s is left before its response',
-  async (route, loadedText, submitLabel) => {
+] as const)('when %s is left before its response', (route, loadedText, submitLabel) => {
+  async function submitAndGoBack() {
     const { api } = await renderApp({
       user: buildUser('client'),
       route: [route],
@@ -28,11 +27,23 @@ it.each([
     delayResponses(api, 'POST /bookings');
     await screen.findByText(loadedText);
     await pressButton(submitLabel);
-
     await pressButton('Back');
     await act(() => jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS));
+    return api;
+  }
+
+  it('keeps Home', async () => {
+    const api = await submitAndGoBack();
 
     expect(api.state.bookings).toHaveLength(1);
     expect(getCurrentRoute()?.name).toBe('Home');
-  },
-);
+  });
+
+  it('logs no unhandled action', async () => {
+    const logError = jest.spyOn(console, 'error').mockClear();
+
+    await submitAndGoBack();
+
+    expect(logError).not.toHaveBeenCalled();
+  });
+});
