@@ -61,6 +61,10 @@ func (s *Service) storeUpload(ctx context.Context, content []byte, params db.Ins
 		return db.Upload{}, err
 	}
 	return postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (db.Upload, error) {
+		// This locks the check, so that no purge removes the file before the commit. A rollback restores the check.
+		if err := tx.CancelUploadFileCheck(ctx, params.ID); err != nil {
+			return db.Upload{}, fmt.Errorf("cancel file check: %w", err)
+		}
 		row, err := tx.InsertUpload(ctx, params)
 		if postgres.IsNoRows(err) {
 			return tx.GetUpload(ctx, params.ID)

@@ -15,7 +15,6 @@ const (
 	unattachedLifetime = 24 * time.Hour
 	// An attached upload is checked again, because an edit or a deletion can detach it.
 	purgeRecheckInterval = 7 * 24 * time.Hour
-	purgeBatchSize       = 500
 )
 
 // DeleteUserUploads erases userID's uploads, except the attachments that it sent to clients as a provider.
@@ -27,18 +26,9 @@ func (s *Service) DeleteUserUploads(ctx context.Context, tx *postgres.Tx, userID
 	return s.removeFilesAfterCommit(ctx, tx, deletedIDs)
 }
 
-func (s *Service) purgeUnattachedUploads(ctx context.Context) error {
-	for {
-		checkedCount, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (int, error) { return s.purgeBatch(ctx, tx) })
-		if err != nil || checkedCount < purgeBatchSize {
-			return err
-		}
-	}
-}
-
-// purgeBatch looks for references in a second statement, whose snapshot includes every transaction that
-// held a lock from ResolveURLs before the first one.
-func (s *Service) purgeBatch(ctx context.Context, tx *postgres.Tx) (int, error) {
+// purgeUnattachedUploads checks one batch. It looks for references in a second statement, whose snapshot includes
+// every transaction that held a lock from ResolveURLs before the first one.
+func (s *Service) purgeUnattachedUploads(ctx context.Context, tx *postgres.Tx) (int, error) {
 	now := s.Clock.Now()
 	dueIDs, err := tx.PostponeUploadPurge(ctx, db.PostponeUploadPurgeParams{
 		Now: now, NextPurgeAt: now.Add(purgeRecheckInterval), RowLimit: purgeBatchSize,

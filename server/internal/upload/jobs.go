@@ -6,7 +6,10 @@ import (
 	"time"
 
 	"wanza.et/server/internal/jobs"
+	"wanza.et/server/internal/postgres"
 )
+
+const purgeBatchSize = 500
 
 // ListJobs returns the package's deadline handlers.
 func (s *Service) ListJobs() []jobs.Job {
@@ -14,5 +17,15 @@ func (s *Service) ListJobs() []jobs.Job {
 }
 
 func (s *Service) purgeUploads(ctx context.Context) error {
-	return errors.Join(s.purgeTemporaryFiles(), s.purgeOrphanedFiles(ctx), s.purgeUnattachedUploads(ctx))
+	return errors.Join(s.purgeTemporaryFiles(), s.purgeInBatches(ctx, s.purgeOrphanedFiles), s.purgeInBatches(ctx, s.purgeUnattachedUploads))
+}
+
+// purgeInBatches repeats purgeBatch, each time in a new transaction, until it handles fewer than purgeBatchSize rows.
+func (s *Service) purgeInBatches(ctx context.Context, purgeBatch func(context.Context, *postgres.Tx) (int, error)) error {
+	for {
+		rowCount, err := postgres.QueryInTx(ctx, s.DB, func(tx *postgres.Tx) (int, error) { return purgeBatch(ctx, tx) })
+		if err != nil || rowCount < purgeBatchSize {
+			return err
+		}
+	}
 }

@@ -23,15 +23,13 @@ func (s *Service) scheduleFileChecks(ctx context.Context, q *db.Queries, ids ...
 	return nil
 }
 
-// purgeOrphanedFiles removes the files before its commit. A kill therefore loses no check, and a retry of the
-// same upload waits for the check's row lock before it stores its file.
-func (s *Service) purgeOrphanedFiles(ctx context.Context) error {
-	return s.DB.RunInTx(ctx, func(tx *postgres.Tx) error {
-		orphanedIDs, err := tx.CompleteUploadFileChecks(ctx, s.Clock.Now())
-		if err != nil {
-			return fmt.Errorf("complete file checks: %w", err)
-		}
-		s.removeStoredFiles(orphanedIDs)
-		return nil
-	})
+// purgeOrphanedFiles removes one batch of files before tx commits. A kill therefore loses no check, and a retry of
+// the same upload waits for the check's row lock before it stores its file.
+func (s *Service) purgeOrphanedFiles(ctx context.Context, tx *postgres.Tx) (int, error) {
+	orphanedIDs, err := tx.CompleteUploadFileChecks(ctx, db.CompleteUploadFileChecksParams{Now: s.Clock.Now(), RowLimit: purgeBatchSize})
+	if err != nil {
+		return 0, fmt.Errorf("complete file checks: %w", err)
+	}
+	s.removeStoredFiles(orphanedIDs)
+	return len(orphanedIDs), nil
 }

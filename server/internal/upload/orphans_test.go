@@ -5,6 +5,7 @@ import (
 	"os"
 	"path"
 	"path/filepath"
+	"slices"
 	"testing"
 	"time"
 
@@ -22,6 +23,32 @@ func failUploadAtCommit(t *testing.T, server *apitest.Server, client *apitest.Cl
 	postPDF(client).RequireStatus(http.StatusInternalServerError)
 	server.ExecSQL("ALTER TABLE uploads DROP CONSTRAINT fails_at_commit")
 	require.Equal(t, 1, server.CountUploadFiles())
+}
+
+// pauseUploadAtCommit returns once an upload of client has renamed its file. resumeUpload lets it commit, and returns its URL.
+func pauseUploadAtCommit(t *testing.T, server *apitest.Server, client *apitest.Client) (resumeUpload func() string) {
+	t.Helper()
+	// The commit checks a deferred foreign key, and so waits for the lock on the referenced row.
+	server.ExecSQL("CREATE TABLE purposes (purpose upload_purpose PRIMARY KEY)")
+	server.ExecSQL("INSERT INTO purposes VALUES ('attachment')")
+	server.ExecSQL("ALTER TABLE uploads ADD FOREIGN KEY (purpose) REFERENCES purposes INITIALLY DEFERRED")
+	tx, err := server.DB.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = tx.Rollback(t.Context()) })
+	_, err = tx.Exec(t.Context(), "SELECT FROM purposes FOR UPDATE")
+	require.NoError(t, err)
+
+	responses := make(chan *apitest.Response, 1)
+	go func() { responses <- postPDF(client) }()
+	require.Eventually(t, func() bool {
+		entries, _ := os.ReadDir(server.Config.UploadDirectory)
+		return slices.ContainsFunc(entries, func(entry os.DirEntry) bool { return !entry.IsDir() })
+	}, time.Minute, 10*time.Millisecond)
+
+	return func() string {
+		require.NoError(t, tx.Rollback(t.Context()))
+		return apitest.Decode[api.Upload](<-responses).URL
+	}
 }
 
 func TestPurge_DeletesFileOfAnUncommittedUploadAfterAnHour(t *testing.T) {
@@ -44,6 +71,30 @@ func TestPurge_KeepsFileOfAnUploadThatARetryCommitted(t *testing.T) {
 	server.AdvanceTime(time.Hour)
 
 	client.Get(url).RequireStatus(http.StatusOK)
+}
+
+func TestPurge_KeepsFileOfAnUploadThatHasADueCheck(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateUser(api.RoleClient)
+	url := client.UploadPDF()
+	// A concurrent retry that is killed before its transaction leaves this check.
+	server.ExecSQL("INSERT INTO upload_file_checks SELECT id, created_at FROM uploads")
+
+	server.AdvanceTime(time.Hour)
+
+	client.Get(url).RequireStatus(http.StatusOK)
+}
+
+func TestPurge_KeepsFileOfACommittingUploadAfterAClockJump(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateUser(api.RoleClient).Client
+	resumeUpload := pauseUploadAtCommit(t, server, client)
+
+	server.AdvanceTime(time.Hour)
+
+	client.Get(resumeUpload()).RequireStatus(http.StatusOK)
 }
 
 func TestPurge_DeletesFileThatRemainsOfADeletedUpload(t *testing.T) {

@@ -65,7 +65,17 @@ INSERT INTO upload_file_checks (upload_id, check_at)
 SELECT unnest(@upload_ids::uuid[]), @check_at::timestamptz
 ON CONFLICT (upload_id) DO UPDATE SET check_at = excluded.check_at;
 
+-- name: CancelUploadFileCheck :exec
+DELETE FROM upload_file_checks WHERE upload_id = @upload_id;
+
 -- name: CompleteUploadFileChecks :many
--- Deletes the due checks, and returns those of their ids that have no upload.
-WITH due AS (DELETE FROM upload_file_checks WHERE check_at <= @now RETURNING upload_id)
-SELECT upload_id FROM due WHERE NOT EXISTS (SELECT FROM uploads WHERE uploads.id = due.upload_id);
+-- Deletes due checks, and returns those of their ids that have no upload. An upload that is being stored has locked its check.
+WITH completed AS (
+    DELETE FROM upload_file_checks
+    WHERE upload_id IN (
+        SELECT due.upload_id FROM upload_file_checks AS due WHERE due.check_at <= @now
+        ORDER BY due.check_at LIMIT @row_limit::int FOR UPDATE SKIP LOCKED
+    )
+    RETURNING upload_id
+)
+SELECT upload_id FROM completed WHERE NOT EXISTS (SELECT FROM uploads WHERE uploads.id = completed.upload_id);
