@@ -1865,12 +1865,13 @@ components:
         messageId: { type: string, format: uuid }
     NotificationNewEvent:
       type: object
-      description: Data of `notification:new`, sent to the owner of a new inbox entry.
+      description: Data of `notification:new`, sent to the owner of a new inbox entry. A booking's new state comes with bookingKind.
       required: [ notificationId, type ]
       properties:
         notificationId: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/NotificationType' }
         bookingId: { type: string, format: uuid }
+        bookingKind: { $ref: '#/components/schemas/BookingKind' }
     AccountUpdatedEvent:
       type: object
       description: Data of `account:updated`, sent when another user changes the account's status or fleet link.

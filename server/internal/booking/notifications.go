@@ -54,7 +54,7 @@ func selectNotification(applied change) (api.NotificationType, []api.Party) {
 func (s *Service) notifyParties(ctx context.Context, tx *postgres.Tx, booking *record, applied change) error {
 	notificationType, recipients := selectNotification(applied)
 	for _, recipient := range recipients {
-		entry := notification.Entry{Type: notificationType, BookingID: &booking.ID, SlotStart: booking.SlotStart}
+		entry := notification.Entry{Type: notificationType, BookingID: &booking.ID, BookingKind: &booking.Kind, SlotStart: booking.SlotStart}
 		switch {
 		case recipient == api.PartyClient:
 			entry.UserID, entry.SubjectName = booking.ClientID, lo.FromPtr(booking.Provider).Name

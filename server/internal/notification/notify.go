@@ -20,6 +20,8 @@ type Entry struct {
 	UserID    uuid.UUID
 	Type      api.NotificationType
 	BookingID *uuid.UUID
+	// BookingKind is only published. It selects the text of the app's alert about a booking's new state.
+	BookingKind *api.BookingKind
 	// SubjectName names the other party of the booking or fleet link, or the applicant.
 	SubjectName string
 	// SubjectUserID is the account whose deletion erases SubjectName. Set it whenever that can be a person's name.
@@ -45,7 +47,7 @@ func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, entry Entry) erro
 		return fmt.Errorf("insert notification: %w", err)
 	}
 	tx.AfterCommit(func() {
-		data := api.NotificationNewEvent{NotificationID: row.ID, Type: row.Type, BookingID: row.BookingID}
+		data := api.NotificationNewEvent{NotificationID: row.ID, Type: row.Type, BookingID: row.BookingID, BookingKind: entry.BookingKind}
 		s.Events.Publish(realtime.Event{Type: api.EventTypeNotificationNew, Data: data}, row.UserID)
 		if row.EmailDueAt != nil {
 			s.Jobs.Schedule(jobs.UnreadEmail, *row.EmailDueAt)

@@ -81,7 +81,8 @@ func TestNotify_PublishesNewEntry(t *testing.T) {
 	conversation.Provider.AdvanceBooking(conversation.BookingID, api.BookingStateRejected)
 
 	expected := api.NotificationNewEvent{
-		NotificationID: conversation.Client.GetInbox().Items[0].ID, Type: api.NotificationTypeBookingRejected, BookingID: &conversation.BookingID,
+		NotificationID: conversation.Client.GetInbox().Items[0].ID, Type: api.NotificationTypeBookingRejected,
+		BookingID: &conversation.BookingID, BookingKind: new(api.BookingKindTourism),
 	}
 	assert.Equal(t, expected, apitest.WaitForEvent[api.NotificationNewEvent](socket, api.EventTypeNotificationNew))
 }

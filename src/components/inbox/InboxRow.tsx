@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,20 +5,13 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Notification } from '../../services/api';
 import { colors, spacing } from '../../styles/theme';
 import { AppText, Card, IconTile, Stack } from '../common';
+import { describeEntry } from './describeEntry';
 import { tileByNotificationType } from './notificationTiles';
 
 interface InboxRowProps {
   entry: Notification;
   now: number;
   onPress(): void;
-}
-
-function describeEntry({ type, bookingKind }: Notification, t: TFunction): string {
-  const hasOrderText =
-    type === 'booking_started' || type === 'booking_completed' || type === 'booking_cancelled';
-  return bookingKind === 'order' && hasOrderText
-    ? t(`inbox.orderTypes.${type}`)
-    : t(`inbox.types.${type}`);
 }
 
 export function InboxRow({ entry, now, onPress }: InboxRowProps): ReactElement {

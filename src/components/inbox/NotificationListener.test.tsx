@@ -34,6 +34,7 @@ async function renderListener(setup: AppSetup = { user: buildUser('client') }) {
         notificationId: entry.id,
         type: entry.type,
         bookingId: entry.bookingId,
+        bookingKind: entry.bookingKind,
       });
       await screen.findByText('2 unread');
     },
@@ -62,6 +63,15 @@ it('names no provider in a background notification', async () => {
       body: 'Open Wanza to see the details.',
     },
   ]);
+});
+
+it("gives an order's alert the title of its inbox entry", async () => {
+  const { emitEntry, listShown } = await renderListener();
+  await setForeground(false);
+
+  await emitEntry({ type: 'booking_cancelled', bookingKind: 'order' });
+
+  expect(listShown()).toMatchObject([{ title: 'The order was cancelled' }]);
 });
 
 it('rings once for an on-duty provider while the app is open', async () => {

@@ -6,12 +6,13 @@ import { useServices } from '../../contexts/RuntimeContext';
 import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
 import type { Notification, NotificationType } from '../../services/api';
 import { useAppSelector } from '../../store';
+import { describeEntry } from './describeEntry';
 import { useInboxPreview } from './inboxQueries';
 import { isNotificationTargetOpen } from './notificationTarget';
 
 const REQUEST_TYPES: NotificationType[] = ['booking_requested', 'booking_confirmed'];
 
-type AlertedEntry = Pick<Notification, 'id' | 'type' | 'bookingId' | 'slotStart'>;
+type AlertedEntry = Pick<Notification, 'id' | 'type' | 'bookingId' | 'bookingKind' | 'slotStart'>;
 
 /** A conversation keeps one notification, however many messages arrive. */
 function getNotificationId({ id, type, bookingId }: AlertedEntry): string {
@@ -25,7 +26,7 @@ function useShowAlert(): (entry: AlertedEntry) => void {
   const isOnDuty = useAppSelector(state => state.preferences.isOnDuty);
   return entry => {
     const { id, type, bookingId, slotStart } = entry;
-    const title = t(`inbox.types.${type}`);
+    const title = describeEntry(entry, t);
     const isUrgent = isOnDuty && REQUEST_TYPES.includes(type);
     if (isUrgent || !focusManager.isFocused()) {
       notifications
@@ -73,10 +74,10 @@ export function useNotificationAlerts(): void {
     }
   }
 
-  useRealtimeEvent('notification:new', ({ notificationId, type, bookingId }) => {
+  useRealtimeEvent('notification:new', ({ notificationId, type, bookingId, bookingKind }) => {
     // The alert of an earlier slot needs slotStart, which comes with the refetch that this event starts.
     if (type !== 'earlier_slot') {
-      alertOnce({ id: notificationId, type, bookingId });
+      alertOnce({ id: notificationId, type, bookingId, bookingKind });
     }
   });
 
