@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { deleteReview, type Review } from '../../services/api';
+import { replaceCachedReview } from '../../services/api/reviewCache';
 import { AppText, Card, Row, Stack } from '../common';
 import { RecordActions } from '../profile/RecordActions';
 import { REVIEW_PATHS, ReviewSheet } from './ReviewSheet';
@@ -11,7 +13,14 @@ import { Stars } from './Stars';
 export function OwnReviewCard({ review, title }: { review: Review; title: string }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
+  const queryClient = useQueryClient();
   const [isEditing, setIsEditing] = useState(false);
+
+  async function deleteOwnReview(): Promise<void> {
+    await deleteReview(review.bookingId);
+    replaceCachedReview(queryClient, review.bookingId, undefined);
+  }
+
   return (
     <Card>
       <Row>
@@ -30,7 +39,7 @@ export function OwnReviewCard({ review, title }: { review: Review; title: string
           deleteMessage={t('review.deleteMessage')}
           stalePaths={REVIEW_PATHS}
           onEdit={() => setIsEditing(true)}
-          deleteRecord={() => deleteReview(review.bookingId)}
+          deleteRecord={deleteOwnReview}
         />
       </Row>
       {review.text ? <AppText>{review.text}</AppText> : null}

@@ -86,3 +86,14 @@ it('offers the Review button again after a deletion', async () => {
 
   expect(await screen.findByRole('button', { name: 'Review' })).toBeOnTheScreen();
 });
+
+it('removes a deleted review when the refetch fails', async () => {
+  const { api } = await renderReviewedBooking();
+  await pressButton('Delete: Your review');
+  api.failOnce('GET /bookings/{id}', 500, 'internal');
+
+  await pressButton('Delete');
+
+  await screen.findByText(/Could not update/);
+  expect(screen.queryByText('Your review')).toBeNull();
+});

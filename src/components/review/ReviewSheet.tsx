@@ -7,17 +7,11 @@ import { useAlerts } from '../../contexts/AlertContext';
 import { useCreateMutation } from '../../hooks/useCreateMutation';
 import { useInvalidatePaths } from '../../hooks/useInvalidatePaths';
 import { useZodForm } from '../../hooks/useZodForm';
-import {
-  type Booking,
-  createReview,
-  getGetBookingQueryKey,
-  type Review,
-  type ReviewInput,
-  updateReview,
-} from '../../services/api';
+import { createReview, type Review, type ReviewInput, updateReview } from '../../services/api';
 import { createReviewBody, createReviewBodyTextMax } from '../../services/api/generated/validation';
 import { prefetchFirstPage } from '../../services/api/offlineQueries';
 import { ownReviewsRequest } from '../../services/api/pagedRequests';
+import { replaceCachedReview } from '../../services/api/reviewCache';
 import { withTrim } from '../../utils/validation';
 import { AppText, CountedTextField, FormSheet, Notice } from '../common';
 import { StarPicker } from './Stars';
@@ -56,13 +50,9 @@ export function ReviewSheet({
       review ? updateReview(bookingId, input) : createReview(bookingId, input, options),
     {
       reconcile: (_stored, input) => updateReview(bookingId, input),
-      async onSuccess(savedReview) {
-        await invalidatePaths(REVIEW_PATHS);
-        // After a failed refetch, the booking would still offer the Review button.
-        queryClient.setQueryData<Booking>(
-          getGetBookingQueryKey(bookingId),
-          booking => booking && { ...booking, review: savedReview },
-        );
+      onSuccess(savedReview) {
+        replaceCachedReview(queryClient, bookingId, savedReview);
+        void invalidatePaths(REVIEW_PATHS);
         void prefetchFirstPage(queryClient, ownReviewsRequest);
         showToast(t(review ? 'common.saved' : 'review.sent'));
         onClose();
