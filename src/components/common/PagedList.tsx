@@ -12,6 +12,8 @@ import { StateView, type StateViewProps } from './StateView';
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   ref?: Ref<FlatList<Item>>;
   query: PagedQuery<Page<Item>>;
+  /** The rows, where they are not just the items of query's pages. */
+  data?: Item[];
   empty: StateViewProps;
   skeleton?: ReactNode;
 }
@@ -19,6 +21,7 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
 /** A virtualized list with pull to refresh, next-page loading and every state. Items need an `id` or a keyExtractor. */
 export function PagedList<Item>({
   query,
+  data,
   empty,
   skeleton,
   ...props
@@ -39,7 +42,7 @@ export function PagedList<Item>({
   );
   return (
     <FlatList
-      data={items}
+      data={data ?? items}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}

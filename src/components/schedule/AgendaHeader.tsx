@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
-import { type Schedule, useListBlockedTimes } from '../../services/api';
-import { overlapsDate } from '../../utils/blockedTimes';
+import type { Schedule } from '../../services/api';
 import { addDays, getToday } from '../../utils/calendar';
 import { BOOKABLE_DAY_COUNT } from '../../utils/slots';
 import { DayStrip } from '../appointment/DayStrip';
 import { Stack } from '../common';
-import { BlockedTimeRow } from './BlockedTimeRow';
 import { BlockTimeHeader } from './BlockTimeHeader';
 
 const PAST_DAY_COUNT = 365;
@@ -17,12 +15,10 @@ interface AgendaHeaderProps {
   onDateChange(date: string): void;
 }
 
-/** The day strip and the blocked times above a day's appointments. */
+/** The day strip, and the day's title with its Block time action. */
 export function AgendaHeader({ schedules, date, onDateChange }: AgendaHeaderProps): ReactElement {
   const formatter = useFormatter();
   const today = getToday();
-  const blockedTimes = useListBlockedTimes().data?.items.filter(entry => overlapsDate(entry, date));
-  const namedSchedules = schedules.length > 1 ? schedules : [];
   return (
     <Stack>
       <DayStrip
@@ -36,14 +32,6 @@ export function AgendaHeader({ schedules, date, onDateChange }: AgendaHeaderProp
         schedules={schedules}
         date={date}
       />
-      {blockedTimes?.map(blockedTime => (
-        <BlockedTimeRow
-          key={blockedTime.id}
-          isDateImplied
-          blockedTime={blockedTime}
-          schedule={namedSchedules.find(({ id }) => id === blockedTime.scheduleId)}
-        />
-      ))}
     </Stack>
   );
 }

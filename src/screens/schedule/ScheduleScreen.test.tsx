@@ -51,6 +51,20 @@ it('shows only the blocked times of the selected day', async () => {
   expect(screen.queryByText('Holiday')).toBeNull();
 });
 
+it('lists a blocked time between the appointments before and after it', async () => {
+  const bookings = ['09:00', '16:30'].map(time =>
+    buildAppointment({ id: time, viewer: 'provider', slotStart: getInstantOnDay(0, time) }),
+  );
+
+  await renderSchedule({ bookings, blockedTimes: [buildBlockedTime()] });
+
+  await screen.findByText('Staff meeting');
+  const actualTexts = screen
+    .getAllByText(/^(09:00|Staff meeting|16:30)$/)
+    .map(text => text.props.children);
+  expect(actualTexts).toEqual(['09:00', 'Staff meeting', '16:30']);
+});
+
 it('loads the blocked times too on Retry', async () => {
   const { setNetworkMode } = await renderApp({
     user: buildUser('provider'),

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '../../components/booking/AppointmentRow';
 import { CardSkeleton, Header, IconButton, PagedList, Screen } from '../../components/common';
 import { AgendaHeader } from '../../components/schedule/AgendaHeader';
-import { useAgenda } from '../../hooks/useAgenda';
+import { BlockedTimeRow } from '../../components/schedule/BlockedTimeRow';
+import { isBlockedTime, useAgenda } from '../../hooks/useAgenda';
 import { useListSchedules } from '../../services/api';
 import { getToday } from '../../utils/calendar';
 
@@ -17,8 +18,9 @@ export function ScheduleScreen(): ReactElement {
   // The tab stays mounted overnight, so today is read on each render.
   const [chosenDate, setChosenDate] = useState<string>();
   const date = chosenDate ?? getToday();
-  const query = useAgenda(date);
+  const { query, entries } = useAgenda(date);
   const schedules = useListSchedules().data?.items;
+  const namedSchedules = schedules && schedules.length > 1 ? schedules : [];
   const openEditor = (): void => navigation.navigate('SlotEditor');
 
   const empty = schedules?.every(({ hours }) => hours.length === 0)
@@ -48,12 +50,23 @@ export function ScheduleScreen(): ReactElement {
     >
       <PagedList
         query={query}
+        data={entries}
         skeleton={<CardSkeleton bodyHeight={0} />}
         empty={empty}
         ListHeaderComponent={
           <AgendaHeader schedules={schedules ?? []} date={date} onDateChange={setChosenDate} />
         }
-        renderItem={({ item }) => <AppointmentRow booking={item} />}
+        renderItem={({ item }) =>
+          isBlockedTime(item) ? (
+            <BlockedTimeRow
+              isDateImplied
+              blockedTime={item}
+              schedule={namedSchedules.find(({ id }) => id === item.scheduleId)}
+            />
+          ) : (
+            <AppointmentRow booking={item} />
+          )
+        }
       />
     </Screen>
   );
