@@ -77,6 +77,7 @@ function ReleasePhoneButton({ userId, phone }: { userId: string; phone: string }
         flex={1}
         variant="outline"
         label={label}
+        accessibilityHint={formatPhone(phone)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -39,6 +39,7 @@ function SuspendButton({ userId, name }: StatusButtonProps): ReactElement {
         flex={1}
         variant="dangerOutline"
         label={t('admin.suspension.suspend')}
+        accessibilityHint={name}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -69,6 +70,14 @@ function ReinstateButton({ userId, name }: StatusButtonProps): ReactElement {
     stalePaths: ADMIN_PATHS,
   });
   return (
-    <Button isCompact flex={1} variant="outline" label={label} isBusy={isPending} onPress={run} />
+    <Button
+      isCompact
+      flex={1}
+      variant="outline"
+      label={label}
+      accessibilityHint={name}
+      isBusy={isPending}
+      onPress={run}
+    />
   );
 }

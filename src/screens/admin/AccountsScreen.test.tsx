@@ -16,6 +16,14 @@ it('offers no action on the admin’s own account', async () => {
   expect(screen.queryByRole('button', { name: /Suspend|Release phone/ })).toBeNull();
 });
 
+it('tells a screen reader whose account a button suspends', async () => {
+  await findAccount('Hana Tesfaye');
+
+  const button = screen.getByRole('button', { name: 'Suspend' });
+
+  expect(button).toHaveProp('accessibilityHint', 'Hana Tesfaye');
+});
+
 it('reinstates a suspended account after confirmation', async () => {
   await findAccount('Dawit Girma');
 
