@@ -45,7 +45,7 @@ export function useItemEditor(onDone: () => void): ItemEditor {
   );
   const update = useUpdateCatalogItem({ mutation: saveOptions });
   const deletion = useDeleteCatalogItem({
-    mutation: { onSuccess: () => finishWrite(t('catalog.deleted')) },
+    mutation: { onSuccess: () => finishWrite(t('common.deleted')) },
   });
 
   return {

@@ -33,7 +33,7 @@ export function RecordActions({
       confirmLabel: t('common.delete'),
       isDestructive: true,
     },
-    successMessage: t('profile.deleted'),
+    successMessage: t('common.deleted'),
     stalePaths,
   });
   return (
