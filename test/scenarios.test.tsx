@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scenarios } from '../dev/scenarios';
+import { DEBOUNCE_MS } from '../src/hooks/useDebouncedValue';
 import { i18n } from '../src/translations';
 import { listInaccessibleControls } from './listInaccessibleControls';
 import { renderApp } from './renderApp';
@@ -11,13 +12,14 @@ async function openScenario(scenario) {
     const target = await waitFor(
       () => screen.queryAllByLabelText(label).at(-1) ?? screen.getAllByText(label).at(-1),
     );
-    await act(async () => {
-      if (text) {
-        fireEvent.changeText(target, text);
-      } else {
+    if (text) {
+      await act(async () => fireEvent.changeText(target, text));
+      await act(() => jest.advanceTimersByTimeAsync(DEBOUNCE_MS));
+    } else {
+      await act(async () => {
         fireEvent.press(target);
-      }
-    });
+      });
+    }
   }
   await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 }

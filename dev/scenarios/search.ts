@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { Category, DrugResultPage, ProviderDetail } from '../../src/services/api';
 import { bookingKindByCategory } from '../../src/utils/categories';
 import type { FakeApi } from '../fake-api/FakeApi';
@@ -14,7 +15,7 @@ import { buildNearbyProviders } from '../fake-api/fixtures/searchResults';
 import { buildUser } from '../fake-api/fixtures/users';
 import { toPage } from '../fake-api/records';
 import { toProviderSummary } from '../fake-api/routes/search';
-import type { AppSetup, Scenario } from './types';
+import type { AppSetup, Press, Scenario } from './types';
 
 const LONG_DRUG_NAME =
   'Paracetamol 500 mg film-coated tablet for adults and children over twelve years, sugar-free and gluten-free, in tamper-evident aluminium blister strips of ten tablets each';
@@ -42,14 +43,22 @@ function showProvider(category: Category, overrides: Partial<ProviderDetail>): A
   };
 }
 
+function typeSearchText(t: TFunction, text: string): Press {
+  return { label: t('search.field'), text };
+}
+
+function typeDrugName(t: TFunction): Press {
+  return { label: t('search.pharmacyField'), text: 'amoxicillin 500' };
+}
+
 const doctorSearch: AppSetup = {
   user,
-  route: ['Search', { category: 'doctor', text: 'pediatric' }],
+  route: ['Search', { category: 'doctor' }],
   prepare: addNearbyProviders,
 };
 const drugSearch: AppSetup = {
   user,
-  route: ['Search', { category: 'pharmacy', text: 'amoxicillin 500' }],
+  route: ['Search', { category: 'pharmacy' }],
   prepare: addNearbyProviders,
 };
 
@@ -71,12 +80,18 @@ export const searchScenarios: Scenario[] = [
     storedState: { preferences: { searchOrigin: { kind: 'city', city: 'Wukro' } } },
     listPresses: () => ['Wukro'],
   },
-  { name: 'search/providers', ...doctorSearch, hasNetworkStates: true },
+  {
+    name: 'search/providers',
+    ...doctorSearch,
+    listPresses: t => [typeSearchText(t, 'pediatric')],
+    hasNetworkStates: true,
+  },
   { name: 'search/providers-map', ...doctorSearch, listPresses: t => [t('search.results.map')] },
   {
     name: 'search/providers-similar',
     user,
-    route: ['Search', { category: 'doctor', text: 'selam' }],
+    route: ['Search', { category: 'doctor' }],
+    listPresses: t => [typeSearchText(t, 'selam')],
     prepare(api) {
       const similarDoctor = buildDoctor({ id: 'similar', name: 'Dr. Salem Nuru' });
       api.routes['GET /providers/search'] = ({ query }) =>
@@ -104,7 +119,7 @@ export const searchScenarios: Scenario[] = [
   {
     name: 'search/category-sheet',
     ...doctorSearch,
-    route: ['Search', {}],
+    route: ['Search'],
     listPresses: t => [t('search.filters.allServices')],
   },
   {
@@ -112,24 +127,34 @@ export const searchScenarios: Scenario[] = [
     ...doctorSearch,
     listPresses: t => [t('common.distance', { distance: 10 })],
   },
-  { name: 'search/drugs', ...drugSearch, listPresses: t => [t('common.add')] },
+  { name: 'search/drugs', ...drugSearch, listPresses: t => [typeDrugName(t), t('common.add')] },
   {
     name: 'search/drugs-replace-cart',
     ...drugSearch,
     storedState: { cart: buildCart() },
-    listPresses: t => [t('common.add')],
+    listPresses: t => [typeDrugName(t), t('common.add')],
   },
-  { name: 'search/drugs-map', ...drugSearch, listPresses: t => [t('search.results.map')] },
+  {
+    name: 'search/drugs-map',
+    ...drugSearch,
+    listPresses: t => [typeDrugName(t), t('search.results.map')],
+  },
   {
     name: 'search/drugs-sort-sheet',
     ...drugSearch,
-    listPresses: t => [t('common.add'), t('search.sort.closest')],
+    listPresses: t => [typeDrugName(t), t('common.add'), t('search.sort.closest')],
   },
-  { name: 'search/drugs-and-providers', user, route: ['Search', { text: 'am' }] },
+  {
+    name: 'search/drugs-and-providers',
+    user,
+    route: ['Search'],
+    listPresses: t => [typeSearchText(t, 'am')],
+  },
   {
     name: 'search/drugs-suggestions',
     user,
-    route: ['Search', { text: 'amoxacillin' }],
+    route: ['Search'],
+    listPresses: t => [typeSearchText(t, 'amoxacillin')],
     prepare(api) {
       api.state.drugSuggestions = ['Amoxicillin', 'Cloxacillin', 'Ampicillin'];
     },
@@ -137,7 +162,8 @@ export const searchScenarios: Scenario[] = [
   {
     name: 'search/drugs-alternative',
     user,
-    route: ['Search', { text: 'panadol' }],
+    route: ['Search'],
+    listPresses: t => [typeSearchText(t, 'panadol')],
     prepare(api) {
       const results = ['Panadol 500 mg tablet', LONG_DRUG_NAME].map((name, index) => ({
         provider: buildPharmacy(),

@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Press, Scenario } from '../../dev/scenarios/types';
+import { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 import { i18n } from '../../src/translations';
 
 /** Time for a sheet to measure its content and settle. */
@@ -33,14 +34,18 @@ async function pressByLabelOrText(page: Page, label: string) {
 export async function fillField(page: Page, label: string, text: string) {
   // The browser scrolls the whole app to a focused field whose sheet has not settled.
   await waitForLayout(page);
-  await page.getByRole('textbox', { name: label }).last().fill(text);
+  const searchbox = page.getByRole('searchbox', { name: label });
+  await page.getByRole('textbox', { name: label }).or(searchbox).last().fill(text);
 }
 
 export async function performPresses(page: Page, presses: Press[] = []) {
   for (const press of presses) {
-    await (typeof press === 'string'
-      ? pressByLabelOrText(page, press)
-      : fillField(page, press.label, press.text));
+    if (typeof press === 'string') {
+      await pressByLabelOrText(page, press);
+    } else {
+      await fillField(page, press.label, press.text);
+      await page.waitForTimeout(DEBOUNCE_MS + LAYOUT_DELAY_MS);
+    }
   }
 }
 

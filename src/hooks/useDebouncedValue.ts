@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_MS = 300;
+export const DEBOUNCE_MS = 300;
 
 /** Returns value once it has stopped changing, so that typing sends one request. */
 export function useDebouncedValue<Value>(value: Value): Value {

@@ -26,8 +26,8 @@ export interface Search extends SearchResults {
   closeSheet(): void;
 }
 
-export function useSearch(initialCategory?: Category, initialText = ''): Search {
-  const [text, setText] = useState(initialText);
+export function useSearch(initialCategory?: Category): Search {
+  const [text, setText] = useState('');
   const [filters, setFilters] = useState({ ...DEFAULT_FILTERS, category: initialCategory });
   const [selectedKind, selectKind] = useState<ResultKind>();
   const [openSheetName, setOpenSheetName] = useState<SearchSheetName | null>(null);

@@ -5,7 +5,7 @@ import type { Category } from '../../services/api';
 import type { ScreenGroup } from '../types';
 
 export type SearchParams = {
-  Search: { category?: Category; text?: string } | undefined;
+  Search: { category: Category } | undefined;
   ProviderDetail: { providerId: string };
   Favorites: undefined;
 };

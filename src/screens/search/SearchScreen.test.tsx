@@ -3,6 +3,7 @@ import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { buildDoctor } from '../../../dev/fake-api/fixtures/providers';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
 import { toProviderSummary } from '../../../dev/fake-api/routes/search';
+import type { AppSetup } from '../../../dev/scenarios/types';
 import {
   fillField,
   getCurrentRoute,
@@ -15,7 +16,8 @@ const PROVIDER_ROUTE = 'GET /providers/search';
 const DRUG_ROUTE = 'GET /drugs/search';
 const DRUG_NAME = 'Amoxicillin 500 mg capsule';
 
-function renderSearch(params = {}, setup = {}) {
+function renderSearch({ category, ...setup } = {}) {
+  const params = category && { category };
   return renderApp({ user: buildUser('client'), route: ['Search', params], ...setup });
 }
 
@@ -38,33 +40,33 @@ describe('search origin', () => {
   });
 
   it('replaces the device position of an earlier run', async () => {
-    const { api } = await renderSearch({}, storeOrigin({ kind: 'device', position: adama }));
+    const { api } = await renderSearch(storeOrigin({ kind: 'device', position: adama }));
 
     await expectLastQuery(api, PROVIDER_ROUTE, fakePosition);
   });
 
   it('keeps a chosen area although the device has a position', async () => {
-    const { api } = await renderSearch({}, storeOrigin({ kind: 'area', position: adama }));
+    const { api } = await renderSearch(storeOrigin({ kind: 'area', position: adama }));
     await screen.findByText('Abay Pharmacy');
 
     await expectLastQuery(api, PROVIDER_ROUTE, adama);
   });
 
   it('explains a denied permission', async () => {
-    await renderSearch({}, { permissions: { location: 'blocked' } });
+    await renderSearch({ permissions: { location: 'blocked' } });
 
     expect(await screen.findByText(/cannot see your location/)).toBeOnTheScreen();
   });
 
   it('searches from no default position when location is denied', async () => {
-    const { api } = await renderSearch({}, { permissions: { location: 'blocked' } });
+    const { api } = await renderSearch({ permissions: { location: 'blocked' } });
 
     await screen.findByText(/cannot see your location/);
     expect(api.listRequests(PROVIDER_ROUTE)).toEqual([]);
   });
 
   it('searches a typed city when location is denied', async () => {
-    const { api } = await renderSearch({}, { permissions: { location: 'blocked' } });
+    const { api } = await renderSearch({ permissions: { location: 'blocked' } });
 
     await fillField('Type your city', ' Nazret ');
     await pressButton('Search in this city');
@@ -89,7 +91,7 @@ describe('provider results', () => {
       api.state.providers = [buildDoctor({ specialties: ['cardiology', 'pediatrics', 'surgery'] })];
     }
 
-    await renderSearch({}, { prepare });
+    await renderSearch({ prepare });
 
     expect(await screen.findByText(/Cardiology \+2/)).toBeOnTheScreen();
   });
@@ -138,7 +140,7 @@ describe('provider results', () => {
 
   function renderEmptyCitySearch(city: string) {
     const preferences = { searchOrigin: { kind: 'city', city } };
-    return renderSearch({ category: 'dental' }, { storedState: { preferences } });
+    return renderSearch({ category: 'dental', storedState: { preferences } });
   }
 
   it('widens a typed city to a radius around it', async () => {
@@ -178,7 +180,7 @@ describe('provider results', () => {
         nextCursor: cursor === 'first' ? 'second' : null,
       });
     }
-    await renderSearch({}, { prepare });
+    await renderSearch({ prepare });
     const firstResult = await screen.findByText('Dr. first');
 
     await act(async () => fireEvent(firstResult, 'endReached'));
@@ -197,7 +199,7 @@ describe('provider results', () => {
   });
 
   it('offers no map on a phone without one', async () => {
-    await renderSearch({}, { hasMap: false });
+    await renderSearch({ hasMap: false });
     await screen.findByText('Abay Pharmacy');
 
     expect(screen.queryByText('Map')).toBeNull();
@@ -205,17 +207,27 @@ describe('provider results', () => {
 });
 
 describe('drug results', () => {
+  /** prepare runs after the first results, so that it affects only the requests for text. */
+  async function renderTextSearch(text: string, prepare?: AppSetup['prepare']) {
+    const app = await renderSearch();
+    await screen.findByText('Abay Pharmacy');
+    prepare?.(app.api);
+    await fillField('Search', text);
+    await expectLastQuery(app.api, DRUG_ROUTE, { q: text });
+    return app;
+  }
+
   it('shows stock without waiting for the provider search', async () => {
     function prepare(api) {
       api.routes[PROVIDER_ROUTE] = () => new Promise(() => {});
     }
-    await renderSearch({ text: 'amox' }, { prepare });
+    await renderTextSearch('amox', prepare);
 
     expect(await screen.findByText(DRUG_NAME)).toBeOnTheScreen();
   });
 
   it('offers the drugs on a tab when providers match too', async () => {
-    await renderSearch({ text: 'am' });
+    await renderTextSearch('am');
 
     await pressByRole('tab', 'Drugs');
 
@@ -226,7 +238,7 @@ describe('drug results', () => {
     function prepare(api) {
       api.state.drugSuggestions = ['Amoxicillin'];
     }
-    await renderSearch({ text: 'amoxacillin' }, { prepare });
+    await renderTextSearch('amoxacillin', prepare);
     await screen.findByText('Did you mean one of these?');
   }
 
@@ -248,7 +260,7 @@ describe('drug results', () => {
     function prepare(api) {
       api.state.drugSuggestions = ['Prednisolone'];
     }
-    const { api } = await renderSearch({ text: 'prednisone' }, { prepare });
+    const { api } = await renderTextSearch('prednisone', prepare);
     await screen.findByText('Did you mean one of these?');
 
     await pressButton('Search within 25 km');
@@ -257,7 +269,7 @@ describe('drug results', () => {
   });
 
   it('sorts by price', async () => {
-    const { api } = await renderSearch({ text: 'amox' });
+    const { api } = await renderTextSearch('amox');
 
     await pressButton('Closest first');
     await pressByRole('radio', 'Cheapest first');
@@ -266,19 +278,13 @@ describe('drug results', () => {
   });
 
   it('reports a failed drug search instead of an empty result', async () => {
-    await renderSearch(
-      { text: 'amox' },
-      { prepare: api => api.failOnce(DRUG_ROUTE, 500, 'internal') },
-    );
+    await renderTextSearch('amox', api => api.failOnce(DRUG_ROUTE, 500, 'internal'));
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('retries a failed drug search on its tab when providers match', async () => {
-    await renderSearch(
-      { text: 'am' },
-      { prepare: api => api.failOnce(DRUG_ROUTE, 500, 'internal') },
-    );
+    await renderTextSearch('am', api => api.failOnce(DRUG_ROUTE, 500, 'internal'));
 
     await pressByRole('tab', 'Drugs');
     await pressButton('Retry');
@@ -292,7 +298,7 @@ describe('drug results', () => {
       api.failOnce(PROVIDER_ROUTE, 500, 'internal');
     }
 
-    await renderSearch({ text: 'selam' }, { prepare });
+    await renderTextSearch('selam', prepare);
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });

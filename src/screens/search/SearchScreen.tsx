@@ -13,7 +13,7 @@ import { selectCartItemCount } from '../../store/cartSlice';
 
 export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
-  const search = useSearch(params?.category, params?.text);
+  const search = useSearch(params?.category);
   const hasCart = useAppSelector(selectCartItemCount) > 0;
   return (
     <Screen
