@@ -4,9 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useListAddresses } from '../../services/api';
-import type { Coordinates } from '../../services/platform/types';
 import { MenuRow, Sheet } from '../common';
 import { AreaList } from './AreaList';
 import { CurrentLocationRow } from './CurrentLocationRow';
@@ -57,9 +55,8 @@ export function LocationSheet({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      {/* The key drops a pending request, whose late result would close the map. */}
-      <DevicePositionRow
-        key={view}
+      <CurrentLocationRow
+        isOtherPickerOpen={view === 'map'}
         onLocated={position => selectLocation(createLocationChoice('device', position, typedText))}
       />
       {offersSavedAddresses &&
@@ -91,21 +88,4 @@ export function LocationSheet({
       )}
     </Sheet>
   );
-}
-
-function DevicePositionRow({
-  onLocated,
-}: {
-  onLocated(position: Coordinates): void;
-}): ReactElement {
-  const { status, requestPosition } = useCurrentPosition();
-
-  async function locateDevice(): Promise<void> {
-    const position = await requestPosition();
-    if (position) {
-      onLocated(position);
-    }
-  }
-
-  return <CurrentLocationRow status={status} onPress={locateDevice} />;
 }

@@ -1,7 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { createDeviceOrigin } from '../../hooks/useSearchOrigin';
 import { useAppDispatch } from '../../store';
 import { preferencesChanged, type SearchOrigin } from '../../store/preferencesSlice';
@@ -20,7 +19,6 @@ interface OriginPickerProps {
 export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { status, requestPosition } = useCurrentPosition();
   const [isAreaListOpen, setIsAreaListOpen] = useState(false);
 
   function selectOrigin(searchOrigin: SearchOrigin): void {
@@ -29,23 +27,13 @@ export function OriginPicker({ locatesOnMount, onSelected }: OriginPickerProps):
     onSelected?.();
   }
 
-  async function selectDevicePosition(): Promise<void> {
-    const position = await requestPosition();
-    if (position) {
-      selectOrigin(createDeviceOrigin(position));
-    }
-  }
-
-  const locateOnMount = useEffectEvent(selectDevicePosition);
-  useEffect(() => {
-    if (locatesOnMount) {
-      void locateOnMount();
-    }
-  }, [locatesOnMount]);
-
   return (
     <>
-      <CurrentLocationRow status={status} onPress={selectDevicePosition} />
+      <CurrentLocationRow
+        locatesOnMount={locatesOnMount}
+        isOtherPickerOpen={isAreaListOpen}
+        onLocated={position => selectOrigin(createDeviceOrigin(position))}
+      />
       <CityForm onSubmit={city => selectOrigin({ kind: 'city', city })} />
       <MenuRow
         icon={Building}

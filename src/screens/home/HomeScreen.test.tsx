@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fakePosition } from '../../../dev/fake-api/fakeDevice';
 import { buildAppointment, buildOrder } from '../../../dev/fake-api/fixtures/bookings';
 import { getInstantOnDay } from '../../../dev/fake-api/fixtures/time';
 import { buildUser } from '../../../dev/fake-api/fixtures/users';
@@ -22,6 +23,19 @@ it('replaces the origin with a chosen area', async () => {
   await pressButton('Hawassa');
 
   expect(screen.getByLabelText('Search near: Hawassa')).toBeOnTheScreen();
+});
+
+it('keeps the area list open when an earlier position request resolves', async () => {
+  const { services } = await renderHome();
+  await pressButton(/Search near/);
+  let resolvePosition;
+  services.location.getCurrentPosition = () => new Promise(resolve => (resolvePosition = resolve));
+  await pressButton(/Current location/);
+  await pressButton(/Choose an area/);
+
+  await act(async () => resolvePosition(fakePosition));
+
+  expect(screen.getByLabelText('City or sub-city')).toBeOnTheScreen();
 });
 
 it('opens Search with a category from behind More', async () => {
