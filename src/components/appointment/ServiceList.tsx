@@ -48,6 +48,7 @@ function ServiceSearch(props: ServiceListProps): ReactElement {
       )}
       {query.hasNextPage && (
         <Button
+          isCompact
           variant="text"
           label={t('appointment.moreServices')}
           isBusy={query.isFetchingNextPage}

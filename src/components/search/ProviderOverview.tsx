@@ -38,12 +38,12 @@ export function ProviderOverview({
       <Row $align="flex-start">
         <CategoryTile category={provider.category} photoUrl={provider.photoUrl} size={66} />
         <Stack $fill $gap={0}>
-          <Name preset="heading" $hasCornerAction={hasCornerAction}>
-            {provider.name}
-            <InlineBadge>
+          <NameRow $align="flex-start" $gap={4} $hasCornerAction={hasCornerAction}>
+            <AppText preset="heading">{provider.name}</AppText>
+            <BadgeSlot>
               <BadgeCheck size={16} color={colors.primary} />
-            </InlineBadge>
-          </Name>
+            </BadgeSlot>
+          </NameRow>
           <AppText color="textSecondary">{details.filter(Boolean).join(' · ')}</AppText>
           <Row $spread $wrap $gap={2}>
             <Rating provider={provider} />
@@ -121,16 +121,13 @@ function Feature({
   );
 }
 
-const Name = styled(AppText)<{ $hasCornerAction?: boolean }>`
+const NameRow = styled(Row)<{ $hasCornerAction?: boolean }>`
   margin-right: ${({ $hasCornerAction }) => ($hasCornerAction ? 28 : 0)}px;
 `;
 
-// A view inside a text follows its last word and stands on the baseline. The icon extends 3 dp below it.
-const InlineBadge = styled.View`
-  width: 20px;
-  height: 16px;
-  align-items: flex-end;
-  transform: translateY(3px);
+// Beside the name's first line. Inside the text, the badge could wrap onto a line of its own.
+const BadgeSlot = styled.View`
+  margin-top: 5px;
 `;
 
 const FeatureList = styled.View`
